@@ -1,0 +1,89 @@
+// Package app wires the services together and runs them.
+package app
+
+import (
+	"context"
+	"errors"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/errgroup"
+	"gorm.io/gorm"
+
+	"ringside/server/internal/httpapi"
+	"ringside/server/internal/provider"
+	"ringside/server/internal/worker"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	idleTimeout       = 2 * time.Minute
+	shutdownTimeout   = 35 * time.Second
+)
+
+// Dependencies holds what an entry point constructs.
+type Dependencies struct {
+	DB    *gorm.DB
+	Redis redis.UniversalClient
+	Clock clockwork.Clock
+
+	Analyst          provider.Analyst
+	CallProvider     provider.CallProvider
+	IdentityVerifier provider.IdentityVerifier
+	Mailer           provider.Mailer
+	ObjectStore      provider.ObjectStore
+	Transcriber      provider.Transcriber
+}
+
+// App is one server instance: the API and the worker.
+type App struct {
+	// Router lets an entry point add routes before Run.
+	Router *http.ServeMux
+
+	handler *httpapi.Handler
+	worker  *worker.Worker
+}
+
+// New wires an instance.
+func New(dependencies Dependencies, settings Settings) (*App, error) {
+	handler, taskWorker := wireServices(dependencies, settings)
+	api, err := httpapi.NewRouter(handler, settings.TrustedProxies)
+	if err != nil {
+		return nil, err
+	}
+	router := http.NewServeMux()
+	router.Handle("/", api)
+	return &App{Router: router, handler: handler, worker: taskWorker}, nil
+}
+
+// Run serves on listener until ctx ends, and then shuts down in order.
+func (a *App) Run(ctx context.Context, listener net.Listener) error {
+	server := &http.Server{Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
+	group, ctx := errgroup.WithContext(ctx)
+	// Background work outlives ctx until the last request has been served.
+	workContext, stopWork := context.WithCancel(context.WithoutCancel(ctx))
+	defer stopWork()
+
+	group.Go(func() error {
+		a.handler.Events.Run(workContext)
+		return nil
+	})
+	group.Go(func() error { return a.worker.Run(workContext) })
+	group.Go(func() error {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return err
+		}
+		return nil
+	})
+	group.Go(func() error {
+		defer stopWork()
+		<-ctx.Done()
+		shutdownContext, cancel := context.WithTimeout(workContext, shutdownTimeout)
+		defer cancel()
+		return server.Shutdown(shutdownContext)
+	})
+	return group.Wait()
+}

@@ -1,0 +1,11 @@
+package auth
+
+// Settings holds the values that an entry point may change.
+type Settings struct {
+	TokenSecret []byte
+}
+
+// DefaultSettings returns the production values.
+func DefaultSettings() Settings {
+	return Settings{}
+}

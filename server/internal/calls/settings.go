@@ -1,0 +1,11 @@
+package calls
+
+// Settings holds the values that an entry point may change.
+type Settings struct {
+	RequiresVerifiedEmail bool
+}
+
+// DefaultSettings returns the production values.
+func DefaultSettings() Settings {
+	return Settings{}
+}

@@ -1,0 +1,48 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"ringside/server/internal/database"
+)
+
+// convertSlice never returns nil, so that an empty list is [] in JSON.
+func convertSlice[From, To any](items []From, convert func(From) To) []To {
+	converted := make([]To, len(items))
+	for index, item := range items {
+		converted[index] = convert(item)
+	}
+	return converted
+}
+
+// convertEnum converts an optional value between two string enums.
+func convertEnum[To, From ~string](value *From) *To {
+	if value == nil {
+		return nil
+	}
+	return new(To(*value))
+}
+
+func omitZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
+func getValueOrZero[T any](pointer *T) T {
+	if pointer == nil {
+		var zero T
+		return zero
+	}
+	return *pointer
+}
+
+// newPageRequest relies on request validation, which fills in the default limit.
+func newPageRequest(cursor *string, limit *int) database.PageRequest {
+	return database.PageRequest{Cursor: getValueOrZero(cursor), Limit: *limit}
+}
+
+// streamedResponse is the response of an operation that writes its own body.
+type streamedResponse func(http.ResponseWriter) error
