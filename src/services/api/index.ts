@@ -1,0 +1,2 @@
+export * from "./endpoints.generated"
+export { limits } from "./limits.generated"
