@@ -2,6 +2,8 @@
 package model
 
 import (
+	"net/mail"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -32,5 +34,23 @@ type User struct {
 	TeamID            *uuid.UUID
 	TeamRole          *Role
 	TeamJoinedAt      *time.Time
-	CreatedAt         time.Time
+	// IsDisabled is true from "Delete my data" until erasure removes the row.
+	IsDisabled bool
+	CreatedAt  time.Time
+}
+
+// NormalizeEmail returns text as it is stored and compared, and whether it is
+// one bare address with a dotted domain.
+func NormalizeEmail(text string) (email string, isValid bool) {
+	email = strings.ToLower(strings.TrimSpace(text))
+	address, err := mail.ParseAddress(email)
+	_, domain, _ := strings.Cut(email, "@")
+	return email, err == nil && address.Address == email && strings.Contains(domain, ".")
+}
+
+// NormalizeDisplayName returns text on one line, cut to 80 characters.
+func NormalizeDisplayName(text string) string {
+	const maxLength = 80
+	characters := []rune(strings.Join(strings.Fields(text), " "))
+	return string(characters[:min(len(characters), maxLength)])
 }

@@ -1,0 +1,69 @@
+package testserver
+
+import (
+	"github.com/google/uuid"
+	"golang.org/x/crypto/bcrypt"
+
+	"ringside/server/internal/auth"
+	"ringside/server/internal/openapi"
+)
+
+// Password is the password of every account that SignUp creates.
+const Password = "correct horse battery"
+
+// NewAuthSettings returns settings with open sign-up and fast password hashing.
+func NewAuthSettings() auth.Settings {
+	settings := auth.DefaultSettings()
+	settings.TokenSecret = []byte("a token secret that only tests use")
+	settings.SignUpEmailDomains = []string{auth.AnyEmailDomain}
+	settings.BcryptCost = bcrypt.MinCost
+	return settings
+}
+
+// NewDevice returns a device with a new installation ID.
+func NewDevice() openapi.Device {
+	return openapi.Device{InstallationID: uuid.New(), Name: "Test phone"}
+}
+
+// SignUp returns the client of a new onboarded account with a unique, unverified
+// email: Maya Chen, a rep in region US with the general methodology.
+func (s *Server) SignUp() *Client {
+	s.t.Helper()
+	return s.SignUpAs("Maya Chen", "rep-"+uuid.NewString()+"@example.com")
+}
+
+// SignUpAs is SignUp with the given name and email.
+func (s *Server) SignUpAs(displayName, email string) *Client {
+	s.t.Helper()
+	client := s.SignUpWithoutOnboarding(email)
+	update := openapi.UserUpdate{DisplayName: &displayName, Region: new("US"), AcceptsConsent: new(true)}
+	client.User = Decode[openapi.User](client.Patch(update, "/me"))
+	return client
+}
+
+// SignUpWithoutOnboarding returns the client of an account that has no name and
+// has not accepted the consent notice.
+func (s *Server) SignUpWithoutOnboarding(email string) *Client {
+	s.t.Helper()
+	input := openapi.SignUpInput{Email: email, Password: Password, Device: NewDevice()}
+	return s.NewSignedInClient(s.NewClient().Post(input, "/auth/sign-up"))
+}
+
+// SignIn returns a client of an existing account on a new device.
+func (s *Server) SignIn(email string) *Client {
+	s.t.Helper()
+	return s.NewSignedInClient(s.AttemptSignIn(email, Password))
+}
+
+// AttemptSignIn returns the response to a sign-in from a new device.
+func (s *Server) AttemptSignIn(email, password string) *Response {
+	s.t.Helper()
+	return s.NewClient().Post(openapi.Credentials{Email: email, Password: password, Device: NewDevice()}, "/auth/sign-in")
+}
+
+// NewSignedInClient returns the client of a response that holds a SignInResult.
+func (s *Server) NewSignedInClient(response *Response) *Client {
+	s.t.Helper()
+	result := Decode[openapi.SignInResult](response)
+	return &Client{User: result.User, Tokens: result.Tokens, Server: s, T: s.t}
+}
