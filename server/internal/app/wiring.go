@@ -43,7 +43,7 @@ func wireServices(dependencies Dependencies, settings Settings) (*httpapi.Handle
 		Coach: &coach.Service{
 			DB: db, Clock: clock, Limiter: limiter, Settings: settings.Coach, Analyst: dependencies.Analyst,
 		},
-		Contacts: &contacts.Service{DB: db, Clock: clock, Jobs: jobClient, Events: events},
+		Contacts: &contacts.Service{DB: db, Clock: clock, Events: events},
 		Disc:     &disc.Service{DB: db, Clock: clock, Jobs: jobClient, Events: events, Analyst: dependencies.Analyst},
 		Insights: &insights.Service{DB: db, Clock: clock},
 		Privacy:  &privacy.Service{DB: db, Clock: clock, Jobs: jobClient, Events: events, Store: dependencies.ObjectStore},

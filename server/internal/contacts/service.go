@@ -2,10 +2,10 @@
 package contacts
 
 import (
+	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
-	"ringside/server/internal/jobs"
 	"ringside/server/internal/realtime"
 )
 
@@ -13,6 +13,9 @@ import (
 type Service struct {
 	DB     *gorm.DB
 	Clock  clockwork.Clock
-	Jobs   *jobs.Client
 	Events *realtime.Hub
+}
+
+func (s *Service) publishChange(userID uuid.UUID) {
+	s.Events.Publish(realtime.Event{Type: realtime.ContactsUpdated}, userID)
 }

@@ -2,6 +2,7 @@
 package database
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
@@ -77,4 +78,11 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 func IsConstraintViolation(err error, constraintName string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && postgresError.ConstraintName == constraintName
+}
+
+// ContainsEncodedNUL reports whether a string in encodedJSON holds a NUL
+// character, which PostgreSQL cannot store or compare.
+func ContainsEncodedNUL(encodedJSON []byte) bool {
+	withoutEscapedBackslashes := bytes.ReplaceAll(encodedJSON, []byte(`\\`), nil)
+	return bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`))
 }

@@ -65,7 +65,7 @@ func FindPage[T, Position any](query *gorm.DB, limit int, getPosition func(T) Po
 func DecodeCursor[Position any](cursor string) (Position, error) {
 	var position Position
 	encoded, err := base64.RawURLEncoding.DecodeString(cursor)
-	if err != nil || json.Unmarshal(encoded, &position) != nil {
+	if err != nil || ContainsEncodedNUL(encoded) || json.Unmarshal(encoded, &position) != nil {
 		return position, apperror.NewInvalidInput("cursor", "is not a nextCursor of this list")
 	}
 	return position, nil

@@ -14,6 +14,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"ringside/server/internal/apperror"
+	"ringside/server/internal/database"
 )
 
 const maxJSONBodyBytes = 1 << 20
@@ -69,8 +70,7 @@ func bufferJSONBody(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), nil)
-	if bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`)) {
+	if database.ContainsEncodedNUL(body) {
 		return apperror.New(apperror.InvalidInput, "the body must not contain NUL characters")
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
