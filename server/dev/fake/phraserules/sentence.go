@@ -1,0 +1,60 @@
+// Package phraserules writes coaching from regular expressions over a
+// transcript. It stands in for a language model in development and tests.
+package phraserules
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"ringside/server/internal/model"
+)
+
+// sentence is one sentence of a segment, or the whole of an unpunctuated one.
+type sentence struct {
+	segmentIndex int
+	speaker      model.Speaker
+	text         string
+}
+
+var sentencePattern = regexp.MustCompile(`\S.*?(?:[.?!]+(?:\s|$)|$)`)
+
+// compilePhrases matches any of the alternatives as whole words, in any case.
+func compilePhrases(alternatives ...string) *regexp.Regexp {
+	return regexp.MustCompile(`(?i)\b(?:` + strings.Join(alternatives, "|") + `)\b`)
+}
+
+func splitText(text string) []string {
+	text = strings.ReplaceAll(strings.Join(strings.Fields(text), " "), "’", "'")
+	texts := sentencePattern.FindAllString(text, -1)
+	for index := range texts {
+		texts[index] = strings.TrimSpace(texts[index])
+	}
+	return texts
+}
+
+// splitSentences returns the sentences of segments from startIndex on.
+func splitSentences(segments []model.Segment, startIndex int) []sentence {
+	var sentences []sentence
+	for index := startIndex; index < len(segments); index++ {
+		for _, text := range splitText(segments[index].Text) {
+			sentences = append(sentences, sentence{segmentIndex: index, speaker: segments[index].Speaker, text: text})
+		}
+	}
+	return sentences
+}
+
+func filterSentences(sentences []sentence, speaker model.Speaker, pattern *regexp.Regexp) []sentence {
+	return slices.DeleteFunc(slices.Clone(sentences), func(candidate sentence) bool {
+		return candidate.speaker != speaker || !pattern.MatchString(candidate.text)
+	})
+}
+
+// ContainsSentence reports whether a segment contains text, ignoring case and
+// the final period.
+func ContainsSentence(segments []model.Segment, text string) bool {
+	phrase := strings.ToLower(strings.TrimSuffix(text, "."))
+	return slices.ContainsFunc(segments, func(segment model.Segment) bool {
+		return strings.Contains(strings.ToLower(segment.Text), phrase)
+	})
+}
