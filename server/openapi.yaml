@@ -2546,7 +2546,10 @@ components:
       required: [callId, note]
       properties:
         callId: { type: string, format: uuid }
-        segmentStartMs: { type: integer, minimum: 0, maximum: 7300000 }
+        segmentId:
+          type: string
+          format: uuid
+          description: The transcript segment to show as the excerpt.
         note: { type: string, minLength: 1, maxLength: 500 }
 
     EventType:

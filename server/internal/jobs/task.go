@@ -48,7 +48,7 @@ var (
 	// SendEmailCode: a verification or reset code.
 	SendEmailCode = Type{Name: "send_email_code", Queue: QueueDefault}
 	// SendInvite: an invite.
-	SendInvite = Type{Name: "send_invite", Queue: QueueDefault}
+	SendInvite = Type{Name: "send_invite", Queue: QueueDefault, CountsOwnAttempts: true}
 	// EraseUser: a deletion request.
 	EraseUser = Type{Name: "erase_user", Queue: QueueDefault}
 )
