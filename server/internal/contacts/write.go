@@ -2,7 +2,6 @@ package contacts
 
 import (
 	"context"
-	"net/mail"
 	"strings"
 
 	"github.com/google/uuid"
@@ -97,7 +96,7 @@ func (s *Service) buildContact(userID, contactID uuid.UUID, fields Fields) (mode
 		return contact, apperror.NewInvalidInput("name", "must not be blank")
 	}
 	if contact.Email != nil {
-		if address, err := mail.ParseAddress(*contact.Email); err != nil || address.Address != *contact.Email {
+		if _, isValid := model.NormalizeEmail(*contact.Email); !isValid {
 			return contact, apperror.NewInvalidInput("email", "must be an email address")
 		}
 	}

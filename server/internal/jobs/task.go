@@ -44,7 +44,7 @@ var (
 	// PurgeStorage: a storage purge.
 	PurgeStorage = Type{Name: "purge_storage", Queue: QueueDefault}
 	// RecomputeDiscProfile: a contact.
-	RecomputeDiscProfile = Type{Name: "recompute_disc_profile", Queue: QueueBackgroundModel}
+	RecomputeDiscProfile = Type{Name: "recompute_disc_profile", Queue: QueueBackgroundModel, CountsOwnAttempts: true}
 	// SendEmailCode: a verification or reset code.
 	SendEmailCode = Type{Name: "send_email_code", Queue: QueueDefault}
 	// SendInvite: an invite.

@@ -3,9 +3,7 @@ package teams
 import (
 	"context"
 	"crypto/rand"
-	"net/mail"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -137,10 +135,9 @@ func (s *Service) partitionEmails(
 		return nil, nil, err
 	}
 	for _, input := range emails {
-		email := strings.ToLower(strings.TrimSpace(input))
-		address, err := mail.ParseAddress(email)
+		email, isValid := model.NormalizeEmail(input)
 		switch {
-		case err != nil || address.Address != email:
+		case !isValid:
 			skipped = append(skipped, SkippedEmail{input, SkipInvalidEmail})
 		case slices.Contains(memberEmails, email):
 			skipped = append(skipped, SkippedEmail{input, SkipAlreadyMember})
