@@ -1,0 +1,57 @@
+package scoring
+
+import (
+	"regexp"
+	"strings"
+
+	"ringside/server/internal/model"
+)
+
+// Classification says whether a transcript gets a scorecard.
+type Classification string
+
+// The classifications. Voicemail means state too_short with outcome voicemail.
+const (
+	Scorable  Classification = "scorable"
+	TooShort  Classification = "too_short"
+	Voicemail Classification = "voicemail"
+)
+
+const minSpeechMs = 30_000
+
+// voicemailPattern matches what recorded greetings say and receptionists do not.
+var voicemailPattern = regexp.MustCompile(strings.Join([]string{
+	`\b(leave|record) (me |us )?(a|your) (\w+ ){0,2}(message|voicemail|name|number)\b`,
+	`\b(after|at) the (tone|beep)\b`,
+	`\b(voice ?mail|mail ?box|voice messag\w+ (system|service))\b`,
+	`\b(can't|cannot|unable to|not able to) (take|answer|get to|come to) (your call|the phone|my phone)\b`,
+}, "|"))
+
+// ClassifyTranscript decides whether segments hold a conversation to score.
+func ClassifyTranscript(segments []model.Segment) Classification {
+	if isVoicemail(segments) {
+		return Voicemail
+	}
+	if talkTime := MeasureTalkTime(segments); talkTime.ContactMs == 0 || talkTime.TotalMs() < minSpeechMs {
+		return TooShort
+	}
+	return Scorable
+}
+
+// isVoicemail reports whether the contact's side is a recorded greeting that only
+// the rep follows. The rep's "Hello?" over the greeting does not end it.
+func isVoicemail(segments []model.Segment) bool {
+	var greetingWords []string
+	hasMessageStarted := false
+	for _, segment := range copySorted(segments) {
+		switch {
+		case segment.Speaker == model.SpeakerRep:
+			hasMessageStarted = len(greetingWords) > 0
+		case hasMessageStarted:
+			return false
+		default:
+			greetingWords = append(greetingWords, SplitWords(segment.Text)...)
+		}
+	}
+	return voicemailPattern.MatchString(strings.Join(greetingWords, " "))
+}
