@@ -43,7 +43,7 @@ declare module "i18next" {
   }
 }
 
-export const i18n = i18next.createInstance()
+export const i18n = i18next
 
 i18n.use(initReactI18next).init({
   lng: "en",

@@ -1,0 +1,50 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import { View } from "react-native"
+
+import { Icon } from "components/Icon/Icon"
+import { Text } from "components/Text/Text"
+import { Touchable, type TouchableProps } from "components/Touchable/Touchable"
+
+import { styles } from "./styles"
+
+type ChipProps = Omit<TouchableProps, "children" | "disabled"> & {
+  label: string
+  /** Makes the chip a radio button, unless it opens a menu. */
+  isSelected?: boolean
+  hasMenu?: boolean
+  isDisabled?: boolean
+}
+
+export function Chip({
+  label,
+  isSelected,
+  hasMenu = false,
+  isDisabled,
+  style,
+  ...props
+}: ChipProps) {
+  const isRadio = isSelected !== undefined && !hasMenu
+  const color = isSelected ? "accent" : "textMuted"
+
+  return (
+    <Touchable
+      role={isRadio ? "radio" : "button"}
+      aria-checked={isRadio ? isSelected : undefined}
+      disabled={isDisabled}
+      style={[styles.target, style]}
+      {...props}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <Text
+          variant={isSelected ? "smallStrong" : "small"}
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {hasMenu && <Icon glyph={ChevronDown} size={14} color={color} />}
+      </View>
+    </Touchable>
+  )
+}

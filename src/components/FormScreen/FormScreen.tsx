@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from "react"
+import { View, type StyleProp, type ViewStyle } from "react-native"
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Screen } from "components/Screen/Screen"
+import { spacing } from "styles/theme"
+
+import { styles } from "./styles"
+
+type FormScreenProps = {
+  header?: ReactNode
+  /** The submit button, which stays above the keyboard. */
+  footer?: ReactNode
+  children: ReactNode
+  contentStyle?: StyleProp<ViewStyle>
+}
+
+/** A scrolling screen that keeps the focused field and the footer clear of the keyboard. */
+export function FormScreen({
+  header,
+  footer,
+  children,
+  contentStyle,
+}: FormScreenProps) {
+  const { bottom } = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+
+  return (
+    <Screen header={header}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View
+            onLayout={(event) =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  )
+}

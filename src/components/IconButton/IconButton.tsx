@@ -1,0 +1,57 @@
+import { View } from "react-native"
+
+import { Icon, type IconGlyph } from "components/Icon/Icon"
+import { Touchable, type TouchableProps } from "components/Touchable/Touchable"
+import { sizes, type ColorName } from "styles/theme"
+
+import { styles } from "./styles"
+
+const ICON_COLORS = {
+  plain: "accent",
+  surface: "text",
+  primary: "textInverse",
+  call: "textInverse",
+} as const satisfies Record<string, ColorName>
+
+type IconButtonProps = Omit<TouchableProps, "children" | "disabled"> & {
+  icon: IconGlyph
+  label: string
+  variant?: keyof typeof ICON_COLORS
+  color?: ColorName
+  /** The diameter of the visible circle. The touch target is at least 44. */
+  size?: number
+  isFilled?: boolean
+  isDisabled?: boolean
+}
+
+export function IconButton({
+  icon,
+  label,
+  variant = "plain",
+  color = ICON_COLORS[variant],
+  size = 40,
+  isFilled,
+  isDisabled,
+  style,
+  ...props
+}: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={[styles.target, style]}
+      {...props}
+    >
+      <View
+        style={[styles.circle, styles[variant], { width: size, height: size }]}
+      >
+        <Icon
+          glyph={icon}
+          color={color}
+          isFilled={isFilled}
+          size={variant === "plain" ? sizes.iconLarge : sizes.icon}
+        />
+      </View>
+    </Touchable>
+  )
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native"
+
+import { colors, radii, sizes } from "styles/theme"
+
+export const styles = StyleSheet.create({
+  target: {
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  circle: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.round,
+  },
+  plain: { backgroundColor: "transparent" },
+  surface: { backgroundColor: colors.surface },
+  primary: { backgroundColor: colors.accent },
+  call: { backgroundColor: colors.goodText },
+})

@@ -1,0 +1,14 @@
+import { createContext, useContext } from "react"
+
+type ToastControls = {
+  showToast: (message: string) => void
+  showErrorToast: (message: string) => void
+}
+
+export const ToastContext = createContext<ToastControls | null>(null)
+
+export function useToast(): ToastControls {
+  const controls = useContext(ToastContext)
+  if (!controls) throw new Error("useToast requires a ToastProvider ancestor")
+  return controls
+}

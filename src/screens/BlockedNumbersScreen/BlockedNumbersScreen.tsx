@@ -1,0 +1,6 @@
+import { Screen } from "components/Screen/Screen"
+import { StackHeader } from "components/StackHeader/StackHeader"
+
+export function BlockedNumbersScreen() {
+  return <Screen header={<StackHeader />}>{null}</Screen>
+}

@@ -1,0 +1,6 @@
+import { Screen } from "components/Screen/Screen"
+import { TabHeader } from "components/TabHeader/TabHeader"
+
+export function CallsScreen() {
+  return <Screen header={<TabHeader />}>{null}</Screen>
+}
