@@ -5,6 +5,7 @@ import (
 
 	"ringside/server/internal/auth"
 	"ringside/server/internal/openapi"
+	"ringside/server/internal/provider"
 )
 
 // SignUp creates an account.
@@ -27,6 +28,35 @@ func (h *Handler) SignIn(ctx context.Context, request openapi.SignInRequestObjec
 		return nil, err
 	}
 	return openapi.SignIn200JSONResponse(h.convertSignInResult(result)), nil
+}
+
+// GetAuthOptions lists the configured social login providers.
+func (h *Handler) GetAuthOptions(
+	context.Context, openapi.GetAuthOptionsRequestObject,
+) (openapi.GetAuthOptionsResponseObject, error) {
+	providers := convertSlice(h.Auth.ListProviders(), func(config provider.IdentityProvider) openapi.SocialProvider {
+		return openapi.SocialProvider{
+			ID: config.ID, Name: config.Name, Issuer: config.Issuer, ClientID: config.ClientID, RedirectURL: config.RedirectURL,
+		}
+	})
+	return openapi.GetAuthOptions200JSONResponse{SocialProviders: providers}, nil
+}
+
+// SignInWithProvider signs in with an identity token.
+func (h *Handler) SignInWithProvider(
+	ctx context.Context, request openapi.SignInWithProviderRequestObject,
+) (openapi.SignInWithProviderResponseObject, error) {
+	result, err := h.Auth.SignInWithProvider(ctx, auth.SocialCredentials{
+		ProviderID:    request.Body.Provider,
+		IdentityToken: request.Body.IdentityToken,
+		Nonce:         request.Body.Nonce,
+		DisplayName:   getValueOrZero(request.Body.DisplayName),
+		Device:        auth.Device(request.Body.Device),
+	}, getClientIP(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.SignInWithProvider200JSONResponse(h.convertSignInResult(result)), nil
 }
 
 func (h *Handler) convertSignInResult(result auth.SignInResult) openapi.SignInResult {

@@ -1,15 +1,20 @@
 package testserver
 
 import (
+	"regexp"
+
 	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 
 	"ringside/server/internal/auth"
 	"ringside/server/internal/openapi"
+	"ringside/server/test/testenv"
 )
 
 // Password is the password of every account that SignUp creates.
 const Password = "correct horse battery"
+
+var mailedCodePattern = regexp.MustCompile(`(?m)^\d{6}$`)
 
 // NewAuthSettings returns settings with open sign-up and fast password hashing.
 func NewAuthSettings() auth.Settings {
@@ -66,4 +71,32 @@ func (s *Server) NewSignedInClient(response *Response) *Client {
 	s.t.Helper()
 	result := Decode[openapi.SignInResult](response)
 	return &Client{User: result.User, Tokens: result.Tokens, Server: s, T: s.t}
+}
+
+// ReceiveMailedCode runs requestCode and returns the code that is then mailed to email.
+func (s *Server) ReceiveMailedCode(email string, requestCode func()) string {
+	s.t.Helper()
+	earlierMailCount := len(s.FakeMailer.ListMails(email))
+	requestCode()
+	var code string
+	testenv.WaitUntil(s.t, "a code is mailed", func() bool {
+		for _, mail := range s.FakeMailer.ListMails(email)[earlierMailCount:] {
+			code += mailedCodePattern.FindString(mail.Body)
+		}
+		return code != ""
+	})
+	return code
+}
+
+// ReceiveVerificationCode requests and returns the code that verifies the client's email.
+func (c *Client) ReceiveVerificationCode() string {
+	c.T.Helper()
+	return c.Server.ReceiveMailedCode(c.User.Email, func() { c.Post(nil, "/auth/email-verification").RequireSuccess() })
+}
+
+// VerifyEmail verifies the client's email with a mailed code.
+func (c *Client) VerifyEmail() {
+	c.T.Helper()
+	input := openapi.CodeInput{Code: c.ReceiveVerificationCode()}
+	c.User = Decode[openapi.User](c.Post(input, "/auth/email-verification/confirm"))
 }
