@@ -2,7 +2,10 @@ package httpapi
 
 import (
 	"net/http"
+	"time"
+	_ "time/tzdata" // The host may lack the zone database.
 
+	"ringside/server/internal/apperror"
 	"ringside/server/internal/database"
 )
 
@@ -42,6 +45,14 @@ func getValueOrZero[T any](pointer *T) T {
 // newPageRequest relies on request validation, which fills in the default limit.
 func newPageRequest(cursor *string, limit *int) database.PageRequest {
 	return database.PageRequest{Cursor: getValueOrZero(cursor), Limit: *limit}
+}
+
+func parseTimeZone(name string) (*time.Location, error) {
+	location, err := time.LoadLocation(name)
+	if err != nil {
+		return nil, apperror.NewInvalidInput("timeZone", "must be an IANA time zone")
+	}
+	return location, nil
 }
 
 // streamedResponse is the response of an operation that writes its own body.
