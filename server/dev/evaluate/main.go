@@ -15,7 +15,9 @@ import (
 	"slices"
 	"strings"
 
+	"ringside/server/dev/evaluate/questions"
 	"ringside/server/dev/evaluate/scorecards"
+	"ringside/server/dev/evaluate/speech"
 )
 
 // evaluation reads the data set at path and returns a result to print as JSON.
@@ -23,6 +25,8 @@ type evaluation func(ctx context.Context, path string) (any, error)
 
 var evaluations = map[string]evaluation{
 	"scorecards": adaptEvaluation(scorecards.Evaluate),
+	"speech":     adaptEvaluation(speech.Evaluate),
+	"questions":  adaptEvaluation(questions.Evaluate),
 }
 
 func adaptEvaluation[Result any](evaluate func(context.Context, string) (Result, error)) evaluation {

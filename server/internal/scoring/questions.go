@@ -2,37 +2,147 @@ package scoring
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
 
 // Questions counts the questions of a text by kind.
 type Questions struct {
+	// Open counts wh-questions and requests such as "walk me through".
 	Open   int
 	Closed int
 }
 
+// Total returns the number of questions of both kinds.
+func (q Questions) Total() int {
+	return q.Open + q.Closed
+}
+
 const (
-	leadIn    = `^((so|and|but|well|now|okay|ok|oh|uh|um|then) )*`
-	whWord    = `(what|how|why|where|when|who|which)`
-	auxiliary = `(do|does|did|is|are|was|were|have|has|can|could|will|would|should)`
+	// ruleWordCount is the most words that a rule needs to see.
+	ruleWordCount = 9
+	// minClauseWordCount excludes abandoned starts ("what do") and echoes ("do you").
+	minClauseWordCount = 3
+	// minQuestionWordCount makes a restart ("do you, do you plan") one question.
+	minQuestionWordCount = 4
 )
 
 var (
-	sentencePattern = regexp.MustCompile(`[^.?!]+[.?!]*`)
-	openPattern     = regexp.MustCompile(leadIn + `(` + whWord + `('s| ` + auxiliary + `| (many|much|long|about))|(walk|tell) me)\b`)
-	closedPattern   = regexp.MustCompile(leadIn + auxiliary + ` (you|we|they|it|that|there|your)\b`)
+	// A full stop inside a number or an address does not end a sentence.
+	sentencePattern = regexp.MustCompile(`(?:[^.?!]|\.[\pL\pN])+[.?!]*`)
+	clauseSeparator = regexp.MustCompile(`[,;:] |[—–]| - `)
+	// asidePattern captures the auxiliary that makes "you know" a verb: "do you know".
+	asidePattern = regexp.MustCompile(`\b((?:do|did|don't|would) you know|what i mean)\b|\byou know\b\??|\bi mean\b`)
 )
 
-// CountQuestions finds the questions in English text, with or without punctuation.
+// word is one word of a sentence.
+type word struct {
+	text          string
+	isClauseStart bool
+}
+
+// CountQuestions finds the questions in English text. It relies on word order,
+// so it also works on a transcript without punctuation or case.
 func CountQuestions(text string) Questions {
 	var questions Questions
-	for _, sentence := range sentencePattern.FindAllString(text, -1) {
-		words := strings.Join(SplitWords(sentence), " ")
-		if openPattern.MatchString(words) {
+	for _, sentence := range sentencePattern.FindAllString(normalizeText(text), -1) {
+		found := countSentenceQuestions(sentence)
+		questions.Open += found.Open
+		questions.Closed += found.Closed
+	}
+	return questions
+}
+
+func countSentenceQuestions(sentence string) Questions {
+	sentence = asidePattern.ReplaceAllString(sentence, "$1")
+	sentence = quotationRule.ReplaceAllString(sentence, "")
+	hasQuestionMark := strings.Contains(sentence, "?")
+	words := parseSentence(sentence, hasQuestionMark)
+	firstIndex := slices.IndexFunc(words, func(word word) bool { return !leadIns[word.text] })
+	if firstIndex < 0 {
+		return Questions{}
+	}
+	content := joinWords(words[firstIndex:])
+	isAbandoned := strings.HasSuffix(sentence, ",") && len(words)-firstIndex <= minClauseWordCount
+	if isAbandoned || phaticRule.MatchString(content) {
+		return Questions{}
+	}
+	questions := countByWordOrder(words)
+	switch {
+	case questions.Total() > 0:
+		return questions
+	case hasQuestionMark && fragmentRule.MatchString(content) && !embeddedClauseRule.MatchString(content):
+		return Questions{Open: 1}
+	case hasQuestionMark || tagRule.MatchString(content):
+		return Questions{Closed: 1}
+	default:
+		return Questions{}
+	}
+}
+
+// parseSentence drops hesitations and stutters, and marks each word that only
+// lead-ins separate from the start of its clause. Without a question mark only
+// the first clause counts, since later ones are mostly relative clauses.
+func parseSentence(sentence string, hasQuestionMark bool) []word {
+	var words []word
+	isClauseStart := true
+	for _, clause := range clauseSeparator.Split(sentence, -1) {
+		isClauseStart = isClauseStart || hasQuestionMark
+		for _, text := range SplitWords(clause) {
+			if hesitations[text] {
+				continue
+			}
+			if len(words) == 0 || words[len(words)-1].text != text {
+				words = append(words, word{text, isClauseStart})
+			}
+			isClauseStart = isClauseStart && leadIns[text]
+		}
+	}
+	return words
+}
+
+func countByWordOrder(words []word) Questions {
+	var questions Questions
+	for index := 0; index+minClauseWordCount <= len(words); index++ {
+		previousText := ""
+		if index > 0 {
+			previousText = words[index-1].text
+		}
+		isAlternative := previousText == "or" && questions.Total() > 0
+		if isAlternative || statementMarkers[previousText] {
+			continue
+		}
+		phrase := joinWords(words[index:min(index+ruleWordCount, len(words))])
+		if match := matchOpenQuestion(phrase, words[index].isClauseStart); match != "" {
 			questions.Open++
-		} else if closedPattern.MatchString(words) || strings.HasSuffix(sentence, "?") {
+			index += max(len(strings.Fields(match)), minQuestionWordCount) - 1
+		} else if isClosedQuestion(phrase, words[index].isClauseStart) {
 			questions.Closed++
+			index += minQuestionWordCount - 1
 		}
 	}
 	return questions
+}
+
+// matchOpenQuestion returns the words with which phrase opens an open question, or "".
+func matchOpenQuestion(phrase string, isClauseStart bool) string {
+	if match := openAnywhereRule.FindString(phrase); match != "" {
+		return match
+	}
+	if isClauseStart && !embeddedClauseRule.MatchString(phrase) && !relativeClauseRule.MatchString(phrase) {
+		return openAtStartRule.FindString(phrase)
+	}
+	return ""
+}
+
+func isClosedQuestion(phrase string, isClauseStart bool) bool {
+	return closedAnywhereRule.MatchString(phrase) || isClauseStart && closedAtStartRule.MatchString(phrase)
+}
+
+func joinWords(words []word) string {
+	texts := make([]string, len(words))
+	for index, word := range words {
+		texts[index] = word.text
+	}
+	return strings.Join(texts, " ")
 }

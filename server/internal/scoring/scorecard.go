@@ -57,7 +57,7 @@ func measureQuestions(segments []model.Segment) (questionCount int, openQuestion
 	openCount := 0
 	for _, segment := range selectSegments(segments, model.SpeakerRep) {
 		questions := CountQuestions(segment.Text)
-		questionCount += questions.Open + questions.Closed
+		questionCount += questions.Total()
 		openCount += questions.Open
 	}
 	if questionCount == 0 {

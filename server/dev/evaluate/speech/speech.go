@@ -1,0 +1,86 @@
+// Package speech measures the talk ratio that the production Transcriber and
+// scoring yield on recorded calls with reference transcripts.
+package speech
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"math"
+	"os"
+	"path/filepath"
+	"strings"
+
+	"ringside/server/internal/model"
+	"ringside/server/internal/scoring"
+)
+
+// Result compares talk ratios. An error is an absolute difference.
+type Result struct {
+	CallCount          int          `json:"callCount"`
+	MeanTalkRatioError float64      `json:"meanTalkRatioError"`
+	MaxTalkRatioError  float64      `json:"maxTalkRatioError"`
+	Calls              []CallResult `json:"calls"`
+}
+
+// CallResult holds the talk ratios of one call.
+type CallResult struct {
+	Name              string  `json:"name"`
+	ExpectedTalkRatio float64 `json:"expectedTalkRatio"`
+	ActualTalkRatio   float64 `json:"actualTalkRatio"`
+}
+
+// Evaluate reads each NAME.wav of directory (8 kHz, rep then contact) and the
+// reference segments in NAME.json. The reference only gives the expected ratio.
+func Evaluate(ctx context.Context, directory string) (Result, error) {
+	entries, err := os.ReadDir(directory)
+	if err != nil {
+		return Result{}, err
+	}
+	transcriber, stopRecognizer := startTranscriber(directory)
+	defer stopRecognizer()
+
+	var result Result
+	for _, entry := range entries {
+		name, isAudio := strings.CutSuffix(entry.Name(), ".wav")
+		if !isAudio {
+			continue
+		}
+		expected, err := readReference(filepath.Join(directory, name+".json"))
+		if err != nil {
+			return Result{}, err
+		}
+		actual, err := transcriber.TranscribeAudio(ctx, entry.Name())
+		if err != nil {
+			return Result{}, fmt.Errorf("%s: %w", entry.Name(), err)
+		}
+		result.Calls = append(result.Calls, CallResult{
+			Name:              name,
+			ExpectedTalkRatio: scoring.MeasureTalkTime(expected).Ratio(),
+			ActualTalkRatio:   scoring.MeasureTalkTime(actual).Ratio(),
+		})
+	}
+	if result.CallCount = len(result.Calls); result.CallCount == 0 {
+		return Result{}, fmt.Errorf("%s has no .wav files", directory)
+	}
+	for _, call := range result.Calls {
+		ratioError := math.Abs(call.ActualTalkRatio - call.ExpectedTalkRatio)
+		result.MeanTalkRatioError += ratioError / float64(result.CallCount)
+		result.MaxTalkRatioError = max(result.MaxTalkRatioError, ratioError)
+	}
+	return result, nil
+}
+
+func readReference(path string) ([]model.Segment, error) {
+	file, err := os.ReadFile(path)
+	if err != nil {
+		return nil, err
+	}
+	var reference struct {
+		Segments []model.Segment `json:"segments"`
+	}
+	if err := json.Unmarshal(file, &reference); err != nil {
+		return nil, fmt.Errorf("parse %s: %w", path, err)
+	}
+	return reference.Segments, nil
+}

@@ -1,0 +1,77 @@
+package speech
+
+import (
+	"strings"
+
+	"ringside/server/internal/media/vad"
+	"ringside/server/internal/model"
+)
+
+const (
+	// maxSpillMs is how far a recognizer's times commonly reach into the next or
+	// the previous utterance.
+	maxSpillMs = 300
+	// maxCutShift is how many words a cut may move to reach a sentence's end.
+	maxCutShift = 2
+)
+
+// alignSegment fits a recognized segment to the detected utterances. A
+// recognizer's segment includes silence and can span the other speaker's turn,
+// so it becomes one segment for each utterance that it covers, and none when its
+// words were invented in silence.
+func alignSegment(segment model.Segment, utterances []vad.Interval) []model.Segment {
+	overlaps := findOverlaps(segment, utterances)
+	words := strings.Fields(segment.Text)
+	remainingMs := 0
+	for _, overlap := range overlaps {
+		remainingMs += overlap.DurationMs()
+	}
+
+	var aligned []model.Segment
+	for _, overlap := range overlaps {
+		wordCount := len(words)
+		if overlap.DurationMs() < remainingMs {
+			wordCount = findCut(words, (len(words)*overlap.DurationMs()+remainingMs/2)/remainingMs)
+		}
+		if wordCount > 0 {
+			segment.StartMs, segment.EndMs = overlap.StartMs, overlap.EndMs
+			segment.Text = strings.Join(words[:wordCount], " ")
+			aligned = append(aligned, segment)
+		}
+		words, remainingMs = words[wordCount:], remainingMs-overlap.DurationMs()
+	}
+	return aligned
+}
+
+// findOverlaps returns the parts of utterances that lie inside segment. It
+// leaves out the edge of a neighbouring utterance, unless nothing else remains.
+func findOverlaps(segment model.Segment, utterances []vad.Interval) []vad.Interval {
+	var overlaps, edges []vad.Interval
+	for _, utterance := range utterances {
+		overlap := vad.Interval{StartMs: max(utterance.StartMs, segment.StartMs), EndMs: min(utterance.EndMs, segment.EndMs)}
+		switch {
+		case overlap.DurationMs() <= 0:
+		case overlap.DurationMs() <= maxSpillMs && 2*overlap.DurationMs() < utterance.DurationMs():
+			edges = append(edges, overlap)
+		default:
+			overlaps = append(overlaps, overlap)
+		}
+	}
+	if len(overlaps) == 0 {
+		return edges
+	}
+	return overlaps
+}
+
+// findCut returns the number of words before a pause: estimate, moved to the
+// nearest punctuation mark if there is one within maxCutShift words.
+func findCut(words []string, estimate int) int {
+	for shift := range maxCutShift + 1 {
+		for _, cut := range []int{estimate - shift, estimate + shift} {
+			if cut > 0 && cut < len(words) && strings.TrimRight(words[cut-1], ".?!,") != words[cut-1] {
+				return cut
+			}
+		}
+	}
+	return estimate
+}
