@@ -7,6 +7,8 @@ import (
 	"math/rand/v2"
 	"slices"
 	"time"
+
+	"github.com/zaf/g711"
 )
 
 // The audio format of every call: G.711 at 8 kHz, one byte per sample.
@@ -19,6 +21,7 @@ const (
 	MaxPacketSize = 1500
 
 	sampleDuration = time.Second / SampleRate
+	silentSample   = 0xFF
 )
 
 // Frame is the µ-law audio of one RTP packet. A function that receives a Frame
@@ -56,6 +59,27 @@ func Sleep(ctx context.Context, duration time.Duration) error {
 	case <-time.After(duration):
 	}
 	return ctx.Err()
+}
+
+// AppendSilence appends sampleCount samples of µ-law silence to audio.
+func AppendSilence(audio []byte, sampleCount int) []byte {
+	for range sampleCount {
+		audio = append(audio, silentSample)
+	}
+	return audio
+}
+
+// AppendDecoded appends the linear samples of µ-law audio to samples.
+func AppendDecoded(samples []int16, audio []byte) []int16 {
+	samples = slices.Grow(samples, len(audio))
+	for _, sample := range audio {
+		samples = append(samples, g711.DecodeUlawFrame(sample))
+	}
+	return samples
+}
+
+func countMilliseconds(sampleCount int) int {
+	return sampleCount * 1000 / SampleRate
 }
 
 func countSamples(duration time.Duration) int {

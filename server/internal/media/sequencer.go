@@ -18,7 +18,9 @@ type Sequencer struct {
 	// newest is the outgoing header with the highest sequence number.
 	newest            rtp.Header
 	newestSampleCount int
-	newestSentAt      time.Time
+	// newestSentAt is when the timestamp of newest was first sent. The packets of
+	// a DTMF event share one timestamp.
+	newestSentAt time.Time
 
 	sourceSSRC      uint32
 	sequenceOffset  uint16
@@ -53,7 +55,10 @@ func (s *Sequencer) BuildHeader(frame Frame, now time.Time) (rtp.Header, bool) {
 	header.SequenceNumber = frame.SequenceNumber + s.sequenceOffset
 	header.Timestamp = frame.Timestamp + s.timestampOffset
 	if step > 0 {
-		s.newest, s.newestSampleCount, s.newestSentAt = header, len(frame.Payload), now
+		if isNewSource || header.Timestamp != s.newest.Timestamp {
+			s.newestSentAt = now
+		}
+		s.newest, s.newestSampleCount = header, len(frame.Payload)
 		s.sourceSpan += step
 	}
 	return header, -step <= s.sourceSpan
