@@ -30,7 +30,6 @@ linters:
           files:
             [
               "**/internal/**",
-              "!**/internal/config/**",
               "!**/internal/provider/**",
               "!$test",
             ]
