@@ -30,16 +30,9 @@ type AnalysisRequest struct {
 	Company     string
 	// Segments is the whole transcript so far. Every SegmentIndex refers to it.
 	Segments []model.Segment
-	// Windows are the earlier results of AnalyseWindow, in order.
+	// Windows are the earlier results of AnalyseWindow, in order. Each includes
+	// the ones before it, so the last is enough.
 	Windows []WindowAnalysis
-}
-
-// GetWindowEndIndex returns the index of the first segment that Windows leave out.
-func (r AnalysisRequest) GetWindowEndIndex() int {
-	if len(r.Windows) == 0 {
-		return 0
-	}
-	return r.Windows[len(r.Windows)-1].EndIndex
 }
 
 // CitedText is a remark and the segment that is its evidence.
@@ -81,8 +74,8 @@ type Findings struct {
 	CommitmentLanguage int              `json:"commitmentLanguage"`
 }
 
-// WindowAnalysis holds the findings from the previous window's EndIndex up to,
-// and not including, its own. It is stored as JSON until the call is analysed.
+// WindowAnalysis holds the findings from the start of the call up to, and not
+// including, EndIndex. It is stored as JSON until the call is analysed.
 type WindowAnalysis struct {
 	Findings
 	EndIndex int `json:"endIndex"`
@@ -140,9 +133,9 @@ type Answer struct {
 	SuggestedQuestions []string
 }
 
-// DiscRequest holds the transcripts of a contact's calls, newest first.
+// DiscRequest holds the transcripts of a contact's calls, newest first. It has
+// no name, which would invite guesses about the contact's origin.
 type DiscRequest struct {
-	ContactName string
 	Transcripts [][]model.Segment
 }
 

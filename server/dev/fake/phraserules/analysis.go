@@ -17,7 +17,7 @@ var (
 	hedgePattern = compilePhrases(`maybe`, `sometime`, `no pressure`, `i guess`, `let me know`, `if you want`)
 )
 
-// call is a stretch of a transcript and what the rules found in it.
+// call is a transcript and what the rules found in it.
 type call struct {
 	commitments
 	request     provider.AnalysisRequest
@@ -29,8 +29,8 @@ type call struct {
 	coverage    []provider.CitedElement
 }
 
-func readCall(request provider.AnalysisRequest, startIndex int) call {
-	sentences := splitSentences(request.Segments, startIndex)
+func readCall(request provider.AnalysisRequest) call {
+	sentences := splitSentences(request.Segments)
 	return call{
 		commitments: findCommitments(sentences),
 		request:     request,
@@ -43,15 +43,14 @@ func readCall(request provider.AnalysisRequest, startIndex int) call {
 	}
 }
 
-// AnalyseWindow returns the findings in the segments that follow request.Windows.
+// AnalyseWindow returns the findings in request.Segments.
 func AnalyseWindow(request provider.AnalysisRequest) provider.WindowAnalysis {
-	findings := readCall(request, request.GetWindowEndIndex()).collectFindings()
-	return provider.WindowAnalysis{Findings: findings, EndIndex: len(request.Segments)}
+	return provider.WindowAnalysis{Findings: readCall(request).collectFindings(), EndIndex: len(request.Segments)}
 }
 
 // AnalyseCall reads all of request.Segments, since rules have no context limit.
 func AnalyseCall(request provider.AnalysisRequest) provider.CallAnalysis {
-	c := readCall(request, 0)
+	c := readCall(request)
 	return provider.CallAnalysis{Findings: c.collectFindings(), Focus: c.chooseFocus(), FollowUpDraft: c.draftFollowUp()}
 }
 

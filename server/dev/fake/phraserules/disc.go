@@ -37,7 +37,7 @@ var discPhrases = map[model.DiscType][]string{
 func EstimateDisc(request provider.DiscRequest) provider.DiscEstimate {
 	var sentences []sentence
 	for _, transcript := range request.Transcripts {
-		sentences = append(sentences, splitSentences(transcript, 0)...)
+		sentences = append(sentences, splitSentences(transcript)...)
 	}
 	weights := map[model.DiscType]int{}
 	primaryType := model.DiscDominance

@@ -33,12 +33,11 @@ func splitText(text string) []string {
 	return texts
 }
 
-// splitSentences returns the sentences of segments from startIndex on.
-func splitSentences(segments []model.Segment, startIndex int) []sentence {
+func splitSentences(segments []model.Segment) []sentence {
 	var sentences []sentence
-	for index := startIndex; index < len(segments); index++ {
-		for _, text := range splitText(segments[index].Text) {
-			sentences = append(sentences, sentence{segmentIndex: index, speaker: segments[index].Speaker, text: text})
+	for index, segment := range segments {
+		for _, text := range splitText(segment.Text) {
+			sentences = append(sentences, sentence{segmentIndex: index, speaker: segment.Speaker, text: text})
 		}
 	}
 	return sentences
