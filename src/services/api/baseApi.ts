@@ -1,6 +1,25 @@
-import { createApi, fetchBaseQuery } from "@reduxjs/toolkit/query/react"
+import { createApi } from "@reduxjs/toolkit/query/react"
+import { baseQuery } from "./baseQuery"
 
-export const baseApi = createApi({
-  baseQuery: fetchBaseQuery(),
-  endpoints: () => ({}),
-})
+export const tagTypes = [
+  "AuthSession",
+  "BlockedNumber",
+  "Brief",
+  "Call",
+  "CallList",
+  "CoachThread",
+  "CoachThreadList",
+  "Contact",
+  "ContactList",
+  "DiscProfile",
+  "Insights",
+  "SharedInsight",
+  "Team",
+  "User",
+] as const
+
+export type TagType = (typeof tagTypes)[number]
+export type Tag = TagType | { type: TagType; id: string | undefined }
+
+/** The API without endpoints. The generated file injects them. */
+export const baseApi = createApi({ baseQuery, tagTypes, endpoints: () => ({}) })

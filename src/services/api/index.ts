@@ -1,2 +1,5 @@
 export * from "./endpoints.generated"
+export * from "./fileEndpoints"
+export * from "./pagedEndpoints"
 export { limits } from "./limits.generated"
+export { taggedApi as api } from "./tags"

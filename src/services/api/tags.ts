@@ -1,0 +1,136 @@
+import type { Tag } from "./baseApi"
+import { generatedApi } from "./endpoints.generated"
+
+/** The data that is computed from a user's calls. */
+export const callSummaryTags: Tag[] = [
+  "CallList",
+  "Brief",
+  "Contact",
+  "ContactList",
+  "DiscProfile",
+  "Insights",
+]
+
+export const callDeletionTags: Tag[] = [
+  ...callSummaryTags,
+  "CoachThread",
+  "CoachThreadList",
+  "SharedInsight",
+]
+
+/** Calls are included because they show their contact's name. */
+export const contactTags: Tag[] = [
+  "Contact",
+  "ContactList",
+  "BlockedNumber",
+  "Call",
+  "CallList",
+]
+
+export const teamTags: Tag[] = ["Team", "SharedInsight", "User"]
+
+export const getCallTag = (id?: string): Tag => ({ type: "Call", id })
+
+type CallArgument = { callId: string }
+type ContactArgument = { contactId: string }
+type ThreadArgument = { threadId: string }
+
+function provideTags<Argument>(getTags: (argument: Argument) => Tag[]) {
+  return {
+    providesTags: (_data: unknown, _error: unknown, argument: Argument) =>
+      getTags(argument),
+  }
+}
+
+/** A refused mutation changes nothing, so it invalidates nothing. */
+export function invalidateOnSuccess<Argument>(
+  getTags: (argument: Argument) => Tag[]
+) {
+  return {
+    invalidatesTags: (_data: unknown, error: unknown, argument: Argument) =>
+      error ? [] : getTags(argument),
+  }
+}
+
+const providesCall = provideTags(({ callId }: CallArgument) => [
+  getCallTag(callId),
+])
+const changesCall = invalidateOnSuccess(({ callId }: CallArgument) => [
+  getCallTag(callId),
+  ...callSummaryTags,
+])
+const changesContacts = invalidateOnSuccess(() => contactTags)
+const changesTeam = invalidateOnSuccess(() => teamTags)
+const changesUser = invalidateOnSuccess(() => ["User"])
+const changesSessions = invalidateOnSuccess(() => ["AuthSession"])
+const changesFeed = invalidateOnSuccess(() => ["SharedInsight"])
+
+export const taggedApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    getUser: { providesTags: ["User"] },
+    updateUser: changesUser,
+    verifyEmail: changesUser,
+    listAuthSessions: { providesTags: ["AuthSession"] },
+    revokeAuthSession: changesSessions,
+    changePassword: changesSessions,
+
+    listContacts: { providesTags: ["ContactList"] },
+    getContact: { providesTags: ["Contact"] },
+    createContact: changesContacts,
+    updateContact: changesContacts,
+    deleteContact: invalidateOnSuccess(() => [
+      "ContactList",
+      "Call",
+      "CallList",
+    ]),
+    listBlockedNumbers: { providesTags: ["BlockedNumber"] },
+    blockNumber: changesContacts,
+    unblockNumber: changesContacts,
+    getDiscProfile: provideTags(({ contactId }: ContactArgument) => [
+      { type: "DiscProfile", id: contactId },
+    ]),
+    getBrief: { providesTags: ["Brief"] },
+
+    listCalls: { providesTags: ["CallList"] },
+    searchCalls: { providesTags: ["CallList"] },
+    listRecentObjections: { providesTags: ["CallList"] },
+    getCall: providesCall,
+    getTranscript: providesCall,
+    startCall: invalidateOnSuccess(() => callSummaryTags),
+    hangUpCall: changesCall,
+    setCallOutcome: changesCall,
+    setCallContact: changesCall,
+    updateNextStep: changesCall,
+    retryAnalysis: changesCall,
+    deleteCall: invalidateOnSuccess(() => callDeletionTags),
+
+    listCoachThreads: { providesTags: ["CoachThreadList"] },
+    getCoachThread: provideTags(({ threadId }: ThreadArgument) => [
+      { type: "CoachThread", id: threadId },
+    ]),
+    askCoach: invalidateOnSuccess(({ threadId }: ThreadArgument) => [
+      { type: "CoachThread", id: threadId },
+      "CoachThreadList",
+    ]),
+    deleteCoachThread: invalidateOnSuccess(() => ["CoachThreadList"]),
+
+    getInsights: { providesTags: ["Insights"] },
+    getMemberTrends: { providesTags: ["Insights", "Team"] },
+    getTeamBenchmarks: { providesTags: ["Insights", "Team"] },
+    getTeam: { providesTags: ["Team"] },
+    listInvites: { providesTags: ["Team"] },
+    createTeam: changesTeam,
+    renameTeam: changesTeam,
+    dissolveTeam: changesUser,
+    joinTeam: changesTeam,
+    leaveTeam: changesUser,
+    setMemberRole: changesTeam,
+    removeMember: changesTeam,
+    createInvites: changesTeam,
+    resendInvite: changesTeam,
+    revokeInvite: changesTeam,
+    listSharedInsights: { providesTags: ["SharedInsight"] },
+    shareInsight: changesFeed,
+    deleteSharedInsight: changesFeed,
+  },
+})

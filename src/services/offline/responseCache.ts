@@ -1,0 +1,92 @@
+import type { KeyValueStorage } from "services/device/storage"
+
+export type ResponseCache = ReturnType<typeof createResponseCache>
+
+/** The key and the text length of each entry, least recently written first. */
+type CacheIndex = Map<string, number>
+
+const indexKey = "index"
+const defaultLimits = { maxEntryCount: 500, maxTotalLength: 6_000_000 }
+
+/**
+ * A bounded cache of JSON values that evicts the oldest. Entries are read
+ * on demand, so the cache adds nothing to the app's start-up.
+ */
+export function createResponseCache(
+  openStorage: () => KeyValueStorage,
+  { maxEntryCount, maxTotalLength } = defaultLimits
+) {
+  let loaded: { storage: KeyValueStorage; index: CacheIndex } | undefined
+
+  function load() {
+    if (!loaded) {
+      const storage = openStorage()
+      const index = new Map(JSON.parse(storage.getString(indexKey) ?? "[]"))
+      loaded = { storage, index: index as CacheIndex }
+    }
+    return loaded
+  }
+
+  function saveIndex() {
+    const { storage, index } = load()
+    storage.set(indexKey, JSON.stringify([...index]))
+  }
+
+  function readEntry(key: string): unknown {
+    const text = load().storage.getString(key)
+    return text === undefined ? undefined : JSON.parse(text)
+  }
+
+  function removeEntry(key: string) {
+    const { storage, index } = load()
+    storage.remove(key)
+    index.delete(key)
+    saveIndex()
+  }
+
+  function evictEntries() {
+    const { index } = load()
+    let totalLength = [...index.values()].reduce((sum, n) => sum + n, 0)
+    for (const [key, length] of index) {
+      if (index.size <= maxEntryCount && totalLength <= maxTotalLength) {
+        return
+      }
+      totalLength -= length
+      removeEntry(key)
+    }
+  }
+
+  function writeEntry(key: string, value: unknown) {
+    const { storage, index } = load()
+    const text = JSON.stringify(value)
+    index.delete(key)
+    index.set(key, text.length)
+    saveIndex()
+    storage.set(key, text)
+    evictEntries()
+  }
+
+  /** Returns the keys, least recently written first. */
+  const listKeys = () => [...load().index.keys()]
+
+  const findKeysMentioning = (text: string) =>
+    listKeys().filter(
+      (key) =>
+        key.includes(text) || load().storage.getString(key)?.includes(text)
+    )
+
+  function clearEntries() {
+    const { storage, index } = load()
+    storage.clearAll()
+    index.clear()
+  }
+
+  return {
+    readEntry,
+    writeEntry,
+    removeEntry,
+    listKeys,
+    findKeysMentioning,
+    clearEntries,
+  }
+}

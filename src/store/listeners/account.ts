@@ -1,0 +1,29 @@
+import { isAnyOf } from "@reduxjs/toolkit"
+import { api, exportFileName, type User } from "services/api"
+import { sessionExpired, signedOut, userUpdated } from "../auth"
+import type { StartListening } from "../createAppStore"
+
+export function listenToAccount(startListening: StartListening) {
+  const { getUser, updateUser, verifyEmail } = api.endpoints
+
+  startListening({
+    matcher: isAnyOf(
+      getUser.matchFulfilled,
+      updateUser.matchFulfilled,
+      verifyEmail.matchFulfilled
+    ),
+    effect({ payload }, { dispatch }) {
+      dispatch(userUpdated(payload as User))
+    },
+  })
+
+  // Nothing that one account loaded may remain for the next.
+  startListening({
+    matcher: isAnyOf(signedOut, sessionExpired),
+    async effect(_, { dispatch, extra }) {
+      extra.responseCache.clearEntries()
+      dispatch(api.util.resetApiState())
+      await extra.services.files.deleteDownload(exportFileName)
+    },
+  })
+}

@@ -1,0 +1,38 @@
+import i18next from "i18next"
+import { api } from "services/api"
+import { getStaleTags } from "services/events/eventTags"
+import { selectActiveCallId } from "../activeCall"
+import { eventReceived } from "../connection"
+import type { StartListening } from "../createAppStore"
+
+export function listenToEvents(startListening: StartListening) {
+  startListening({
+    actionCreator: eventReceived,
+    effect({ payload: event }, { dispatch }) {
+      const staleTags = getStaleTags(event)
+      if (staleTags.length > 0) {
+        dispatch(api.util.invalidateTags(staleTags))
+      }
+    },
+  })
+
+  startListening({
+    actionCreator: eventReceived,
+    async effect({ payload: { type, callId } }, { extra, getState, condition }) {
+      if (type !== "call_ready" || !callId) {
+        return
+      }
+      // A notification would sound in the rep's ear during the next call.
+      if (selectActiveCallId(getState())) {
+        await condition((_, state) => !selectActiveCallId(state))
+      }
+      // The lock screen shows this text, so it names no contact.
+      await extra.services.notifications.showFeedbackNotification({
+        callId,
+        title: i18next.t("activeCall:feedbackNotification.title"),
+        body: i18next.t("activeCall:feedbackNotification.body"),
+        channelName: i18next.t("activeCall:feedbackNotification.channel"),
+      })
+    },
+  })
+}
