@@ -1,0 +1,22 @@
+// The entry point of the browser preview.
+import { createRoot } from "react-dom/client"
+import { App } from "App"
+import { createPreviewServices } from "./createPreviewServices"
+
+// Phones get the fonts from their native projects, by PostScript name.
+const fontUrls = import.meta.glob<string>("../src/assets/fonts/*.ttf", {
+  eager: true,
+  query: "?url",
+  import: "default",
+})
+
+async function loadFont([path, url]: [string, string]) {
+  const postScriptName = path.replace(/^.*\/|\.ttf$/g, "")
+  document.fonts.add(await new FontFace(postScriptName, `url(${url})`).load())
+}
+
+await Promise.all(Object.entries(fontUrls).map(loadFont))
+
+createRoot(document.getElementById("root")!).render(
+  <App services={createPreviewServices(import.meta.env.API_URL)} />
+)

@@ -1,0 +1,179 @@
+import { addListener, isAnyOf } from "@reduxjs/toolkit"
+import { api, type Call } from "services/api"
+import { getCallTag } from "services/api/tags"
+import type { Services } from "services/device/services"
+import { createEmitter } from "services/device/subscription"
+import {
+  callClosed,
+  callControlsChanged,
+  callRequested,
+  callStarted,
+  callUpdated,
+  selectCallSession,
+  selectIsCallStarting,
+  type CallTarget,
+} from "store/activeCall"
+import { sessionExpired, signedOut } from "store/auth"
+import type { AppStore } from "store/createAppStore"
+import { createCallRequests } from "./callRequests"
+import { openMediaLink, type MediaLink } from "./mediaLink"
+import { watchCall } from "./watchCall"
+
+/**
+ * Runs the call in progress. It lives outside React, so that no screen, render
+ * error or unmount can drop the call. Screens read its state from the store.
+ */
+export class CallController {
+  private readonly requests
+  private readonly endedCalls = createEmitter<string>()
+  private mediaLink?: MediaLink
+  private stopWatching?: () => void
+  private pendingDigits: Promise<unknown> = Promise.resolve()
+
+  /** Reports the ID of each call that ends, whichever side ended it. */
+  readonly subscribeToEnd = this.endedCalls.subscribe
+
+  constructor(
+    private readonly store: AppStore,
+    private readonly services: Services
+  ) {
+    this.requests = createCallRequests(store.dispatch)
+    store.dispatch(
+      addListener({
+        matcher: isAnyOf(signedOut, sessionExpired),
+        effect: () => this.releaseCall(),
+      })
+    )
+  }
+
+  private get session() {
+    return selectCallSession(this.store.getState())
+  }
+
+  private get isBusy() {
+    return !!this.session || selectIsCallStarting(this.store.getState())
+  }
+
+  /**
+   * Resolves to the new call, which can have failed already, or to undefined
+   * if a call is in progress. Rejects with the ApiError of a refusal.
+   */
+  async startCall({ phoneE164, extension, contact }: CallTarget) {
+    if (this.isBusy) {
+      return undefined
+    }
+    const id = this.services.ids.createId()
+    return this.connect(id, async (mediaLink) => {
+      const { call, answerSdp } = await this.requests.startCall({
+        id,
+        phoneE164,
+        extension,
+        contactId: contact?.id,
+        offerSdp: await mediaLink.createOffer(),
+      })
+      return { call, answerSdp }
+    })
+  }
+
+  /** Reconnects to a call that this phone left when the app was closed. */
+  async resumeCall(call: Call) {
+    if (this.isBusy) {
+      return undefined
+    }
+    return this.connect(call.id, async (mediaLink) => {
+      const offerSdp = await mediaLink.createOffer()
+      return { call, answerSdp: await this.requests.restartMedia(call.id, offerSdp) }
+    })
+  }
+
+  /** Closes the microphone at once, even if the server cannot be reached. */
+  hangUp() {
+    const callId = this.session?.call.id
+    if (callId) {
+      void this.requests.hangUpCall(callId)
+      this.finishCall(callId)
+    }
+  }
+
+  setMuted(isMuted: boolean) {
+    this.store.dispatch(callControlsChanged({ isMuted }))
+  }
+
+  setSpeakerOn(isSpeakerOn: boolean) {
+    this.store.dispatch(callControlsChanged({ isSpeakerOn }))
+  }
+
+  /** Sends DTMF digits after the earlier ones, so that none overtakes. */
+  sendDigits(digits: string) {
+    const callId = this.session?.call.id
+    const send = () => callId && this.requests.sendDigits(callId, digits)
+    this.pendingDigits = this.pendingDigits.then(send, send)
+    return this.pendingDigits
+  }
+
+  /** Reads the call from the server. A failure leaves the state as it is. */
+  async refreshCall() {
+    const callId = this.session?.call.id
+    const call = await this.requests.fetchActiveCall().catch(() => null)
+    if (call === null || !callId || callId !== this.session?.call.id) {
+      return
+    }
+    if (call?.id === callId) {
+      this.store.dispatch(callUpdated(call))
+    } else {
+      this.store.dispatch(api.util.invalidateTags([getCallTag(callId), "CallList"]))
+      this.finishCall(callId)
+    }
+  }
+
+  private async connect(
+    callId: string,
+    negotiate: (link: MediaLink) => Promise<{ call: Call; answerSdp?: string }>
+  ): Promise<Call> {
+    const { dispatch } = this.store
+    dispatch(callRequested())
+    try {
+      const mediaLink = await openMediaLink({
+        webRtc: this.services.webRtc,
+        exchangeOffer: (sdp) => this.requests.restartMedia(callId, sdp),
+        onStateChange: (mediaState) =>
+          dispatch(callControlsChanged({ mediaState })),
+      })
+      this.mediaLink = mediaLink
+      const { call, answerSdp } = await negotiate(mediaLink)
+      if (!answerSdp) {
+        this.releaseCall()
+        return call
+      }
+      dispatch(callStarted(call))
+      this.stopWatching = watchCall({
+        store: this.store,
+        services: this.services,
+        mediaLink,
+        refreshCall: () => this.refreshCall(),
+        hangUp: () => this.hangUp(),
+      })
+      await mediaLink.acceptAnswer(answerSdp)
+      return call
+    } catch (error) {
+      if (this.session) {
+        void this.requests.hangUpCall(callId)
+      }
+      this.releaseCall()
+      throw error
+    }
+  }
+
+  private finishCall(callId: string) {
+    this.releaseCall()
+    this.endedCalls.emit(callId)
+  }
+
+  private releaseCall() {
+    this.stopWatching?.()
+    this.stopWatching = undefined
+    this.mediaLink?.close()
+    this.mediaLink = undefined
+    this.store.dispatch(callClosed())
+  }
+}

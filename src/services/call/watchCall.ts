@@ -1,0 +1,111 @@
+import { addListener } from "@reduxjs/toolkit"
+import i18next from "i18next"
+import type { Services } from "services/device/services"
+import {
+  callControlsChanged,
+  selectCallSession,
+  type CallSession,
+} from "store/activeCall"
+import { eventReceived, selectNetworkType } from "store/connection"
+import type { AppStore, RootState } from "store/createAppStore"
+import type { MediaLink } from "./mediaLink"
+import { getRecordingStatus } from "./recordingStatus"
+
+type WatchOptions = {
+  store: AppStore
+  services: Services
+  mediaLink: MediaLink
+  refreshCall(): void
+  hangUp(): void
+}
+
+// The WebSocket can drop an event, and closes with the app's views.
+const pollIntervalMs = 3_000
+
+/** Calls `onChange` each time the selected value changes from `initialValue`. */
+function observeValue<Value>(
+  store: AppStore,
+  selectValue: (session: CallSession, state: RootState) => Value,
+  initialValue: Value,
+  onChange: (value: Value) => void
+) {
+  let previousValue = initialValue
+  function compareValue() {
+    const state = store.getState()
+    const session = selectCallSession(state)
+    const value = session ? selectValue(session, state) : previousValue
+    if (value !== previousValue) {
+      previousValue = value
+      onChange(value)
+    }
+  }
+  compareValue()
+  return store.subscribe(compareValue)
+}
+
+const selectIsRinging = ({ call }: CallSession) =>
+  call.state === "dialing" && call.ringingAt !== undefined
+
+/** The rep's side of a cellular call must not reach the contact. */
+const selectIsSilenced = (session: CallSession) =>
+  session.isMuted || session.isInterrupted
+
+const selectRecordingText = ({ call }: CallSession) =>
+  i18next.t(`activeCall:recording.${getRecordingStatus(call)}`)
+
+/**
+ * Keeps the device in step with the call's state, and that state in step with
+ * the server. Returns the function that undoes it all.
+ */
+export function watchCall(options: WatchOptions): () => void {
+  const { store, mediaLink, refreshCall, hangUp } = options
+  const { callAudio, ongoingCall } = options.services
+
+  function showNotification(body: string) {
+    void ongoingCall.showNotification({
+      title: i18next.t("activeCall:ongoingNotification.title"),
+      body,
+      hangUpLabel: i18next.t("activeCall:hangUp"),
+      channelName: i18next.t("activeCall:ongoingNotification.channel"),
+    })
+  }
+
+  callAudio.startSession()
+  const pollTimer = setInterval(refreshCall, pollIntervalMs)
+  const subscriptions = [
+    observeValue(store, selectRecordingText, "", showNotification),
+    observeValue(store, selectIsSilenced, false, mediaLink.setMuted),
+    observeValue(store, (session) => session.isSpeakerOn, false, callAudio.setSpeakerOn),
+    observeValue(store, selectIsRinging, false, (isRinging) =>
+      isRinging ? callAudio.startRingback() : callAudio.stopRingback()
+    ),
+    observeValue(
+      store,
+      (_, state) => selectNetworkType(state),
+      selectNetworkType(store.getState()),
+      () => mediaLink.restartIce()
+    ),
+    callAudio.subscribeToInterruptions((isInterrupted) =>
+      store.dispatch(callControlsChanged({ isInterrupted }))
+    ),
+    ongoingCall.subscribeToHangUp(hangUp),
+    store.dispatch(
+      addListener({
+        actionCreator: eventReceived,
+        effect({ payload: { type } }) {
+          if (["connected", "call_updated", "call_deleted"].includes(type)) {
+            refreshCall()
+          }
+        },
+      })
+    ),
+  ]
+
+  return () => {
+    clearInterval(pollTimer)
+    subscriptions.forEach((unsubscribe) => unsubscribe())
+    callAudio.stopRingback()
+    callAudio.stopSession()
+    void ongoingCall.stopService()
+  }
+}
