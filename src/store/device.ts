@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { MicrophoneStatus } from "services/device/microphone"
+import { callClosed, callStarted } from "./activeCall"
 
 type DeviceState = {
   /** Random, and generated on the first launch. */
   installationId: string
   microphoneStatus: MicrophoneStatus
+  /** Outlives the process, so that the next launch can return to the call. */
+  unfinishedCallId?: string
 }
 
 const initialState: DeviceState = {
@@ -27,7 +30,16 @@ export const deviceSlice = createSlice({
       }
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(callStarted, (state, { payload: call }) => {
+        state.unfinishedCallId = call.id
+      })
+      .addCase(callClosed, (state) => {
+        state.unfinishedCallId = undefined
+      }),
   selectors: {
+    selectUnfinishedCallId: (state) => state.unfinishedCallId,
     selectInstallationId: (state) => state.installationId,
     selectMicrophoneStatus: (state) => state.microphoneStatus,
   },
@@ -35,5 +47,5 @@ export const deviceSlice = createSlice({
 
 export const { appLaunched, microphoneChecked } = deviceSlice.actions
 
-export const { selectInstallationId, selectMicrophoneStatus } =
+export const { selectInstallationId, selectMicrophoneStatus, selectUnfinishedCallId } =
   deviceSlice.selectors

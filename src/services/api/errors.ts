@@ -1,4 +1,4 @@
-import i18next from "i18next"
+import { i18n } from "locales"
 import type { Error as ErrorBody, ErrorCode } from "./endpoints.generated"
 
 /** The failures that the app detects by itself. */
@@ -35,7 +35,7 @@ export function isTransientError(error: ApiError): boolean {
 export function getErrorText(error: unknown): string {
   const { code, limit, line } = toApiError(error)
   const detail = limit ?? line
-  return i18next.t([`errors:${code}`, "errors:internal"], {
+  return i18n.t([`errors.${code}`, "errors.internal"], {
     context: detail === undefined ? undefined : "detailed",
     limit,
     line,

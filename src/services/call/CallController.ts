@@ -2,7 +2,6 @@ import { addListener, isAnyOf } from "@reduxjs/toolkit"
 import { api, type Call } from "services/api"
 import { getCallTag } from "services/api/tags"
 import type { Services } from "services/device/services"
-import { createEmitter } from "services/device/subscription"
 import {
   callClosed,
   callControlsChanged,
@@ -15,6 +14,7 @@ import {
 } from "store/activeCall"
 import { sessionExpired, signedOut } from "store/auth"
 import type { AppStore } from "store/createAppStore"
+import { selectUnfinishedCallId } from "store/device"
 import { createCallRequests } from "./callRequests"
 import { openMediaLink, type MediaLink } from "./mediaLink"
 import { watchCall } from "./watchCall"
@@ -25,13 +25,9 @@ import { watchCall } from "./watchCall"
  */
 export class CallController {
   private readonly requests
-  private readonly endedCalls = createEmitter<string>()
   private mediaLink?: MediaLink
   private stopWatching?: () => void
   private pendingDigits: Promise<unknown> = Promise.resolve()
-
-  /** Reports the ID of each call that ends, whichever side ended it. */
-  readonly subscribeToEnd = this.endedCalls.subscribe
 
   constructor(
     private readonly store: AppStore,
@@ -63,24 +59,35 @@ export class CallController {
       return undefined
     }
     const id = this.services.ids.createId()
-    return this.connect(id, async (mediaLink) => {
-      const { call, answerSdp } = await this.requests.startCall({
+    return this.connect(id, async (mediaLink) =>
+      this.requests.startCall({
         id,
         phoneE164,
         extension,
         contactId: contact?.id,
         offerSdp: await mediaLink.createOffer(),
       })
-      return { call, answerSdp }
-    })
+    )
   }
 
-  /** Reconnects to a call that this phone left when the app was closed. */
-  async resumeCall(call: Call) {
-    if (this.isBusy) {
-      return undefined
+  /**
+   * Reconnects to the call that was in progress when the app was closed. A
+   * call that another phone placed is left alone.
+   */
+  async resumeCall() {
+    const callId = selectUnfinishedCallId(this.store.getState())
+    if (!callId || this.isBusy) {
+      return
     }
-    return this.connect(call.id, async (mediaLink) => {
+    const call = await this.requests.fetchActiveCall()
+    if (this.isBusy) {
+      return
+    }
+    if (call?.id !== callId) {
+      this.releaseCall()
+      return
+    }
+    await this.connect(call.id, async (mediaLink) => {
       const offerSdp = await mediaLink.createOffer()
       return { call, answerSdp: await this.requests.restartMedia(call.id, offerSdp) }
     })
@@ -91,7 +98,7 @@ export class CallController {
     const callId = this.session?.call.id
     if (callId) {
       void this.requests.hangUpCall(callId)
-      this.finishCall(callId)
+      this.releaseCall()
     }
   }
 
@@ -122,7 +129,7 @@ export class CallController {
       this.store.dispatch(callUpdated(call))
     } else {
       this.store.dispatch(api.util.invalidateTags([getCallTag(callId), "CallList"]))
-      this.finishCall(callId)
+      this.releaseCall()
     }
   }
 
@@ -162,11 +169,6 @@ export class CallController {
       this.releaseCall()
       throw error
     }
-  }
-
-  private finishCall(callId: string) {
-    this.releaseCall()
-    this.endedCalls.emit(callId)
   }
 
   private releaseCall() {

@@ -1,5 +1,5 @@
 import { addListener } from "@reduxjs/toolkit"
-import i18next from "i18next"
+import { i18n } from "locales"
 import type { Services } from "services/device/services"
 import {
   callControlsChanged,
@@ -51,7 +51,7 @@ const selectIsSilenced = (session: CallSession) =>
   session.isMuted || session.isInterrupted
 
 const selectRecordingText = ({ call }: CallSession) =>
-  i18next.t(`activeCall:recording.${getRecordingStatus(call)}`)
+  i18n.t(`activeCall.recording.${getRecordingStatus(call)}`)
 
 /**
  * Keeps the device in step with the call's state, and that state in step with
@@ -63,10 +63,10 @@ export function watchCall(options: WatchOptions): () => void {
 
   function showNotification(body: string) {
     void ongoingCall.showNotification({
-      title: i18next.t("activeCall:ongoingNotification.title"),
+      title: i18n.t("activeCall.ongoingNotification.title"),
       body,
-      hangUpLabel: i18next.t("activeCall:hangUp"),
-      channelName: i18next.t("activeCall:ongoingNotification.channel"),
+      hangUpLabel: i18n.t("activeCall.hangUp"),
+      channelName: i18n.t("activeCall.ongoingNotification.channel"),
     })
   }
 

@@ -1,4 +1,4 @@
-import i18next from "i18next"
+import { i18n } from "locales"
 import { api } from "services/api"
 import { getStaleTags } from "services/events/eventTags"
 import { selectActiveCallId } from "../activeCall"
@@ -29,9 +29,9 @@ export function listenToEvents(startListening: StartListening) {
       // The lock screen shows this text, so it names no contact.
       await extra.services.notifications.showFeedbackNotification({
         callId,
-        title: i18next.t("activeCall:feedbackNotification.title"),
-        body: i18next.t("activeCall:feedbackNotification.body"),
-        channelName: i18next.t("activeCall:feedbackNotification.channel"),
+        title: i18n.t("activeCall.feedbackNotification.title"),
+        body: i18n.t("activeCall.feedbackNotification.body"),
+        channelName: i18n.t("activeCall.feedbackNotification.channel"),
       })
     },
   })

@@ -1,0 +1,28 @@
+import "locales"
+import { useEffect, useState } from "react"
+
+import { AppProviders } from "components/AppProviders/AppProviders"
+import { ErrorBoundary } from "components/ErrorBoundary/ErrorBoundary"
+import { RootNavigator } from "navigation/RootNavigator"
+import { RecoveryScreen } from "screens/RecoveryScreen/RecoveryScreen"
+import type { Services } from "services/device/services"
+
+import { loadRuntime, type Runtime } from "./runtime"
+
+export function App({ services }: { services: Services }) {
+  const [runtime, setRuntime] = useState<Runtime>()
+  useEffect(() => {
+    void loadRuntime(services).then(setRuntime)
+  }, [services])
+
+  if (!runtime) {
+    return null
+  }
+  return (
+    <AppProviders runtime={runtime}>
+      <ErrorBoundary Fallback={RecoveryScreen}>
+        <RootNavigator />
+      </ErrorBoundary>
+    </AppProviders>
+  )
+}
