@@ -2,6 +2,7 @@ import type { SocialLogin } from "services/device/socialLogin"
 
 /** Asks the development server's fake issuer for an identity token. */
 export const previewSocialLogin: SocialLogin = {
+  isSupported: () => true,
   async authorize({ issuer, clientId }) {
     const nonce = crypto.randomUUID()
     const response = await fetch(`${issuer}/token`, {

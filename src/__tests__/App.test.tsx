@@ -1,7 +1,11 @@
 import { act, screen } from "@testing-library/react-native"
 
 import { buildUser } from "test/support/fixtures"
-import { advanceTime, getCurrentRoute, renderApp } from "test/support/renderScreen"
+import {
+  advanceTime,
+  getCurrentRoute,
+  renderApp,
+} from "test/support/renderScreen"
 
 test("App starts on sign-in when no user is stored", async () => {
   await renderApp({ user: null })

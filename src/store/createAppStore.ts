@@ -80,7 +80,9 @@ export async function createAppStore(services: Services) {
   await new Promise<void>((resolve) => persistStore(store, null, resolve))
 
   const checkMicrophone = async () =>
-    store.dispatch(microphoneChecked(await services.microphone.checkPermission()))
+    store.dispatch(
+      microphoneChecked(await services.microphone.checkPermission())
+    )
 
   services.network.subscribeToState((state) =>
     store.dispatch(networkChanged(state))

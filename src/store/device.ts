@@ -47,5 +47,8 @@ export const deviceSlice = createSlice({
 
 export const { appLaunched, microphoneChecked } = deviceSlice.actions
 
-export const { selectInstallationId, selectMicrophoneStatus, selectUnfinishedCallId } =
-  deviceSlice.selectors
+export const {
+  selectInstallationId,
+  selectMicrophoneStatus,
+  selectUnfinishedCallId,
+} = deviceSlice.selectors

@@ -95,7 +95,10 @@ export const syncQueueSlice = createSlice({
         change.error = undefined
       }
     },
-    followUpConflicted(state, { payload }: ChangeAction<{ serverText: string }>) {
+    followUpConflicted(
+      state,
+      { payload }: ChangeAction<{ serverText: string }>
+    ) {
       const change = findFollowUp(state, payload.id)
       if (change) {
         change.status = "conflict"

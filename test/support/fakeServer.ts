@@ -61,8 +61,12 @@ export function createFakeServer() {
       method: config.method!.toUpperCase(),
       path: config.url!.replace(apiPathPrefix, ""),
       params: JSON.parse(JSON.stringify(config.params ?? {})),
-      body: typeof config.data === "string" ? JSON.parse(config.data) : config.data,
-      accessToken: config.headers.get("Authorization")?.toString().split(" ")[1],
+      body:
+        typeof config.data === "string" ? JSON.parse(config.data) : config.data,
+      accessToken: config.headers
+        .get("Authorization")
+        ?.toString()
+        .split(" ")[1],
     }
     requests.push(request)
     const reply = await getReply(request)

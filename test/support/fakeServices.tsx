@@ -46,7 +46,10 @@ export function createFakeServices(transport: Transport, disk: FakeDisk) {
     microphoneStatus: "granted" as MicrophoneStatus,
     connections: [] as ReturnType<typeof createFakeConnection>[],
     /** `props` are those of the latest render of the audio player. */
-    player: { props: undefined as AudioPlayerProps | undefined, seekTo: jest.fn() },
+    player: {
+      props: undefined as AudioPlayerProps | undefined,
+      seekTo: jest.fn(),
+    },
     setNetwork(networkType: "wifi" | "cellular" | "none") {
       device.networkState = { isOnline: networkType !== "none", networkType }
       networkStates.emit(device.networkState)
@@ -119,7 +122,7 @@ export function createFakeServices(transport: Transport, disk: FakeDisk) {
       subscribeToHangUp: hangUpActions.subscribe,
     },
     share: { shareText: resolveTo(undefined), shareFile: resolveTo(undefined) },
-    socialLogin: { authorize: resolveTo(null) },
+    socialLogin: { isSupported: () => true, authorize: resolveTo(null) },
     storage: {
       // Another key opens another file, as it cannot decrypt this one.
       openStorage(id, encryptionKey) {

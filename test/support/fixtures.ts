@@ -33,7 +33,10 @@ export function buildUser(fields?: Partial<User>): User {
 }
 
 export function buildSignInResult(user = buildUser()): SignInResult {
-  return { user, tokens: { accessToken: "access-1", refreshToken: "refresh-1" } }
+  return {
+    user,
+    tokens: { accessToken: "access-1", refreshToken: "refresh-1" },
+  }
 }
 
 export function buildContact(fields?: Partial<Contact>): Contact {

@@ -29,7 +29,10 @@ export function AppFrame({ children }: { children: ReactNode }) {
     (state) => !!selectUser(state)?.consentAcceptedAt
   )
   const activeCallId = useAppSelector(selectActiveCallId)
-  const isOnActiveCall = useSyncExternalStore(subscribeToRoute, getIsOnActiveCall)
+  const isOnActiveCall = useSyncExternalStore(
+    subscribeToRoute,
+    getIsOnActiveCall
+  )
   const syncStatus = useSyncStatus()
 
   const hasCallBar = !!activeCallId && !isOnActiveCall
@@ -45,7 +48,10 @@ export function AppFrame({ children }: { children: ReactNode }) {
     <View style={styles.frame}>
       {hasCallBar && <ReturnToCallBar topInset={insets.top} />}
       {hasBanner && (
-        <SyncBanner status={syncStatus} topInset={hasCallBar ? 0 : insets.top} />
+        <SyncBanner
+          status={syncStatus}
+          topInset={hasCallBar ? 0 : insets.top}
+        />
       )}
       <SafeAreaInsetsContext value={screenInsets}>
         {children}

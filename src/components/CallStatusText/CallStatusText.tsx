@@ -10,7 +10,11 @@ import { styles } from "./styles"
 type CallStatusTextProps = TextProps & { session: CallSession }
 
 /** The time since the answer, or what the call is waiting for. */
-export function CallStatusText({ session, style, ...props }: CallStatusTextProps) {
+export function CallStatusText({
+  session,
+  style,
+  ...props
+}: CallStatusTextProps) {
   const { t } = useTranslation()
   const currentTimeMs = useCurrentTime()
   const { answeredAt, ringingAt } = session.call

@@ -11,7 +11,10 @@ import { styles } from "./styles"
 type RecordingIndicatorProps = { call: Call; isCompact?: boolean }
 
 /** Says whether the server is recording. For dark backgrounds. */
-export function RecordingIndicator({ call, isCompact }: RecordingIndicatorProps) {
+export function RecordingIndicator({
+  call,
+  isCompact,
+}: RecordingIndicatorProps) {
   const { t } = useTranslation()
   const status = getRecordingStatus(call)
 
@@ -31,7 +34,9 @@ export function RecordingIndicator({ call, isCompact }: RecordingIndicatorProps)
         maxFontSizeMultiplier={fontScaleLimits.compact}
         style={styles.label}
       >
-        {t(`activeCall.${isCompact ? "recordingShort" : "recording"}.${status}`)}
+        {t(
+          `activeCall.${isCompact ? "recordingShort" : "recording"}.${status}`
+        )}
       </Text>
     </View>
   )

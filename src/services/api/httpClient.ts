@@ -11,8 +11,7 @@ export type ApiRequest = {
 }
 
 export type ApiResult<Data = unknown> =
-  | { data: Data; error?: undefined }
-  | { data?: undefined; error: ApiError }
+  { data: Data; error?: undefined } | { data?: undefined; error: ApiError }
 
 export type HttpClient = ReturnType<typeof createHttpClient>
 

@@ -41,11 +41,26 @@ export const {
     }
 
     return {
-      callPages: buildPages<Call, Filters<ListCallsApiArg>>("/calls", "CallList"),
-      contactPages: buildPages<Contact, Filters<ListContactsApiArg>>("/contacts", "ContactList"),
-      blockedNumberPages: buildPages<BlockedNumber>("/blocked-numbers", "BlockedNumber"),
-      coachThreadPages: buildPages<CoachThread>("/coach/threads", "CoachThreadList"),
-      sharedInsightPages: buildPages<SharedInsight>("/team/insights", "SharedInsight"),
+      callPages: buildPages<Call, Filters<ListCallsApiArg>>(
+        "/calls",
+        "CallList"
+      ),
+      contactPages: buildPages<Contact, Filters<ListContactsApiArg>>(
+        "/contacts",
+        "ContactList"
+      ),
+      blockedNumberPages: buildPages<BlockedNumber>(
+        "/blocked-numbers",
+        "BlockedNumber"
+      ),
+      coachThreadPages: buildPages<CoachThread>(
+        "/coach/threads",
+        "CoachThreadList"
+      ),
+      sharedInsightPages: buildPages<SharedInsight>(
+        "/team/insights",
+        "SharedInsight"
+      ),
     }
   },
 })

@@ -89,7 +89,10 @@ export class CallController {
     }
     await this.connect(call.id, async (mediaLink) => {
       const offerSdp = await mediaLink.createOffer()
-      return { call, answerSdp: await this.requests.restartMedia(call.id, offerSdp) }
+      return {
+        call,
+        answerSdp: await this.requests.restartMedia(call.id, offerSdp),
+      }
     })
   }
 
@@ -128,7 +131,9 @@ export class CallController {
     if (call?.id === callId) {
       this.store.dispatch(callUpdated(call))
     } else {
-      this.store.dispatch(api.util.invalidateTags([getCallTag(callId), "CallList"]))
+      this.store.dispatch(
+        api.util.invalidateTags([getCallTag(callId), "CallList"])
+      )
       this.releaseCall()
     }
   }

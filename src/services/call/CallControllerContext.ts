@@ -6,7 +6,9 @@ export const CallControllerContext = createContext<CallController | null>(null)
 export function useCallController(): CallController {
   const controller = useContext(CallControllerContext)
   if (!controller) {
-    throw new Error("useCallController requires a CallControllerContext provider")
+    throw new Error(
+      "useCallController requires a CallControllerContext provider"
+    )
   }
   return controller
 }

@@ -1,5 +1,9 @@
 import { api, type StartCallInput } from "services/api"
-import { isTransientError, isNetworkError, toApiError } from "services/api/errors"
+import {
+  isTransientError,
+  isNetworkError,
+  toApiError,
+} from "services/api/errors"
 import type { AppDispatch } from "store/createAppStore"
 
 const { endpoints } = api

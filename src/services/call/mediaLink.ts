@@ -1,4 +1,8 @@
-import type { AudioConnection, ConnectionState, WebRtc } from "services/device/webRtc"
+import type {
+  AudioConnection,
+  ConnectionState,
+  WebRtc,
+} from "services/device/webRtc"
 import type { MediaState } from "store/activeCall"
 
 type MediaLinkOptions = {

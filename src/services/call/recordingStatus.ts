@@ -1,11 +1,7 @@
 import type { Call } from "services/api"
 
 export type RecordingStatus =
-  | "notStarted"
-  | "awaitingNotice"
-  | "noticePlaying"
-  | "recording"
-  | "discarded"
+  "notStarted" | "awaitingNotice" | "noticePlaying" | "recording" | "discarded"
 
 /** Derives the recording indicator from the server's state alone. */
 export function getRecordingStatus(call: Call): RecordingStatus {

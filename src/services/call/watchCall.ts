@@ -75,7 +75,12 @@ export function watchCall(options: WatchOptions): () => void {
   const subscriptions = [
     observeValue(store, selectRecordingText, "", showNotification),
     observeValue(store, selectIsSilenced, false, mediaLink.setMuted),
-    observeValue(store, (session) => session.isSpeakerOn, false, callAudio.setSpeakerOn),
+    observeValue(
+      store,
+      (session) => session.isSpeakerOn,
+      false,
+      callAudio.setSpeakerOn
+    ),
     observeValue(store, selectIsRinging, false, (isRinging) =>
       isRinging ? callAudio.startRingback() : callAudio.stopRingback()
     ),

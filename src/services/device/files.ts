@@ -4,7 +4,12 @@ import {
   pick,
   types,
 } from "@react-native-documents/picker"
-import { CachesDirectoryPath, downloadFile, exists, unlink } from "react-native-fs"
+import {
+  CachesDirectoryPath,
+  downloadFile,
+  exists,
+  unlink,
+} from "react-native-fs"
 
 export type PickedFile = { uri: string; name: string; sizeBytes?: number }
 
@@ -25,7 +30,8 @@ export type Files = {
   deleteDownload(fileName: string): Promise<void>
 }
 
-const getDownloadPath = (fileName: string) => `${CachesDirectoryPath}/${fileName}`
+const getDownloadPath = (fileName: string) =>
+  `${CachesDirectoryPath}/${fileName}`
 
 export const nativeFiles: Files = {
   async pickCsvFile() {

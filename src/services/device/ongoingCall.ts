@@ -61,7 +61,9 @@ export function createNativeOngoingCall(
             AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
           ],
           pressAction: { id: "default" },
-          actions: [{ title: hangUpLabel, pressAction: { id: hangUpActionId } }],
+          actions: [
+            { title: hangUpLabel, pressAction: { id: hangUpActionId } },
+          ],
         },
       })
     },

@@ -10,6 +10,7 @@ export type SocialIdentity = Pick<
 >
 
 export type SocialLogin = {
+  isSupported(provider: SocialProvider): boolean
   /** Resolves to null when the user cancels. */
   authorize(provider: SocialProvider): Promise<SocialIdentity | null>
 }
@@ -49,10 +50,11 @@ function isCancellation(error: unknown) {
 }
 
 export const nativeSocialLogin: SocialLogin = {
+  isSupported: ({ issuer }) => issuer !== appleIssuer || Platform.OS === "ios",
   async authorize(provider) {
     const nonce = nativeIds.createId()
     try {
-      return provider.issuer === appleIssuer && Platform.OS === "ios"
+      return provider.issuer === appleIssuer
         ? await authorizeWithApple(nonce)
         : await authorizeInBrowser(provider, nonce)
     } catch (error) {

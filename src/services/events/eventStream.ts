@@ -29,7 +29,10 @@ export function openEventStream(options: EventStreamOptions): () => void {
 
   function scheduleReconnect() {
     closeSocket?.()
-    const delayMs = Math.min(minRetryDelayMs * 2 ** failureCount, maxRetryDelayMs)
+    const delayMs = Math.min(
+      minRetryDelayMs * 2 ** failureCount,
+      maxRetryDelayMs
+    )
     failureCount += 1
     // Jitter spreads the reconnects that follow a server restart.
     setTimer(connect, delayMs * (0.5 + Math.random() / 2))

@@ -15,7 +15,10 @@ function indexCachedContacts(cache: ResponseCache): Map<string, Contact> {
   return new Map(contacts.map((contact) => [contact.id, contact]))
 }
 
-function matchesQuery({ name, company = "", phoneE164 }: Contact, query: string) {
+function matchesQuery(
+  { name, company = "", phoneE164 }: Contact,
+  query: string
+) {
   const isNumber = /^[\d\s()+.-]*\d[\d\s()+.-]*$/.test(query)
   return (
     `${name}\n${company}`.toLowerCase().includes(query.toLowerCase()) ||

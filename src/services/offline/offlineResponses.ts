@@ -9,7 +9,9 @@ const cacheableUrlPattern =
 const contactUrlPattern = /^\/contacts\/([^/]+)$/
 
 function isContactSearch({ url, method, params }: ApiRequest) {
-  return !method && url === "/contacts" && !!(params?.query || params?.phoneE164)
+  return (
+    !method && url === "/contacts" && !!(params?.query || params?.phoneE164)
+  )
 }
 
 function isCacheable(request: ApiRequest) {

@@ -16,7 +16,9 @@ import { getFollowUpText } from "utils/followUp"
 const { createContact, updateFollowUp, getCall } = api.endpoints
 
 async function sendContact(dispatch: AppDispatch, change: ContactChange) {
-  await dispatch(createContact.initiate({ newContact: change.contact })).unwrap()
+  await dispatch(
+    createContact.initiate({ newContact: change.contact })
+  ).unwrap()
   dispatch(changeRemoved(change.id))
 }
 

@@ -1,21 +1,18 @@
 import { isAnyOf } from "@reduxjs/toolkit"
-import { api, exportFileName, type User } from "services/api"
+import { api, exportFileName } from "services/api"
 import { sessionExpired, signedOut, userUpdated } from "../auth"
 import type { StartListening } from "../createAppStore"
 
 export function listenToAccount(startListening: StartListening) {
   const { getUser, updateUser, verifyEmail } = api.endpoints
 
-  startListening({
-    matcher: isAnyOf(
-      getUser.matchFulfilled,
-      updateUser.matchFulfilled,
-      verifyEmail.matchFulfilled
-    ),
-    effect({ payload }, { dispatch }) {
-      dispatch(userUpdated(payload as User))
-    },
-  })
+  for (const endpoint of [getUser, updateUser, verifyEmail]) {
+    startListening({
+      matcher: endpoint.matchFulfilled,
+      effect: ({ payload }, { dispatch }) =>
+        void dispatch(userUpdated(payload)),
+    })
+  }
 
   // Nothing that one account loaded may remain for the next.
   startListening({

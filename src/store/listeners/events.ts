@@ -18,7 +18,10 @@ export function listenToEvents(startListening: StartListening) {
 
   startListening({
     actionCreator: eventReceived,
-    async effect({ payload: { type, callId } }, { extra, getState, condition }) {
+    async effect(
+      { payload: { type, callId } },
+      { extra, getState, condition }
+    ) {
       if (type !== "call_ready" || !callId) {
         return
       }

@@ -24,7 +24,9 @@ export function ReturnToCallBar({ topInset }: { topInset: number }) {
     <View style={[styles.callBar, { paddingTop: topInset }]}>
       <StatusBar barStyle="light-content" />
       <Touchable
-        onPress={() => navigation.navigate("ActiveCall", undefined, { pop: true })}
+        onPress={() =>
+          navigation.navigate("ActiveCall", undefined, { pop: true })
+        }
         style={styles.callBarContent}
       >
         <View style={styles.filling}>

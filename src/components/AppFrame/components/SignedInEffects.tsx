@@ -46,7 +46,9 @@ function useCallEndedToast() {
     const route = navigationRef.getCurrentRoute()
     const isVisible =
       route?.name === "ActiveCall" ||
-      (route?.params && "callId" in route.params && route.params.callId === callId)
+      (route?.params &&
+        "callId" in route.params &&
+        route.params.callId === callId)
     if (!selectActiveCallId(store.getState()) && !isVisible) {
       showToast(t("activeCall.ended"))
     }

@@ -61,7 +61,11 @@ export function SyncBanner({ status, topInset }: SyncBannerProps) {
   return (
     <View style={{ paddingTop: topInset, backgroundColor: colors[tint] }}>
       <View style={styles.banner}>
-        <Icon glyph={failedChange ? CircleAlert : CloudOff} size={14} color={text} />
+        <Icon
+          glyph={failedChange ? CircleAlert : CloudOff}
+          size={14}
+          color={text}
+        />
         <Text
           role="status"
           aria-live="polite"
