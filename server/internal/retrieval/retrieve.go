@@ -1,0 +1,111 @@
+package retrieval
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+const (
+	// maxHitCount bounds the matching segments whose context is read and ranked.
+	maxHitCount = 60
+	// reportingDelay extends a calendar date, since a call tells of an event some days after it.
+	reportingDelay = 7 * 24 * time.Hour
+)
+
+// RetrieveSegments returns up to limit segments of the user's calls, most
+// relevant first. A query with no subject gets the highlights of the newest
+// calls in its scope.
+func RetrieveSegments(db *gorm.DB, userID uuid.UUID, query Query, limit int) ([]Segment, error) {
+	scores := newScoreTable()
+	if err := scoreHighlights(db, userID, query, scores); err != nil {
+		return nil, fmt.Errorf("score highlights: %w", err)
+	}
+	if err := scoreTerms(db, userID, query, scores); err != nil {
+		return nil, fmt.Errorf("score terms: %w", err)
+	}
+	hits := scores.selectHits(maxHitCount)
+	contexts, err := findContexts(db, hits, contextRadius)
+	if err != nil {
+		return nil, fmt.Errorf("read segments: %w", err)
+	}
+	segments := scores.rankContexts(hits, contexts, query.Speaker)
+	segments = segments[:min(len(segments), limit)]
+	if err := describeSegments(db, segments); err != nil {
+		return nil, fmt.Errorf("describe segments: %w", err)
+	}
+	return segments, nil
+}
+
+// selectCalls selects the id and started_at of the user's calls in scope. Every
+// segment that is retrieved belongs to one of them.
+func selectCalls(db *gorm.DB, userID uuid.UUID, scope Scope) *gorm.DB {
+	calls := db.Table("calls").Select("id, started_at").Where("owner_id = ?", userID)
+	if len(scope.ContactIDs) > 0 {
+		calls = calls.Where("contact_id = ANY (?)", newArray(scope.ContactIDs))
+	}
+	if len(scope.CallIDs) > 0 {
+		calls = calls.Where("id = ANY (?)", newArray(scope.CallIDs))
+	}
+	if period := scope.Period; period != nil {
+		calls = calls.Where(`started_at >= ? AND started_at < ? OR id IN (
+			SELECT call_id FROM call_terms WHERE owner_id = ? AND term = (extract_terms(?))[1])`,
+			period.Start, period.End, userID, period.SpokenWord)
+	}
+	if scope.OnlyLatestCall {
+		calls = calls.Where("EXISTS (SELECT FROM transcript_segments WHERE call_id = calls.id)").
+			Order("started_at DESC").Limit(1)
+	}
+	return calls
+}
+
+func scoreHighlights(db *gorm.DB, userID uuid.UUID, query Query, scores scoreTable) error {
+	topics := query.Topics
+	if !query.hasSubject() {
+		topics = allTopics
+	}
+	scope := query.Scope
+	if scope.Period != nil {
+		scope.Period = &Period{Start: scope.Period.Start, End: scope.Period.End}
+	}
+	highlights, err := findHighlights(db, selectCalls(db, userID, scope), topics, maxHighlightCount)
+	for _, highlight := range highlights {
+		scores.segments[location{highlight.CallID, highlight.StartMs}] = highlightScore
+		scores.addCallScore(highlight.CallID, 0)
+	}
+	return err
+}
+
+func scoreTerms(db *gorm.DB, userID uuid.UUID, query Query, scores scoreTable) error {
+	terms, err := weighTerms(db, userID, query.Terms)
+	if err != nil || len(terms) == 0 {
+		return err
+	}
+	scope := query.Scope
+	if scope.Period != nil && scope.Period.SpokenWord != "" && len(query.Topics) == 0 {
+		scope.Period = new(*scope.Period)
+		scope.Period.End = scope.Period.End.Add(reportingDelay)
+	}
+	calls, err := findCandidateCalls(db, userID, selectCalls(db, userID, scope), terms)
+	if err != nil {
+		return err
+	}
+	callIDs := make([]uuid.UUID, len(calls))
+	for index, call := range calls {
+		callIDs[index] = call.ID
+		scores.addCallScore(call.ID, call.Score)
+	}
+	ranges := make([]termRange, len(terms))
+	for index, term := range terms {
+		ranges[index] = termRange{term.term, term.term}
+	}
+	postings, err := findPostings(db, callIDs, ranges)
+	for _, posting := range postings {
+		for _, startMs := range posting.StartTimes {
+			scores.segments[location{posting.CallID, startMs}] += terms[posting.RangeIndex].segmentWeight
+		}
+	}
+	return err
+}
