@@ -15,7 +15,6 @@ import (
 	"slices"
 	"strings"
 
-	"ringside/server/dev/evaluate/memory"
 	"ringside/server/dev/evaluate/questions"
 	"ringside/server/dev/evaluate/scorecards"
 	"ringside/server/dev/evaluate/speech"
@@ -25,7 +24,6 @@ import (
 type evaluation func(ctx context.Context, path string) (any, error)
 
 var evaluations = map[string]evaluation{
-	"memory":     adaptEvaluation(memory.Evaluate),
 	"scorecards": adaptEvaluation(scorecards.Evaluate),
 	"speech":     adaptEvaluation(speech.Evaluate),
 	"questions":  adaptEvaluation(questions.Evaluate),

@@ -17,6 +17,8 @@ const (
 	termSaturation = 1.2
 	// highlightScore is about the weight of two rare terms.
 	highlightScore = 12.0
+	// overviewScore puts a highlight that was not asked for below most matches.
+	overviewScore = 0.5
 	// replyShare is what the segment after a question takes of the question's score.
 	replyShare = 1.0
 	// adjacentShare is what any other adjacent segment takes.

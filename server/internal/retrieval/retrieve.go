@@ -62,9 +62,9 @@ func selectCalls(db *gorm.DB, userID uuid.UUID, scope Scope) *gorm.DB {
 }
 
 func scoreHighlights(db *gorm.DB, userID uuid.UUID, query Query, scores scoreTable) error {
-	topics := query.Topics
-	if !query.hasSubject() {
-		topics = allTopics
+	topics, score := query.Topics, highlightScore
+	if len(topics) == 0 && (len(query.Terms) == 0 || query.OnlyLatestCall) {
+		topics, score = allTopics, overviewScore
 	}
 	scope := query.Scope
 	if scope.Period != nil {
@@ -72,7 +72,7 @@ func scoreHighlights(db *gorm.DB, userID uuid.UUID, query Query, scores scoreTab
 	}
 	highlights, err := findHighlights(db, selectCalls(db, userID, scope), topics, maxHighlightCount)
 	for _, highlight := range highlights {
-		scores.segments[location{highlight.CallID, highlight.StartMs}] = highlightScore
+		scores.segments[location{highlight.CallID, highlight.StartMs}] = score
 		scores.addCallScore(highlight.CallID, 0)
 	}
 	return err
