@@ -365,7 +365,7 @@ paths:
           schema:
             type: array
             items: { $ref: "#/components/schemas/ImportColumnRole" }
-            maxItems: 500
+            maxItems: 1000
       requestBody:
         required: true
         content:
@@ -1597,6 +1597,7 @@ components:
         - missing_phone
         - invalid_phone
         - phone_lost_digits
+        - extra_cells
         - duplicate_in_file
         - already_exists
 
