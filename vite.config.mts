@@ -60,5 +60,9 @@ export default defineConfig(({ mode }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
+    // React Native Web marks its modules "use client", which Vite warns about.
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false, pluginTimings: false },
+    },
   },
 }))

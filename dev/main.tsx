@@ -1,6 +1,7 @@
 // The entry point of the browser preview.
 import { createRoot } from "react-dom/client"
 import { App } from "App"
+import { navigationRef } from "navigation/navigationRef"
 import { createPreviewServices } from "./createPreviewServices"
 
 // Phones get the fonts from their native projects, by PostScript name.
@@ -16,6 +17,9 @@ async function loadFont([path, url]: [string, string]) {
 }
 
 await Promise.all(Object.entries(fontUrls).map(loadFont))
+
+// The Playwright flows open screens through this.
+Object.assign(window, { navigationRef })
 
 createRoot(document.getElementById("root")!).render(
   <App services={createPreviewServices(import.meta.env.API_URL)} />

@@ -1,0 +1,43 @@
+import { execSync } from "node:child_process"
+import { defineConfig } from "@playwright/test"
+
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  execSync("command -v chromium || command -v chromium-browser || true")
+    .toString()
+    .trim()
+if (!chromiumPath) {
+  throw new Error("Chromium is not on PATH: install it, or set CHROMIUM_PATH")
+}
+
+export default defineConfig({
+  globalSetup: "./test/support/playwright/globalSetup.ts",
+  projects: [
+    { name: "flows", testDir: "test/flows" },
+    { name: "screenshots", testDir: "test/screenshots" },
+  ],
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    locale: "en-US",
+    timezoneId: "America/New_York",
+    permissions: ["microphone", "clipboard-read", "clipboard-write"],
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: [
+        "--use-fake-device-for-media-stream",
+        "--allow-loopback-in-peer-connection",
+        "--autoplay-policy=no-user-gesture-required",
+        "--disable-background-networking",
+        "--disable-features=WebRtcHideLocalIpsWithMdns",
+      ],
+    },
+  },
+})
