@@ -19,6 +19,7 @@ const (
 	EmailDomainNotAllowed Code = "email_domain_not_allowed"
 	EmailNotVerified      Code = "email_not_verified"
 	InvalidCode           Code = "invalid_code"
+	DailyCodeLimit        Code = "daily_code_limit"
 	InvalidIdentityToken  Code = "invalid_identity_token"
 	AccountLinkRefused    Code = "account_link_refused"
 	OnboardingRequired    Code = "onboarding_required"

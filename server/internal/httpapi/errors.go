@@ -35,7 +35,7 @@ func getHTTPStatus(code apperror.Code) int {
 	case apperror.PayloadTooLarge, apperror.ImportTooManyRows:
 		return http.StatusRequestEntityTooLarge
 	case apperror.RateLimited, apperror.DailyCallLimit, apperror.DailyMinuteLimit, apperror.DailyModelLimit,
-		apperror.DailyInviteLimit:
+		apperror.DailyInviteLimit, apperror.DailyCodeLimit:
 		return http.StatusTooManyRequests
 	case apperror.Unavailable, apperror.CapacityReached, apperror.CoachBusy:
 		return http.StatusServiceUnavailable
