@@ -75,7 +75,12 @@ export function StackNavigator() {
             component={ActiveCallScreen}
             options={{ animation: "fade" }}
           />
-          <Stack.Screen name="CallDetail" component={CallDetailScreen} />
+          <Stack.Screen
+            name="CallDetail"
+            component={CallDetailScreen}
+            // A full-screen back swipe would compete with the seek bar.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="EditFollowUp" component={EditFollowUpScreen} />
           <Stack.Screen
             name="ObjectionCalls"

@@ -9,6 +9,7 @@ import { styles } from "./styles"
 const ICON_COLORS = {
   plain: "accent",
   surface: "text",
+  tinted: "accent",
   primary: "textInverse",
   call: "textInverse",
 } as const satisfies Record<string, ColorName>
@@ -20,6 +21,7 @@ type IconButtonProps = Omit<TouchableProps, "children" | "disabled"> & {
   color?: ColorName
   /** The diameter of the visible circle. The touch target is at least 44. */
   size?: number
+  iconSize?: number
   isFilled?: boolean
   isDisabled?: boolean
 }
@@ -30,6 +32,7 @@ export function IconButton({
   variant = "plain",
   color = ICON_COLORS[variant],
   size = 40,
+  iconSize = variant === "plain" ? sizes.iconLarge : sizes.icon,
   isFilled,
   isDisabled,
   style,
@@ -45,12 +48,7 @@ export function IconButton({
       <View
         style={[styles.circle, styles[variant], { width: size, height: size }]}
       >
-        <Icon
-          glyph={icon}
-          color={color}
-          isFilled={isFilled}
-          size={variant === "plain" ? sizes.iconLarge : sizes.icon}
-        />
+        <Icon glyph={icon} color={color} isFilled={isFilled} size={iconSize} />
       </View>
     </Touchable>
   )

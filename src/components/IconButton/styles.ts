@@ -16,6 +16,11 @@ export const styles = StyleSheet.create({
   },
   plain: { backgroundColor: "transparent" },
   surface: { backgroundColor: colors.surface },
+  tinted: {
+    backgroundColor: colors.accentTint,
+    borderWidth: 1,
+    borderColor: colors.accent,
+  },
   primary: { backgroundColor: colors.accent },
   call: { backgroundColor: colors.goodText },
 })

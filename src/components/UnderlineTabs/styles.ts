@@ -6,10 +6,12 @@ export const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, borderColor: colors.divider },
   tabs: {
     flexGrow: 1,
-    justifyContent: "space-between",
+
     paddingHorizontal: spacing.md,
   },
   tab: {
+    flexGrow: 1,
+    alignItems: "center",
     justifyContent: "center",
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

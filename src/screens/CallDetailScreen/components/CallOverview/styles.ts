@@ -1,0 +1,17 @@
+import { StyleSheet } from "react-native"
+
+import { spacing } from "styles/theme"
+
+export const RING_SIZE = 58
+
+export const styles = StyleSheet.create({
+  overview: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  text: { flex: 1, alignItems: "flex-start", gap: 2 },
+})

@@ -1,0 +1,20 @@
+import { StyleSheet } from "react-native"
+
+import { spacing } from "styles/theme"
+
+export const styles = StyleSheet.create({
+  leadingCard: { marginTop: 14 },
+  focus: { gap: 6, paddingVertical: 14 },
+  item: { flexDirection: "row", gap: 10 },
+  itemText: { flex: 1 },
+  // The negative margin keeps the touch target from making its row taller.
+  checkbox: { paddingVertical: spacing.md, marginVertical: -spacing.md },
+  completed: { textDecorationLine: "line-through" },
+  objection: { padding: 14, paddingBottom: 2 },
+  objectionHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  practiceLink: { alignSelf: "flex-start", marginTop: -spacing.sm },
+})

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next"
+
+import { Chip } from "components/Chip/Chip"
+import { ChipRow } from "components/ChipRow/ChipRow"
+import { SectionLabel } from "components/SectionLabel/SectionLabel"
+import { Text } from "components/Text/Text"
+import type { Call, Outcome } from "services/api"
+
+import { useCallUpdates } from "../../hooks/useCallUpdates"
+import { styles } from "./styles"
+
+const EXCLUDED_OUTCOMES: Outcome[] = ["voicemail", "wrong_number"]
+const OUTCOMES: Outcome[] = [
+  "meeting_booked",
+  "follow_up",
+  "not_now",
+  "not_interested",
+  ...EXCLUDED_OUTCOMES,
+]
+
+/** A press on the selected outcome clears it. */
+export function OutcomeChips({ call }: { call: Call }) {
+  const { t } = useTranslation()
+  const { setOutcome } = useCallUpdates(call.id)
+  const isExcluded =
+    call.status === "ready" &&
+    !!call.outcome &&
+    EXCLUDED_OUTCOMES.includes(call.outcome)
+
+  return (
+    <>
+      <SectionLabel
+        label={t("callDetail.outcome.title")}
+        // The selected chip can be scrolled out of view.
+        trailing={
+          call.outcome && (
+            <Text variant="tag" color="accent" aria-hidden>
+              {t(`common.outcomes.${call.outcome}`)}
+            </Text>
+          )
+        }
+        style={styles.label}
+      />
+      <ChipRow isInGutter>
+        {OUTCOMES.map((outcome) => (
+          <Chip
+            key={outcome}
+            label={t(`common.outcomes.${outcome}`)}
+            isSelected={outcome === call.outcome}
+            onPress={() =>
+              setOutcome(outcome === call.outcome ? undefined : outcome)
+            }
+          />
+        ))}
+      </ChipRow>
+      {isExcluded && (
+        <Text variant="caption" color="textMuted">
+          {t("callDetail.outcome.excluded")}
+        </Text>
+      )}
+    </>
+  )
+}
