@@ -34,6 +34,7 @@ import { useAppSelector } from "store/hooks"
 
 import type { RootStackParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
+import { useTeamSetupPrompt } from "./useTeamSetupPrompt"
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
@@ -42,6 +43,7 @@ export function StackNavigator() {
   const user = useAppSelector(selectUser)
   const isOnboarded = !!user?.consentAcceptedAt
   const isOnboarding = !!user && !isOnboarded
+  useTeamSetupPrompt(user)
 
   // Onboarding leads to the Keypad; a returning user starts on Calls.
   const [firstTab, setFirstTab] = useState<"Calls" | "Keypad">("Calls")

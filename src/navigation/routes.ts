@@ -46,8 +46,9 @@ export type RootStackParamList = {
   ContactImport: undefined
   BlockedNumbers: undefined
 
-  CreateTeam: undefined
-  JoinTeam: undefined
+  /** `isSkippable` is set at the end of Onboarding. */
+  CreateTeam: { isSkippable?: boolean } | undefined
+  JoinTeam: { isSkippable?: boolean } | undefined
   TeamInvites: undefined
   TeamSettings: undefined
   MemberTrend: { userId: string; days?: 7 | 30 | 90 }

@@ -10,12 +10,11 @@ import { Tag } from "components/Tag/Tag"
 import { Text } from "components/Text/Text"
 import { TimestampChip } from "components/TimestampChip/TimestampChip"
 import { useIsCompactLayout } from "hooks/useIsCompactLayout"
-import { useRegion } from "hooks/useRegion"
+import { useCallName } from "hooks/useCallName"
 import { api, type Call, type SegmentExcerpt } from "services/api"
 import { CALL_STATUS_TONES, getCallStatusLabel } from "utils/callStatus"
 import { formatDayAndTime, formatTime } from "utils/formatDate"
 import { formatRoundedDuration } from "utils/formatDuration"
-import { formatPhoneNumber } from "utils/formatPhoneNumber"
 import { joinDetails } from "utils/joinDetails"
 
 import { styles } from "./styles"
@@ -42,7 +41,7 @@ export function CallRow({
 }: CallRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const region = useRegion()
+  const name = useCallName(call)
   const isCompact = useIsCompactLayout()
   const prefetchCall = api.usePrefetch("getCall")
 
@@ -66,10 +65,7 @@ export function CallRow({
             objectionType && t(`common.objectionNames.${objectionType}`)
           ),
         ]
-      : [
-          call.contact?.name ?? formatPhoneNumber(call, region),
-          joinDetails(time, duration),
-        ]
+      : [name, joinDetails(time, duration)]
   // Where width is scarce, the ring alone says that a call is ready.
   const hasStatusTag = !isScored || (isUnderDayHeader && !isCompact)
 

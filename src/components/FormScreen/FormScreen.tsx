@@ -16,6 +16,8 @@ type FormScreenProps = {
   /** The submit button, which stays above the keyboard. */
   footer?: ReactNode
   children: ReactNode
+  /** The height of inline controls under the focused field that must stay above the keyboard. */
+  keyboardClearance?: number
   contentStyle?: StyleProp<ViewStyle>
 }
 
@@ -24,6 +26,7 @@ export function FormScreen({
   header,
   footer,
   children,
+  keyboardClearance = 0,
   contentStyle,
 }: FormScreenProps) {
   const { bottom } = useSafeAreaInsets()
@@ -32,7 +35,7 @@ export function FormScreen({
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={footerHeight + keyboardClearance + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}
       >

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { useToast } from "components/Toast/useToast"
 import { useLazyGetAudioAddressQuery } from "services/api"
-import type { AudioPlayerHandle } from "services/device/audioPlayer"
+import type { AudioPlayerHandle } from "services/device/AudioPlayer"
 import { useServices } from "services/device/ServicesContext"
 import { selectActiveCallId } from "store/activeCall"
 import { useAppSelector } from "store/hooks"

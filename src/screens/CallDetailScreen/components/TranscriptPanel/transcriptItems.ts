@@ -21,7 +21,8 @@ export function findItemIndex(
   items: TranscriptItem[],
   positionMs: number
 ): number {
-  return items.findLastIndex((item) => item.startMs <= positionMs)
+  const nextIndex = items.findIndex((item) => item.startMs > positionMs)
+  return (nextIndex === -1 ? items.length : nextIndex) - 1
 }
 
 /**
