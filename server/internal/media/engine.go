@@ -3,12 +3,14 @@ package media
 import (
 	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 	"net/netip"
 	"time"
 
 	"github.com/pion/ice/v4"
 	"github.com/pion/interceptor"
+	"github.com/pion/logging"
 	"github.com/pion/webrtc/v4"
 )
 
@@ -60,7 +62,8 @@ func NewEngine(config Config) (*Engine, error) {
 		return nil, fmt.Errorf("register PCMU: %w", err)
 	}
 
-	udpMux, err := listenUDP(config)
+	logger := settings.LoggerFactory.NewLogger("ice")
+	udpMux, err := listenUDP(config, logger)
 	if err != nil {
 		return nil, fmt.Errorf("listen on MEDIA_PORT %d/udp: %w", config.Port, err)
 	}
@@ -68,7 +71,7 @@ func NewEngine(config Config) (*Engine, error) {
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("listen on MEDIA_PORT %d/tcp: %w", config.Port, err), udpMux.Close())
 	}
-	tcpMux := webrtc.NewICETCPMux(nil, listener, tcpQueueLength)
+	tcpMux := webrtc.NewICETCPMux(logger, listener, tcpQueueLength)
 	settings.SetICEUDPMux(udpMux)
 	settings.SetICETCPMux(tcpMux)
 
@@ -87,7 +90,10 @@ func (e *Engine) Close() error {
 }
 
 func buildSettings(config Config) (webrtc.SettingEngine, error) {
-	var settings webrtc.SettingEngine
+	settings := webrtc.SettingEngine{LoggerFactory: &logging.DefaultLoggerFactory{
+		Writer:          slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn).Writer(),
+		DefaultLogLevel: logging.LogLevelError,
+	}}
 	// An ICE-lite agent only answers checks, so an offer cannot make the server
 	// send packets to the addresses that it names.
 	settings.SetLite(true)
@@ -107,8 +113,9 @@ func buildSettings(config Config) (webrtc.SettingEngine, error) {
 	return settings, err
 }
 
-func listenUDP(config Config) (ice.UDPMux, error) {
+func listenUDP(config Config, logger logging.LeveledLogger) (ice.UDPMux, error) {
 	options := []ice.UDPMuxFromPortOption{
+		ice.UDPMuxFromPortWithLogger(logger),
 		ice.UDPMuxFromPortWithNetworks(ice.NetworkTypeUDP4),
 		ice.UDPMuxFromPortWithIPFilter(config.listensOn),
 		ice.UDPMuxFromPortWithReadBufferSize(socketBufferSize),

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"github.com/emiago/sipgo"
@@ -54,12 +55,19 @@ func (t *trunk) sendInvite(ctx context.Context, request *sip.Request) (*invitati
 func (i *invitation) waitForFinalResponse(
 	ctx context.Context, hangUp <-chan struct{}, onProvisional func(*sip.Response),
 ) (*sip.Response, error) {
+	var cancelGroup sync.WaitGroup
+	defer cancelGroup.Wait()
+	ctx, stop := context.WithCancel(ctx)
+	defer stop()
+
 	var provisional *sip.Response
 	var cancelTimeout <-chan time.Time
 	isHungUp, challengeCount := false, 0
 	for {
 		if isHungUp && provisional != nil && cancelTimeout == nil {
-			go i.trunk.sendCancel(ctx, buildCancel(i.request, provisional.Source()))
+			request := buildCancel(i.request, provisional.Source())
+			// The INVITE's final response decides, whatever answers the CANCEL.
+			cancelGroup.Go(func() { _, _ = i.trunk.client.Do(ctx, request) })
 			cancelTimeout = time.After(sip.Timer_B)
 		}
 		select {
@@ -123,9 +131,4 @@ func buildCancel(invite *sip.Request, destination string) *sip.Request {
 	request.SetTransport(invite.Transport())
 	request.SetDestination(destination)
 	return request
-}
-
-// sendCancel ignores the result, since the INVITE's final response decides.
-func (t *trunk) sendCancel(ctx context.Context, request *sip.Request) {
-	_, _ = t.client.Do(ctx, request)
 }

@@ -24,9 +24,10 @@ type Provider struct {
 	trunk  *trunk
 
 	// ctx bounds the work that outlives a call: uploads, CANCEL and BYE.
-	ctx       context.Context
-	cancel    context.CancelFunc
-	callGroup sync.WaitGroup
+	ctx            context.Context
+	cancel         context.CancelFunc
+	callGroup      sync.WaitGroup
+	keepAliveGroup sync.WaitGroup
 
 	mutex      sync.Mutex
 	calls      map[string]*call
@@ -49,7 +50,7 @@ func New(config Config, timing Timing, store provider.ObjectStore) (*Provider, e
 		return nil, errors.Join(err, p.engine.Close())
 	}
 	p.ctx, p.cancel = context.WithCancel(context.Background())
-	go p.trunk.sendKeepAlives(p.ctx, timing.KeepAliveInterval)
+	p.keepAliveGroup.Go(func() { p.trunk.sendKeepAlives(p.ctx, timing.KeepAliveInterval) })
 	return p, nil
 }
 
@@ -66,6 +67,7 @@ func (p *Provider) Shutdown(ctx context.Context) error {
 	defer context.AfterFunc(ctx, p.cancel)()
 	p.callGroup.Wait()
 	p.cancel()
+	p.keepAliveGroup.Wait()
 	return errors.Join(p.trunk.close(), p.engine.Close())
 }
 

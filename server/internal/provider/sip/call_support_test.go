@@ -1,0 +1,267 @@
+package sip_test
+
+import (
+	"bytes"
+	"context"
+	"crypto/tls"
+	"io"
+	"net"
+	"os"
+	"path/filepath"
+	"slices"
+	"testing"
+	"time"
+
+	sipmessage "github.com/emiago/sipgo/sip"
+	"github.com/pion/rtp"
+	"github.com/pion/webrtc/v4"
+	"github.com/stretchr/testify/require"
+	"github.com/zaf/g711"
+	"go.uber.org/goleak"
+
+	"ringside/server/dev/fake"
+	"ringside/server/dev/softphone"
+	"ringside/server/internal/media"
+	"ringside/server/internal/media/wav"
+	"ringside/server/internal/model"
+	"ringside/server/internal/provider"
+	"ringside/server/internal/provider/sip"
+	"ringside/server/test/testenv"
+)
+
+// Test audio is frames of one repeated µ-law byte, which identifies the source.
+const (
+	repSample     byte = 0x10
+	contactSample byte = 0x20
+	otherSample   byte = 0x30
+	// noticeSample starts each loud frame of the test notice.
+	noticeSample byte = 0x80
+
+	noticeLoudFrameCount = 10
+)
+
+func TestMain(m *testing.M) {
+	goleak.VerifyTestMain(m)
+}
+
+// callSetup is what a test may change before the call is placed.
+type callSetup struct {
+	config    sip.Config
+	timing    sip.Timing
+	trunkTLS  *tls.Config
+	extension string
+}
+
+// testCall is one call between a softphone and a scripted trunk.
+type testCall struct {
+	t        *testing.T
+	setup    callSetup
+	provider *sip.Provider
+	trunk    *scriptedTrunk
+	store    *fake.ObjectStore
+	phone    *softphone.Phone
+	provider.DialResult
+
+	events list[provider.CallEvent]
+	// heardSamples holds the first byte of each frame that the rep received.
+	heardSamples list[byte]
+	frameCount   uint16
+}
+
+func writeWAVFile(t *testing.T, audio wav.Audio) string {
+	t.Helper()
+	path := filepath.Join(t.TempDir(), "notice.wav")
+	require.NoError(t, os.WriteFile(path, wav.Encode(audio), 0o600))
+	return path
+}
+
+// writeNoticeFile writes a notice of 300 ms per repetition.
+func writeNoticeFile(t *testing.T, repetitionCount int) string {
+	t.Helper()
+	samples := append(make([]int16, 5*160), slices.Repeat([]int16{32000, -32000}, noticeLoudFrameCount*80)...)
+	return writeWAVFile(t, wav.Audio{SampleRate: 8000, Channels: [][]int16{slices.Repeat(samples, repetitionCount)}})
+}
+
+func buildConfig() sip.Config {
+	return sip.Config{
+		Media: media.Config{ListenIP: loopbackIP}, Host: "127.0.0.1", Transport: sip.TransportUDP,
+		Username: "ringside", Password: "secret", CallerID: "+14155550100", RTPPortMin: 10000, RTPPortMax: 19999,
+	}
+}
+
+// prepareCall dials, and leaves the phone's media unconnected.
+func prepareCall(t *testing.T, options ...func(*callSetup)) *testCall {
+	t.Helper()
+	c := &testCall{t: t, store: &fake.ObjectStore{Directory: t.TempDir()}}
+	c.setup = callSetup{config: buildConfig(), timing: sip.DefaultTiming()}
+	c.setup.config.NoticeFile = writeNoticeFile(t, 1)
+	c.setup.timing.ExtensionDelay = 0
+	for _, applyOption := range options {
+		applyOption(&c.setup)
+	}
+	c.trunk = startTrunk(t, c.setup.config.Transport, c.setup.trunkTLS)
+	c.setup.config.Port = c.trunk.port
+	c.provider = c.startProvider()
+
+	var err error
+	c.DialResult, err = c.provider.DialNumber(t.Context(), provider.DialRequest{
+		PhoneE164: "+14155550132", Extension: c.setup.extension, OfferSDP: c.startPhone(), StoragePrefix: "call/", OnEvent: c.events.add,
+	})
+	require.NoError(t, err)
+	return c
+}
+
+func (c *testCall) startProvider() *sip.Provider {
+	callProvider, err := sip.New(c.setup.config, c.setup.timing, c.store)
+	require.NoError(c.t, err)
+	// The context of the test has ended by then, so Shutdown does not wait for the trunk.
+	c.t.Cleanup(func() { _ = callProvider.Shutdown(c.t.Context()) })
+	return callProvider
+}
+
+// startPhone replaces c.phone and returns its offer.
+func (c *testCall) startPhone() string {
+	phone, err := softphone.New(webrtc.NetworkTypeUDP4, func(frame media.Frame) { c.heardSamples.add(frame.Payload[0]) })
+	require.NoError(c.t, err)
+	c.t.Cleanup(func() { _ = phone.Close() })
+	c.phone = phone
+	offerSDP, err := phone.CreateOffer()
+	require.NoError(c.t, err)
+	return offerSDP
+}
+
+func connectCall(t *testing.T, options ...func(*callSetup)) *testCall {
+	t.Helper()
+	c := prepareCall(t, options...)
+	require.NoError(t, c.phone.AcceptAnswer(c.AnswerSDP))
+	return c
+}
+
+// placeCall returns once the trunk has the INVITE.
+func placeCall(t *testing.T, options ...func(*callSetup)) (*testCall, *sipmessage.Request) {
+	t.Helper()
+	c := connectCall(t, options...)
+	return c, c.trunk.waitForRequest(sipmessage.INVITE)
+}
+
+// answerCall returns once the call is answered with PCMU.
+func answerCall(t *testing.T, options ...func(*callSetup)) (*testCall, *sipmessage.Request) {
+	t.Helper()
+	c, invite := placeCall(t, options...)
+	c.trunk.sendResponse(invite, 200, c.trunk.buildSDP(0))
+	c.waitForEvent(provider.EventAnswered)
+	return c, invite
+}
+
+// recordCall returns once the notice has played.
+func recordCall(t *testing.T, options ...func(*callSetup)) (*testCall, *sipmessage.Request) {
+	t.Helper()
+	c, invite := answerCall(t, options...)
+	c.waitForEvent(provider.EventNoticePlayed)
+	return c, invite
+}
+
+func hasType(eventType provider.CallEventType) func(provider.CallEvent) bool {
+	return func(event provider.CallEvent) bool { return event.Type == eventType }
+}
+
+func (c *testCall) waitForEvent(eventType provider.CallEventType) provider.CallEvent {
+	c.t.Helper()
+	return c.events.waitForItems(c.t, "event "+string(eventType), 1, hasType(eventType))[0]
+}
+
+// listStateEvents omits the events whose order depends on timing.
+func (c *testCall) listStateEvents() []string {
+	var types []string
+	for _, event := range c.events.getAll() {
+		if event.Type != provider.EventSpeechActivity && event.Type != provider.EventPartRecorded {
+			types = append(types, string(event.Type))
+		}
+	}
+	return types
+}
+
+// waitForEnd returns the final report without its duration.
+func (c *testCall) waitForEnd() provider.CallEnd {
+	c.t.Helper()
+	end := c.waitForEvent(provider.EventEnded).End
+	end.DurationMs = 0
+	return end
+}
+
+func (c *testCall) hangUp() provider.CallEnd {
+	c.t.Helper()
+	require.NoError(c.t, c.provider.HangUpCall(context.Background(), c.ProviderCallID, model.EndHangup))
+	return c.waitForEnd()
+}
+
+func (c *testCall) buildPacket(payloadType uint8, sample byte) *rtp.Packet {
+	c.frameCount++
+	timestamp := uint32(time.Now().UnixMilli() * 8)
+	return &rtp.Packet{
+		Header:  rtp.Header{Version: 2, PayloadType: payloadType, SSRC: 7, SequenceNumber: c.frameCount, Timestamp: timestamp},
+		Payload: bytes.Repeat([]byte{sample}, 160),
+	}
+}
+
+func (c *testCall) sendRTP(socket *net.UDPConn, payloadType uint8, sample byte) {
+	data, err := c.buildPacket(payloadType, sample).Marshal()
+	require.NoError(c.t, err)
+	_, err = socket.WriteToUDPAddrPort(data, findRTPAddress(c.trunk.waitForRequest(sipmessage.INVITE)))
+	require.NoError(c.t, err)
+}
+
+func startsWith(sample byte) func(*rtp.Packet) bool {
+	return func(packet *rtp.Packet) bool { return packet.Payload[0] == sample }
+}
+
+// sendRepAudioUntil sends sample from the phone until packets holds expected.
+func (c *testCall) sendRepAudioUntil(packets *list[*rtp.Packet], sample, expected byte) {
+	c.t.Helper()
+	testenv.WaitUntil(c.t, "the trunk receives the rep's audio", func() bool {
+		// A write fails while ICE is connecting.
+		_ = c.phone.WriteFrame(media.NewFrame(c.buildPacket(0, sample)))
+		return len(packets.filter(startsWith(expected))) > 0
+	})
+}
+
+func (c *testCall) relayRepAudio(sample byte) {
+	c.t.Helper()
+	c.sendRepAudioUntil(&c.trunk.packets, sample, sample)
+}
+
+// sendContactAudioUntil sends sample from the trunk until the rep hears expected.
+func (c *testCall) sendContactAudioUntil(payloadType uint8, sample, expected byte) {
+	c.t.Helper()
+	testenv.WaitUntil(c.t, "the rep receives the contact's audio", func() bool {
+		c.sendRTP(c.trunk.rtpSocket, payloadType, sample)
+		return slices.Contains(c.heardSamples.getAll(), expected)
+	})
+}
+
+func (c *testCall) relayContactAudio(sample byte) {
+	c.t.Helper()
+	c.sendContactAudioUntil(0, sample, sample)
+}
+
+// finishRecording hangs up and returns the distinct non-silent samples of each channel.
+func (c *testCall) finishRecording() (samples [2][]byte) {
+	c.t.Helper()
+	for _, event := range c.events.waitForItems(c.t, "all parts are reported", c.hangUp().PartCount, hasType(provider.EventPartRecorded)) {
+		object, err := c.store.OpenObject(c.t.Context(), provider.BuildPartPath("call/", event.Part.Index))
+		require.NoError(c.t, err)
+		file, err := io.ReadAll(object)
+		require.NoError(c.t, err)
+		require.NoError(c.t, object.Close())
+		audio, err := wav.Decode(file)
+		require.NoError(c.t, err)
+		for channel := range samples {
+			for _, sample := range audio.Channels[channel] {
+				if encoded := g711.EncodeUlawFrame(sample); sample != 0 && !slices.Contains(samples[channel], encoded) {
+					samples[channel] = append(samples[channel], encoded)
+				}
+			}
+		}
+	}
+	return samples
+}
