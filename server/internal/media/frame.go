@@ -21,8 +21,9 @@ const (
 	MaxPacketSize = 1500
 
 	sampleDuration = time.Second / SampleRate
-	silentSample   = 0xFF
 )
+
+var silentFrame = slices.Repeat([]byte{0xFF}, FrameSampleCount)
 
 // Frame is the µ-law audio of one RTP packet. A function that receives a Frame
 // must not modify Payload or keep it after returning.
@@ -63,8 +64,8 @@ func Sleep(ctx context.Context, duration time.Duration) error {
 
 // AppendSilence appends sampleCount samples of µ-law silence to audio.
 func AppendSilence(audio []byte, sampleCount int) []byte {
-	for range sampleCount {
-		audio = append(audio, silentSample)
+	for ; sampleCount > 0; sampleCount -= FrameSampleCount {
+		audio = append(audio, silentFrame[:min(sampleCount, FrameSampleCount)]...)
 	}
 	return audio
 }
