@@ -35,6 +35,14 @@ type AnalysisRequest struct {
 	Windows []WindowAnalysis
 }
 
+// GetWindowEndIndex returns the index of the first segment that Windows leave out.
+func (r AnalysisRequest) GetWindowEndIndex() int {
+	if len(r.Windows) == 0 {
+		return 0
+	}
+	return r.Windows[len(r.Windows)-1].EndIndex
+}
+
 // CitedText is a remark and the segment that is its evidence.
 type CitedText struct {
 	Text         string `json:"text"`

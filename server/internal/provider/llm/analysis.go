@@ -52,12 +52,11 @@ func (a *Analyst) AnalyseCall(ctx context.Context, request provider.AnalysisRequ
 func (a *Analyst) analyseRemainder(
 	ctx context.Context, request provider.AnalysisRequest, isEndOfCall bool,
 ) (provider.CallAnalysis, error) {
-	var earlier provider.WindowAnalysis
+	var findings provider.Findings
 	if len(request.Windows) > 0 {
-		earlier = request.Windows[len(request.Windows)-1]
+		findings = request.Windows[len(request.Windows)-1].Findings
 	}
-	findings := earlier.Findings
-	lines, position := formatTranscript(request, earlier.EndIndex)
+	lines, position := formatTranscript(request, request.GetWindowEndIndex())
 	for {
 		input := analysisInput{AnalysisRequest: request, IsFinal: isEndOfCall}
 		if position > 0 {
