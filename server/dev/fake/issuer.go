@@ -80,5 +80,6 @@ func (i *Issuer) serveIdentityToken(writer http.ResponseWriter, request *http.Re
 		http.Error(writer, err.Error(), http.StatusInternalServerError)
 		return
 	}
+	writer.Header().Set("Access-Control-Allow-Origin", "*")
 	_, _ = io.WriteString(writer, token)
 }

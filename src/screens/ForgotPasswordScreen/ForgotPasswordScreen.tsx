@@ -1,6 +1,25 @@
-import { Screen } from "components/Screen/Screen"
-import { StackHeader } from "components/StackHeader/StackHeader"
+import { useState } from "react"
 
-export function ForgotPasswordScreen() {
-  return <Screen header={<StackHeader />}>{null}</Screen>
+import type { StackScreenProps } from "navigation/routes"
+
+import { EmailStep } from "./components/EmailStep"
+import { NewPasswordStep } from "./components/NewPasswordStep"
+
+export function ForgotPasswordScreen({
+  route,
+}: StackScreenProps<"ForgotPassword">) {
+  const [email, setEmail] = useState(route.params?.email ?? "")
+  const [isCodeRequested, setIsCodeRequested] = useState(false)
+
+  return isCodeRequested ? (
+    <NewPasswordStep email={email} onBack={() => setIsCodeRequested(false)} />
+  ) : (
+    <EmailStep
+      initialEmail={email}
+      onCodeRequested={(requestedEmail) => {
+        setEmail(requestedEmail)
+        setIsCodeRequested(true)
+      }}
+    />
+  )
 }

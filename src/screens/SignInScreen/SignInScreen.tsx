@@ -1,6 +1,93 @@
-import { Screen } from "components/Screen/Screen"
-import { StackHeader } from "components/StackHeader/StackHeader"
+import Info from "lucide-react-native/icons/info"
+import { useTranslation } from "react-i18next"
 
-export function SignInScreen() {
-  return <Screen header={<StackHeader />}>{null}</Screen>
+import { Button } from "components/Button/Button"
+import { FormField } from "components/FormField/FormField"
+import { FormScreen } from "components/FormScreen/FormScreen"
+import { Logo } from "components/Logo/Logo"
+import { Notice } from "components/Notice/Notice"
+import { PromptLink } from "components/PromptLink/PromptLink"
+import { ScreenIntro } from "components/ScreenIntro/ScreenIntro"
+import { SocialButtons } from "components/SocialButtons/SocialButtons"
+import { useDevice } from "hooks/useDevice"
+import { useServerForm } from "hooks/useServerForm"
+import type { StackScreenProps } from "navigation/routes"
+import { useSignInMutation } from "services/api"
+import { selectIsSessionExpired, signedIn } from "store/auth"
+import { useAppDispatch, useAppSelector } from "store/hooks"
+import {
+  getCurrentPasswordFieldProps,
+  getEmailFieldProps,
+} from "utils/accountFields"
+
+import { BUTTON_CLEARANCE, styles } from "./styles"
+
+export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
+  const { t } = useTranslation()
+  const dispatch = useAppDispatch()
+  const device = useDevice()
+  const isSessionExpired = useAppSelector(selectIsSessionExpired)
+  const [signIn] = useSignInMutation()
+  const form = useServerForm<{ email: string; password: string }>({
+    defaultValues: { email: "", password: "" },
+    errorFields: { invalid_input: "email" },
+    async onSubmit(values) {
+      const credentials = { ...values, device }
+      dispatch(signedIn(await signIn({ credentials }).unwrap()))
+    },
+  })
+
+  return (
+    <FormScreen
+      keyboardClearance={BUTTON_CLEARANCE}
+      contentStyle={styles.content}
+    >
+      <Logo />
+      <ScreenIntro
+        variant="display"
+        title={t("auth.signIn.title")}
+        message={t("auth.signIn.message")}
+      />
+      {isSessionExpired && (
+        <Notice tone="accent" icon={Info} message={t("auth.signIn.expired")} />
+      )}
+      <FormField
+        control={form.control}
+        name="email"
+        {...getEmailFieldProps()}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        {...getCurrentPasswordFieldProps()}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <Button
+        variant="link"
+        label={t("auth.signIn.forgotPassword")}
+        onPress={() =>
+          navigation.navigate("ForgotPassword", {
+            email: form.getValues("email"),
+          })
+        }
+        style={styles.forgotPassword}
+      />
+      {!!form.errorText && <Notice message={form.errorText} />}
+      <Button
+        label={t("auth.signIn.submit")}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+      <SocialButtons />
+      <PromptLink
+        prompt={t("auth.signIn.noAccount")}
+        label={t("auth.signIn.createAccount")}
+        onPress={() => navigation.navigate("SignUp")}
+      />
+    </FormScreen>
+  )
 }

@@ -1,0 +1,12 @@
+import { i18n } from "locales"
+import type { Methodology } from "services/api"
+
+const METHODOLOGIES: Methodology[] = ["challenger", "spin", "meddic", "general"]
+
+export function listMethodologyOptions() {
+  return METHODOLOGIES.map((value) => ({
+    value,
+    label: i18n.t(`common.methodologies.${value}`),
+    description: i18n.t(`common.methodologyDescriptions.${value}`),
+  }))
+}
