@@ -27,7 +27,9 @@ export type RootStackParamList = {
   CallDetail: { callId: string; startMs?: number }
   EditFollowUp: { callId: string }
   ObjectionCalls: { objectionType: ObjectionType; startedAfter: string }
-  ObjectionDrill: { type?: ObjectionType; contactId?: string } | undefined
+  /** `callId` starts at that call's objection of `type`. */
+  ObjectionDrill:
+    { type?: ObjectionType; contactId?: string; callId?: string } | undefined
   /** Opens `threadId`, or starts a thread about `callId`. */
   CoachThread: { threadId?: string; callId?: string; segmentStartMs?: number }
   CoachHistory: undefined

@@ -16,7 +16,8 @@ export function useCallActions(call: Call) {
       navigation.navigate("ShareInsight", { callId: call.id, segmentStartMs }),
     practiceObjection: (type: ObjectionType) =>
       navigation.navigate("ObjectionDrill", {
-        type: type === "other" ? undefined : type,
+        type,
+        callId: call.id,
         contactId: call.contact?.id,
       }),
     openKeypad: () =>

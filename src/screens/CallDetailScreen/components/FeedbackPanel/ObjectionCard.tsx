@@ -35,12 +35,14 @@ export function ObjectionCard({
         <Text variant="bodyStrong">{t("callDetail.feedback.try")} </Text>
         {t("common.quote", { text: objection.suggestedResponse })}
       </Text>
-      <Button
-        variant="link"
-        label={t("calls.objection.practice")}
-        onPress={onPractice}
-        style={styles.practiceLink}
-      />
+      {objection.type !== "other" && (
+        <Button
+          variant="link"
+          label={t("calls.objection.practice")}
+          onPress={onPractice}
+          style={styles.practiceLink}
+        />
+      )}
     </Card>
   )
 }

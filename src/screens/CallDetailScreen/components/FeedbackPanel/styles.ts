@@ -10,11 +10,15 @@ export const styles = StyleSheet.create({
   // The negative margin keeps the touch target from making its row taller.
   checkbox: { paddingVertical: spacing.md, marginVertical: -spacing.md },
   completed: { textDecorationLine: "line-through" },
-  objection: { padding: 14, paddingBottom: 2 },
+  objection: { padding: 14 },
   objectionHeader: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
   },
-  practiceLink: { alignSelf: "flex-start", marginTop: -spacing.sm },
+  practiceLink: {
+    alignSelf: "flex-start",
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
 })

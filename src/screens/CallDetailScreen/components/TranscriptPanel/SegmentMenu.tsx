@@ -55,11 +55,12 @@ export function SegmentMenu({
           label: t("callDetail.transcript.askCoach"),
           onPress: () => askCoach(startMs),
         },
-        objectionType && {
-          icon: Target,
-          label: t("calls.objection.practice"),
-          onPress: () => practiceObjection(objectionType),
-        },
+        objectionType &&
+          objectionType !== "other" && {
+            icon: Target,
+            label: t("calls.objection.practice"),
+            onPress: () => practiceObjection(objectionType),
+          },
         canShareInsight && {
           icon: Users,
           label: t("callDetail.actions.shareInsight"),

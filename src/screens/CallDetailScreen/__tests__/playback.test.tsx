@@ -1,0 +1,151 @@
+import { act, fireEvent, screen } from "@testing-library/react-native"
+
+import {
+  buildLongTranscript,
+  buildReadyDetail,
+} from "test/support/callFixtures"
+import { advanceTime } from "test/support/renderScreen"
+
+import * as transcriptItems from "../components/TranscriptPanel/transcriptItems"
+import { pressElement, renderCallDetail } from "./renderCallDetail"
+
+const detail = buildReadyDetail()
+const addressRoute = "GET /calls/:callId/audio-address"
+
+async function renderPlayingCall() {
+  const { server, device } = await renderCallDetail(detail)
+  const { player } = device
+  await pressElement("button", "Play from 5:41")
+  act(() => player.props?.onLoad())
+
+  async function failPlayer() {
+    act(() => player.props?.onError())
+    await advanceTime()
+  }
+  const reportProgress = (positionMs: number) =>
+    act(() => player.props?.onProgress(positionMs))
+
+  return { server, player, failPlayer, reportProgress }
+}
+
+afterEach(() => jest.restoreAllMocks())
+
+test("a timestamp chip plays from its position", async () => {
+  const { player } = await renderPlayingCall()
+
+  expect(player.seekTo).toHaveBeenLastCalledWith(341_000)
+  expect(player.props).toMatchObject({
+    uri: "https://ringside.test/audio?token=first",
+    isPlaying: true,
+  })
+})
+
+test("a timestamp chip opens the transcript while audio is preparing", async () => {
+  await renderCallDetail({ ...detail, audioStatus: "preparing" })
+  expect(screen.getByText("Preparing audio")).toBeOnTheScreen()
+
+  await pressElement("button", "Play from 5:41")
+
+  expect(screen.getByTestId("active-segment")).toHaveTextContent(
+    /too expensive/
+  )
+})
+
+test("a player error renews the address and resumes at the same position", async () => {
+  const { server, player, failPlayer, reportProgress } =
+    await renderPlayingCall()
+  reportProgress(400_000)
+  server.setHandlers({ [addressRoute]: { path: "/audio?token=second" } })
+
+  await failPlayer()
+  act(() => player.props?.onLoad())
+
+  expect(player.seekTo).toHaveBeenLastCalledWith(400_000)
+  expect(player.props).toMatchObject({
+    uri: "https://ringside.test/audio?token=second",
+    isPlaying: true,
+  })
+})
+
+test("a second error at the same position stops playback without another request", async () => {
+  const { server, failPlayer } = await renderPlayingCall()
+
+  await failPlayer()
+  await failPlayer()
+
+  expect(server.getRequests(addressRoute)).toHaveLength(2)
+  expect(screen.getByText(/We couldn’t play the recording/)).toBeOnTheScreen()
+})
+
+test("the speed button advances the rate", async () => {
+  const { player } = await renderPlayingCall()
+
+  await pressElement("button", "Playback speed, 1×")
+
+  expect(player.props?.rate).toBe(1.25)
+})
+
+test("a drag to the middle of the seek bar seeks to half the duration", async () => {
+  const { player } = await renderPlayingCall()
+  const seekBar = screen.getByRole("slider")
+
+  fireEvent(seekBar, "layout", { nativeEvent: { layout: { width: 100 } } })
+  fireEvent(seekBar, "responderGrant", {
+    nativeEvent: { pageX: 80, locationX: 10 },
+  })
+  fireEvent(seekBar, "responderRelease", { nativeEvent: { pageX: 120 } })
+
+  expect(player.seekTo).toHaveBeenLastCalledWith(378_000)
+})
+
+test("the active segment follows the playback position", async () => {
+  const { reportProgress } = await renderPlayingCall()
+  await pressElement("tab", "Transcript")
+
+  reportProgress(353_000)
+
+  expect(screen.getByTestId("active-segment")).toHaveTextContent(
+    /How did you land/
+  )
+})
+
+test("progress inside one segment renders no transcript row", async () => {
+  const { reportProgress } = await renderPlayingCall()
+  await pressElement("tab", "Transcript")
+  // The list calls `isSegment` for every row that it renders.
+  const isSegment = jest.spyOn(transcriptItems, "isSegment")
+
+  reportProgress(343_000)
+  expect(isSegment).not.toHaveBeenCalled()
+
+  reportProgress(353_000)
+  expect(isSegment).toHaveBeenCalled()
+})
+
+test("a two-hour transcript mounts fewer than 50 segments", async () => {
+  await renderCallDetail(detail, {
+    startMs: 0,
+    handlers: { "GET /calls/:callId/transcript": buildLongTranscript() },
+  })
+
+  expect(screen.getAllByText(/^Sentence/).length).toBeLessThan(50)
+})
+
+test("the transcript shows tags and gaps", async () => {
+  await renderCallDetail(detail, { startMs: 0 })
+
+  expect(screen.getByText("Price objection")).toBeOnTheScreen()
+  expect(screen.getAllByText("Open question")).toHaveLength(2)
+  expect(
+    screen.getByText("8:00–8:30 couldn’t be transcribed")
+  ).toBeOnTheScreen()
+})
+
+test("Previous match wraps from the first match to the last", async () => {
+  await renderCallDetail(detail, { startMs: 0 })
+  fireEvent.changeText(screen.getByPlaceholderText("Find in transcript"), "cfo")
+
+  await pressElement("button", "Previous match")
+
+  expect(screen.getByText("2 of 2")).toBeOnTheScreen()
+})
