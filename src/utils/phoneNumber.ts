@@ -9,6 +9,7 @@ export type DialableNumber = { phoneE164: string; extension?: string }
 
 const emergencyNumbers = ["911", "112", "999", "000", "110", "111", "119"]
 const e164Pattern = /^\+\d{8,15}$/
+const extensionSuffixPattern = /^(.*?\d)\W*(?:ext|x|,)\D*(\d*)/i
 const extensionPattern = new RegExp(limits.Extension.pattern)
 
 /** Drops the invisible direction marks that surround a copied number. */
@@ -40,15 +41,15 @@ export function findEmergencyNumber(text: string): string | undefined {
   return emergencyNumbers.find((number) => number === digits)
 }
 
-/** Reduces text to dial keys: digits, `+`, `*`, `#`, and `x` before an extension. */
-export function toDialString(text: string, region: CountryCode): string {
-  const number = parsePhoneNumberFromString(normalizeText(text), region)
-  const digits = text.replace(/[^\d+*#]/g, "")
-  if (!number?.ext) {
-    return digits
-  }
-  const numberEnd = digits.lastIndexOf(number.ext)
-  return `${digits.slice(0, numberEnd).replace(/#$/, "")}x${number.ext}`
+/**
+ * Reduces text to a dial string: the keys `0-9 + * #`, and then `x` and an
+ * extension if there is one.
+ */
+export function toDialString(text: string): string {
+  const [, number = text, extension] = extensionSuffixPattern.exec(text) ?? []
+  const keys = number.replace(/[^\d+*#]/g, "")
+  const dialString = extension === undefined ? keys : `${keys}x${extension}`
+  return dialString.slice(0, limits.PhoneE164.maxLength)
 }
 
 /** Formats a complete or partial dial string for display. */

@@ -1,0 +1,49 @@
+import { View } from "react-native"
+
+import { Avatar } from "components/Avatar/Avatar"
+import { CallStatusText } from "components/CallStatusText/CallStatusText"
+import { Text } from "components/Text/Text"
+import { useCallName } from "hooks/useCallName"
+import type { CallSession } from "store/activeCall"
+
+import { styles } from "../styles"
+import { useIsShortScreen } from "../useIsShortScreen"
+
+const avatarSize = 96
+
+export function CallIdentity({ session }: { session: CallSession }) {
+  const { contact } = session.call
+  const name = useCallName(session.call)
+  const isShortScreen = useIsShortScreen()
+
+  return (
+    <View style={styles.identity}>
+      {!isShortScreen && (
+        <View style={[styles.halo, styles.outerHalo]}>
+          <View style={styles.halo}>
+            <Avatar name={contact?.name} size={avatarSize} tone="contact" />
+          </View>
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant={isShortScreen ? "title" : "display"}
+        color="textInverse"
+        align="center"
+        numberOfLines={2}
+      >
+        {name}
+      </Text>
+      {!!contact?.company && (
+        <Text color="textInverseMuted" align="center" numberOfLines={1}>
+          {contact.company}
+        </Text>
+      )}
+      <CallStatusText
+        session={session}
+        color="textInverse"
+        style={styles.timer}
+      />
+    </View>
+  )
+}
