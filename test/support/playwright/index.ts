@@ -10,6 +10,7 @@ export {
   type Account,
 } from "./account"
 export { captureScreen } from "./captureScreen"
+export * from "./dialing"
 export type { PreviewApp }
 export { scriptNumbers } from "./scriptNumbers"
 
