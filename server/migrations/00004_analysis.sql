@@ -54,5 +54,13 @@ CREATE TABLE methodology_coverages (
     PRIMARY KEY (call_id, element)
 );
 
+-- The Analyst's findings on the start of a call, kept until the call is analysed.
+CREATE TABLE analysis_windows (
+    call_id  uuid PRIMARY KEY REFERENCES calls ON DELETE CASCADE,
+    end_ms   integer NOT NULL,
+    -- JSON as text, because jsonb refuses the NUL that a model may produce.
+    findings text NOT NULL
+);
+
 -- +goose Down
-DROP TABLE methodology_coverages, deal_facts, objections, scorecards, analyses;
+DROP TABLE analysis_windows, methodology_coverages, deal_facts, objections, scorecards, analyses;

@@ -107,6 +107,14 @@ type Call struct {
 	Outcome        *Outcome
 	AudioPath      *string
 	ProviderCallID string
+	// NoticeRequestedAt is set from the moment that the call owes a notice: the
+	// answer or, on a call with an extension, the rep's request.
+	NoticeRequestedAt *time.Time
+	// PartCount is nil until the provider has reported the end of the call.
+	PartCount *int
+	// RecordingExpiredAt is set once the retention period has removed the audio.
+	RecordingExpiredAt *time.Time
+
 	Status         CallStatus `gorm:"->"`
 	// IsCounted is true when the call counts in averages, benchmarks and DISC.
 	IsCounted bool `gorm:"->"`

@@ -27,3 +27,19 @@ type TranscriptSegment struct {
 	OwnerID uuid.UUID
 	Segment
 }
+
+// RecordingPart is one stretch of a call's recording, timed from its start.
+type RecordingPart struct {
+	CallID    uuid.UUID `gorm:"primaryKey"`
+	PartIndex int       `gorm:"primaryKey;autoIncrement:false"`
+	StartMs   int
+	EndMs     int
+	// IsLost is true when the audio never reached the object store.
+	IsLost        bool
+	IsTranscribed bool
+}
+
+// IsPending reports whether the part still needs a transcription.
+func (p RecordingPart) IsPending() bool {
+	return !p.IsLost && !p.IsTranscribed
+}

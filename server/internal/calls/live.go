@@ -1,0 +1,165 @@
+package calls
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"time"
+
+	"ringside/server/internal/model"
+	"ringside/server/internal/provider"
+	"ringside/server/internal/realtime"
+	"ringside/server/internal/scoring"
+)
+
+const (
+	providerTimeout = 5 * time.Second
+	writeTimeout    = 10 * time.Second
+	writeRetryDelay = 500 * time.Millisecond
+	// writeRetryLimit is how long one event is retried before the call is abandoned.
+	writeRetryLimit = 30 * time.Minute
+)
+
+// receiveEvent runs on the provider's goroutine and never blocks.
+func (s *Service) receiveEvent(live *liveCall, event provider.CallEvent) {
+	switch event.Type {
+	case provider.EventSpeechActivity:
+		s.publishTalkTime(live, event.Activity)
+		return
+	case provider.EventAnswered:
+		live.answerOnce.Do(func() { close(live.answered) })
+	case provider.EventNoticePlayed:
+		live.isNoticeReported.Store(true)
+	case provider.EventEnded:
+		live.endedOnce.Do(func() { close(live.ended) })
+	}
+	select {
+	case live.events <- timedEvent{event, s.Clock.Now()}:
+	default:
+		slog.ErrorContext(live.ctx, "event buffer is full; abandoning the call", "event", event.Type)
+		live.abandon()
+	}
+}
+
+func (s *Service) publishTalkTime(live *liveCall, activity provider.SpeechActivity) {
+	s.Events.Publish(realtime.Event{Type: realtime.TalkTimeChanged, CallID: &live.id, TalkTime: &realtime.TalkTime{
+		RepMs: activity.RepMs, ContactMs: activity.ContactMs, MonologueMs: activity.MonologueMs,
+		IsLongMonologue: isLongMonologue(activity.MonologueMs),
+	}}, live.ownerID)
+}
+
+func isLongMonologue(monologueMs int) bool {
+	return scoring.MeasureTargetDistance(scoring.LongestMonologueSec, float64(monologueMs)/1000) > 0
+}
+
+// carryCall stores the call's events in order, and then releases its lease.
+func (s *Service) carryCall(live *liveCall) {
+	defer s.liveCalls.removeCall(live)
+	go s.enforceTimeLimit(live)
+	if !s.storeEvents(live) {
+		s.hangUpProviderCall(live, model.EndConnectionLost)
+		return
+	}
+	retryWrite(live.ctx, func(ctx context.Context) error { return s.releaseLease(ctx, live.ownerID, live.id) })
+}
+
+// storeEvents returns true once the end and every part are stored, or the parts
+// are overdue. It returns false when the call was abandoned.
+func (s *Service) storeEvents(live *liveCall) bool {
+	var partsOverdue <-chan time.Time
+	var end *provider.CallEnd
+	reportedParts := map[int]bool{}
+	for end == nil || len(reportedParts) < end.PartCount {
+		select {
+		case <-live.ctx.Done():
+			return false
+		case <-partsOverdue:
+			if len(live.events) == 0 {
+				return true
+			}
+			partsOverdue = time.After(writeRetryDelay)
+		case event := <-live.events:
+			if !retryWrite(live.ctx, func(ctx context.Context) error { return s.storeEvent(ctx, live.ownerID, live.id, event) }) {
+				return false
+			}
+			switch event.Type {
+			case provider.EventPartRecorded:
+				reportedParts[event.Part.Index] = true
+			case provider.EventNoticeMissing:
+				s.pollCall(live.ctx, live)
+			case provider.EventEnded:
+				end, partsOverdue = &event.End, time.After(s.Settings.UploadTimeout)
+			}
+		}
+	}
+	return true
+}
+
+// retryWrite repeats an idempotent write through a database outage, and reports
+// whether it succeeded.
+func retryWrite(ctx context.Context, write func(context.Context) error) bool {
+	ctx, cancel := context.WithTimeout(ctx, writeRetryLimit)
+	defer cancel()
+	for {
+		attemptContext, cancelAttempt := context.WithTimeout(ctx, writeTimeout)
+		err := write(attemptContext)
+		cancelAttempt()
+		if err == nil {
+			return true
+		}
+		slog.WarnContext(ctx, "call write failed", "error", err)
+		select {
+		case <-ctx.Done():
+			return false
+		case <-time.After(writeRetryDelay):
+		}
+	}
+}
+
+// enforceTimeLimit needs no database, so the limit also holds during an outage.
+func (s *Service) enforceTimeLimit(live *liveCall) {
+	select {
+	case <-live.answered:
+	case <-live.done:
+		return
+	}
+	timer := s.Clock.NewTimer(s.Settings.TimeLimit)
+	defer timer.Stop()
+	select {
+	case <-timer.Chan():
+		s.hangUpProviderCall(live, model.EndTimeLimit)
+	case <-live.done:
+	}
+}
+
+func (s *Service) hangUpProviderCall(live *liveCall, reason model.EndReason) {
+	select {
+	case <-live.ended:
+	default:
+		callProvider(live, "hang up", func(ctx context.Context, providerCallID string) error {
+			return s.Provider.HangUpCall(ctx, providerCallID, reason)
+		})
+	}
+}
+
+func (s *Service) discardProviderRecording(live *liveCall) {
+	if !live.isDiscarded.Load() && callProvider(live, "discard", s.Provider.DiscardRecording) {
+		live.isDiscarded.Store(true)
+	}
+}
+
+// callProvider reports whether the command took effect. The next poll repeats
+// one that did not.
+func callProvider(live *liveCall, commandName string, send func(context.Context, string) error) bool {
+	providerCallID, isDialled := live.getProviderCallID()
+	if !isDialled {
+		return false
+	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(live.ctx), providerTimeout)
+	defer cancel()
+	if err := send(ctx, providerCallID); err != nil && !errors.Is(err, provider.ErrCallNotFound) {
+		slog.WarnContext(ctx, "provider command failed", "command", commandName, "error", err)
+		return false
+	}
+	return true
+}

@@ -1,0 +1,79 @@
+package calls
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+
+	"github.com/google/uuid"
+
+	"ringside/server/internal/lifecycle"
+	"ringside/server/internal/model"
+)
+
+func (s *Service) pollCall(ctx context.Context, live *liveCall) {
+	if err := s.pollCalls(ctx, []*liveCall{live}); err != nil {
+		slog.WarnContext(ctx, "call not polled", "error", err)
+	}
+}
+
+// pollCalls makes the provider follow what is committed: a hang-up, a discard, a
+// deletion or a failure, from whichever instance.
+func (s *Service) pollCalls(ctx context.Context, liveCalls []*liveCall) error {
+	// The row of a call that is not dialled yet may not have committed.
+	dialled := map[uuid.UUID]*liveCall{}
+	for _, live := range liveCalls {
+		if _, isDialled := live.getProviderCallID(); isDialled {
+			dialled[live.id] = live
+		}
+	}
+	if len(dialled) == 0 {
+		return nil
+	}
+	var calls []model.Call
+	if err := s.DB.WithContext(ctx).Find(&calls, "id IN ?", listCallIDs(liveCalls)).Error; err != nil {
+		return err
+	}
+	var errs []error
+	for _, call := range calls {
+		if live, isDialled := dialled[call.ID]; isDialled {
+			errs = append(errs, s.followCall(ctx, live, call))
+			delete(dialled, call.ID)
+		}
+	}
+	for _, deleted := range dialled {
+		s.discardProviderRecording(deleted)
+		s.hangUpProviderCall(deleted, model.EndHangup)
+	}
+	return errors.Join(errs...)
+}
+
+func (s *Service) followCall(ctx context.Context, live *liveCall, call model.Call) error {
+	if call.IsRecordingForbidden() {
+		s.discardProviderRecording(live)
+	}
+	if !call.IsActive() {
+		reason := model.EndHangup
+		if call.EndReason != nil {
+			reason = *call.EndReason
+		}
+		s.hangUpProviderCall(live, reason)
+		return nil
+	}
+	// The report of the notice may be among the events that an outage has delayed.
+	if !s.isNoticeOverdue(&call) || live.isNoticeReported.Load() {
+		return nil
+	}
+	return s.changeCall(ctx, live.ownerID, live.id, func(change *lifecycle.Change) error {
+		if s.isNoticeOverdue(change.Call) {
+			failWithoutNotice(change.Call, s.Clock.Now())
+		}
+		return nil
+	})
+}
+
+func (s *Service) isNoticeOverdue(call *model.Call) bool {
+	return isNoticeOwed(call) && !call.IsRecordingForbidden() &&
+		s.Clock.Since(*call.NoticeRequestedAt) > s.Settings.NoticeTimeout
+}
+
