@@ -56,10 +56,13 @@ func New(dependencies Dependencies, settings Settings) (*App, error) {
 	}
 	router := http.NewServeMux()
 	router.Handle("/", api)
+	router.HandleFunc("GET /healthz", serveHealth)
+	router.Handle("GET /readyz", readinessHandler{dependencies, handler.Calls})
 	return &App{Router: router, handler: handler, worker: taskWorker}, nil
 }
 
-// Run serves on listener until ctx ends, and then shuts down in order.
+// Run serves on listener until ctx ends, and then shuts down in order: it
+// refuses new calls, lets the live ones finish, and stops the API and the worker.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
 	group, ctx := errgroup.WithContext(ctx)
@@ -69,6 +72,10 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 
 	group.Go(func() error {
 		a.handler.Events.Run(workContext)
+		return nil
+	})
+	group.Go(func() error {
+		a.handler.Calls.Run(workContext)
 		return nil
 	})
 	group.Go(func() error { return a.worker.Run(workContext) })
@@ -81,6 +88,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error {
 		defer stopWork()
 		<-ctx.Done()
+		a.handler.Calls.Drain(workContext)
 		shutdownContext, cancel := context.WithTimeout(workContext, shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownContext)

@@ -1,6 +1,8 @@
 package app
 
 import (
+	"github.com/google/uuid"
+
 	"ringside/server/internal/accounts"
 	"ringside/server/internal/analysis"
 	"ringside/server/internal/auth"
@@ -11,6 +13,7 @@ import (
 	"ringside/server/internal/httpapi"
 	"ringside/server/internal/insights"
 	"ringside/server/internal/jobs"
+	"ringside/server/internal/lifecycle"
 	"ringside/server/internal/privacy"
 	"ringside/server/internal/ratelimit"
 	"ringside/server/internal/realtime"
@@ -24,12 +27,13 @@ func wireServices(dependencies Dependencies, settings Settings) (*httpapi.Handle
 	jobClient := jobs.NewClient(dependencies.Redis, settings.Namespace, settings.RetryDelays)
 	events := realtime.NewHub(dependencies.Redis, settings.Namespace)
 	limiter := &ratelimit.Limiter{Redis: dependencies.Redis, Namespace: settings.Namespace, Limits: settings.RateLimits}
+	callLifecycle := &lifecycle.Manager{DB: db, Jobs: jobClient, Events: events, StallTimeout: settings.Analysis.StallTimeout}
 
 	handler := &httpapi.Handler{
 		Events:   events,
 		Accounts: &accounts.Service{DB: db, Clock: clock, Events: events},
 		Analysis: &analysis.Service{
-			DB: db, Clock: clock, Jobs: jobClient, Events: events, Limiter: limiter, Settings: settings.Analysis,
+			DB: db, Clock: clock, Lifecycle: callLifecycle, Limiter: limiter, Settings: settings.Analysis,
 			Transcriber: dependencies.Transcriber, Analyst: dependencies.Analyst, Store: dependencies.ObjectStore,
 		},
 		Auth: &auth.Service{
@@ -37,8 +41,9 @@ func wireServices(dependencies Dependencies, settings Settings) (*httpapi.Handle
 			Mailer: dependencies.Mailer, Identities: dependencies.IdentityVerifier,
 		},
 		Calls: &calls.Service{
-			DB: db, Clock: clock, Jobs: jobClient, Events: events, Settings: settings.Calls,
-			Provider: dependencies.CallProvider, Store: dependencies.ObjectStore,
+			DB: db, Clock: clock, Jobs: jobClient, Events: events, Lifecycle: callLifecycle, Settings: settings.Calls,
+			Redis: dependencies.Redis, Namespace: settings.Namespace, InstanceID: uuid.New(),
+			Provider: dependencies.CallProvider, Store: dependencies.ObjectStore, AudioSecret: settings.Auth.TokenSecret,
 		},
 		Coach: &coach.Service{
 			DB: db, Clock: clock, Limiter: limiter, Settings: settings.Coach, Analyst: dependencies.Analyst,

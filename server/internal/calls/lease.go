@@ -97,9 +97,9 @@ func listCallIDs(liveCalls []*liveCall) []uuid.UUID {
 // renewalHistory knows for how long this instance has reached the database
 // without interruption.
 type renewalHistory struct {
-	mutex       sync.Mutex
-	firstAt     time.Time
-	lastAt      time.Time
+	mutex   sync.Mutex
+	firstAt time.Time
+	lastAt  time.Time
 }
 
 func (h *renewalHistory) recordRenewal(hasSucceeded bool, maxInterval time.Duration) {

@@ -88,7 +88,7 @@ func (s *Service) storeEvents(live *liveCall) bool {
 			case provider.EventNoticeMissing:
 				s.pollCall(live.ctx, live)
 			case provider.EventEnded:
-				end, partsOverdue = &event.End, time.After(s.Settings.UploadTimeout)
+				end, partsOverdue = &event.End, time.After(s.Settings.LatePartTimeout)
 			}
 		}
 	}

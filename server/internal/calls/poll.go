@@ -76,4 +76,3 @@ func (s *Service) isNoticeOverdue(call *model.Call) bool {
 	return isNoticeOwed(call) && !call.IsRecordingForbidden() &&
 		s.Clock.Since(*call.NoticeRequestedAt) > s.Settings.NoticeTimeout
 }
-

@@ -64,7 +64,7 @@ func (s *Service) PurgeStorage(ctx context.Context, payload jobs.Payload) error 
 		IsFinal bool
 	}
 	result := db.Raw("SELECT prefix, created_at <= ? AS is_final FROM storage_purges WHERE id = ?",
-		lifecycle.AddToNow(-s.Settings.UploadTimeout), payload.SubjectID).Scan(&purge)
+		lifecycle.AddToNow(-s.Settings.PurgeRepeatDelay), payload.SubjectID).Scan(&purge)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
 	}
@@ -75,7 +75,7 @@ func (s *Service) PurgeStorage(ctx context.Context, payload jobs.Payload) error 
 		return db.Delete(&storagePurge{}, "id = ?", payload.SubjectID).Error
 	}
 	return db.Exec("UPDATE storage_purges SET due_at = created_at + make_interval(secs => ?) WHERE id = ?",
-		s.Settings.UploadTimeout.Seconds(), payload.SubjectID).Error
+		s.Settings.PurgeRepeatDelay.Seconds(), payload.SubjectID).Error
 }
 
 // EnqueueDuePurges is the sweep that retries and repeats purges.

@@ -33,9 +33,9 @@ type liveCall struct {
 	// done closes when the call leaves the registry.
 	done chan struct{}
 
-	providerCallID atomic.Pointer[string]
+	providerCallID   atomic.Pointer[string]
 	isNoticeReported atomic.Bool
-	isDiscarded    atomic.Bool
+	isDiscarded      atomic.Bool
 }
 
 func (c *liveCall) setProviderCallID(providerCallID string) {

@@ -26,9 +26,11 @@ type Settings struct {
 	LeaseDuration time.Duration
 	// DrainTimeout is how long a shutdown lets live calls go on.
 	DrainTimeout time.Duration
-	// UploadTimeout is the longest time for which an upload to the store can be
-	// in flight. After it a missing part is lost, and a purge is final.
-	UploadTimeout time.Duration
+	// LatePartTimeout is how long after the end an unreported part counts as lost.
+	LatePartTimeout time.Duration
+	// PurgeRepeatDelay is when a storage purge runs again, for the uploads that
+	// were in flight. It exceeds the timeouts of part and playback uploads.
+	PurgeRepeatDelay time.Duration
 	// PurgeRetryDelay separates two attempts at a storage purge.
 	PurgeRetryDelay time.Duration
 
@@ -49,7 +51,8 @@ func DefaultSettings() Settings {
 		PollInterval:          time.Second,
 		LeaseDuration:         30 * time.Second,
 		DrainTimeout:          2*time.Hour + 5*time.Minute,
-		UploadTimeout:         6 * time.Minute,
+		LatePartTimeout:       150 * time.Second,
+		PurgeRepeatDelay:      6 * time.Minute,
 		PurgeRetryDelay:       time.Minute,
 		AudioAddressLifetime:  15 * time.Minute,
 	}

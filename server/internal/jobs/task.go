@@ -40,9 +40,9 @@ var (
 	// AnalyseCall: a call.
 	AnalyseCall = Type{Name: "analyse_call", Queue: QueueAnalysis, CountsOwnAttempts: true}
 	// BuildPlayback: a call.
-	BuildPlayback = Type{Name: "build_playback", Queue: QueueDefault}
+	BuildPlayback = Type{Name: "build_playback", Queue: QueueDefault, CountsOwnAttempts: true}
 	// PurgeStorage: a storage purge.
-	PurgeStorage = Type{Name: "purge_storage", Queue: QueueDefault}
+	PurgeStorage = Type{Name: "purge_storage", Queue: QueueDefault, CountsOwnAttempts: true}
 	// RecomputeDiscProfile: a contact.
 	RecomputeDiscProfile = Type{Name: "recompute_disc_profile", Queue: QueueBackgroundModel, CountsOwnAttempts: true}
 	// SendEmailCode: a verification or reset code.

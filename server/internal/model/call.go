@@ -115,7 +115,7 @@ type Call struct {
 	// RecordingExpiredAt is set once the retention period has removed the audio.
 	RecordingExpiredAt *time.Time
 
-	Status         CallStatus `gorm:"->"`
+	Status CallStatus `gorm:"->"`
 	// IsCounted is true when the call counts in averages, benchmarks and DISC.
 	IsCounted bool `gorm:"->"`
 

@@ -6,6 +6,7 @@ import (
 	"context"
 	"log/slog"
 	"net"
+	"net/netip"
 	"testing"
 	"time"
 
@@ -15,6 +16,8 @@ import (
 
 	"ringside/server/dev/fake"
 	"ringside/server/internal/app"
+	"ringside/server/internal/media"
+	"ringside/server/internal/provider/oidc"
 	"ringside/server/test/testenv"
 )
 
@@ -34,9 +37,14 @@ type Option func(*Config)
 // Server is a running instance with its own database and Redis namespace.
 type Server struct {
 	Config
-	URL        string
-	FakeMailer *fake.Mailer
-	FakeStore  *fake.ObjectStore
+	URL             string
+	FakeAnalyst     *fake.Analyst
+	FakeCalls       *fake.CallProvider
+	FakeMailer      *fake.Mailer
+	FakeStore       *fake.ObjectStore
+	FakeTranscriber *fake.Transcriber
+	// BeginShutdown does what SIGTERM does.
+	BeginShutdown func()
 
 	t testing.TB
 }
@@ -45,37 +53,63 @@ type Server struct {
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	redis := testenv.ConnectRedis(t)
-	server := &Server{t: t, FakeMailer: &fake.Mailer{}, FakeStore: &fake.ObjectStore{Directory: t.TempDir()}}
-	server.Dependencies = app.Dependencies{
-		DB:          testenv.CreateDatabase(t).DB,
-		Redis:       redis.Client,
-		Clock:       clockwork.NewRealClock(),
-		Mailer:      server.FakeMailer,
-		ObjectStore: server.FakeStore,
+	server := &Server{
+		t:               t,
+		FakeAnalyst:     &fake.Analyst{},
+		FakeCalls:       &fake.CallProvider{Engine: startMediaEngine(t)},
+		FakeMailer:      &fake.Mailer{},
+		FakeStore:       &fake.ObjectStore{Directory: t.TempDir()},
+		FakeTranscriber: &fake.Transcriber{},
 	}
-	server.Settings = newTestSettings(redis.Namespace)
+	server.Dependencies = app.Dependencies{
+		DB:               testenv.CreateDatabase(t).DB,
+		Redis:            redis.Client,
+		Clock:            clockwork.NewRealClock(),
+		Analyst:          server.FakeAnalyst,
+		CallProvider:     server.FakeCalls,
+		IdentityVerifier: oidc.NewVerifier(nil),
+		Mailer:           server.FakeMailer,
+		ObjectStore:      server.FakeStore,
+		Transcriber:      server.FakeTranscriber,
+	}
+	server.Settings = NewSettings(redis.Namespace)
 	for _, applyOption := range options {
 		applyOption(&server.Config)
 	}
+	server.FakeCalls.Store, server.FakeTranscriber.Store = server.ObjectStore, server.ObjectStore
 	server.runInstance()
 	return server
 }
 
-// StartSecondInstance runs another instance on the same database and Redis.
+// StartSecondInstance runs another instance on the same database, Redis and fakes.
 func (s *Server) StartSecondInstance() *Server {
 	second := *s
 	second.runInstance()
 	return &second
 }
 
-func newTestSettings(namespace string) app.Settings {
+// NewSettings returns settings with short delays and no dialing safeguards.
+func NewSettings(namespace string) app.Settings {
 	settings := app.DefaultSettings()
 	settings.Namespace = namespace
 	settings.RetryDelays = []time.Duration{time.Millisecond, time.Millisecond, time.Millisecond}
 	settings.Worker.PollInterval = 20 * time.Millisecond
 	settings.Worker.SweepInterval = 200 * time.Millisecond
-	settings.Auth.TokenSecret = []byte("a token secret that only tests use")
+	settings.Auth = NewAuthSettings()
+	settings.Calls.RequiresVerifiedEmail = false
+	settings.Calls.AllowsAnyNumber = true
+	settings.Calls.PollInterval = 200 * time.Millisecond
+	settings.Calls.DrainTimeout = 0
+	settings.Calls.PurgeRetryDelay = 200 * time.Millisecond
+	settings.Calls.PurgeRepeatDelay = 500 * time.Millisecond
 	return settings
+}
+
+func startMediaEngine(t testing.TB) *media.Engine {
+	engine, err := media.NewEngine(media.Config{ListenIP: netip.MustParseAddr("127.0.0.1")})
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, engine.Close()) })
+	return engine
 }
 
 func (s *Server) runInstance() {
@@ -86,6 +120,7 @@ func (s *Server) runInstance() {
 	s.URL = "http://" + listener.Addr().String()
 
 	ctx, stop := context.WithCancel(context.Background())
+	s.BeginShutdown = stop
 	result := make(chan error, 1)
 	go func() { result <- instance.Run(ctx, listener) }()
 	s.t.Cleanup(func() {
