@@ -49,9 +49,12 @@ func (s *Service) requestWindow(ctx context.Context, call model.Call) (lifecycle
 	if err != nil {
 		return nil, fmt.Errorf("analyse window: %w", err)
 	}
-	if findings.EndIndex <= request.GetWindowEndIndex() || findings.EndIndex > len(request.Segments) {
-		return nil, fmt.Errorf("window EndIndex is %d, expected %d to %d",
-			findings.EndIndex, request.GetWindowEndIndex()+1, len(request.Segments))
+	minEndIndex := 1
+	if len(request.Windows) > 0 {
+		minEndIndex = request.Windows[0].EndIndex + 1
+	}
+	if findings.EndIndex < minEndIndex || findings.EndIndex > len(request.Segments) {
+		return nil, fmt.Errorf("window EndIndex is %d, expected %d to %d", findings.EndIndex, minEndIndex, len(request.Segments))
 	}
 	window := analysisWindow{CallID: call.ID, EndMs: request.Segments[findings.EndIndex-1].StartMs + 1, Findings: findings}
 	return func(change *lifecycle.Change) error {

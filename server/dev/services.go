@@ -1,0 +1,179 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/netip"
+	"os"
+	"time"
+
+	"ringside/server/dev/fake"
+	"ringside/server/internal/app"
+	"ringside/server/internal/config"
+	"ringside/server/internal/media"
+	"ringside/server/internal/phone"
+	"ringside/server/internal/provider/llm"
+	"ringside/server/internal/provider/oidc"
+	"ringside/server/internal/provider/s3"
+	"ringside/server/internal/provider/sip"
+	"ringside/server/internal/provider/smtp"
+	"ringside/server/internal/provider/speech"
+)
+
+const (
+	// The delays keep Processing and its stages visible.
+	transcriberDelay = 500 * time.Millisecond
+	analystDelay     = 1200 * time.Millisecond
+
+	trunkShutdownTimeout = 10 * time.Second
+	issuerPath           = "/v1/dev/issuer"
+)
+
+// services holds the providers: the real adapter where its address is set, and
+// the fake elsewhere.
+type services struct {
+	app.Dependencies
+	baseURL string
+	// fakeMailer and fakeIssuer are nil when the real service is used.
+	fakeMailer *fake.Mailer
+	fakeIssuer *fake.Issuer
+	// trunkRegion is the region of the caller ID, and empty without a real trunk.
+	trunkRegion       string
+	closeCallProvider func() error
+	summary           []string
+}
+
+func newServices(address netip.AddrPort, recordingDirectory string) (*services, error) {
+	if isSet("SIP_HOST") && !isSet("TRANSCRIBER_URL") {
+		return nil, errors.New("SIP_HOST requires TRANSCRIBER_URL: the fake Transcriber cannot transcribe a real call")
+	}
+	listenIP := address.Addr().Unmap()
+	s := &services{baseURL: "http://" + netip.AddrPortFrom(listenIP, address.Port()).String()}
+	if listenIP.IsUnspecified() {
+		s.baseURL = fmt.Sprintf("http://127.0.0.1:%d", address.Port())
+	}
+	if err := s.selectObjectStore(recordingDirectory); err != nil {
+		return nil, err
+	}
+	err := errors.Join(s.selectTranscriber(), s.selectAnalyst(), s.selectMailer(), s.selectIdentityVerifier())
+	if err != nil {
+		return nil, err
+	}
+	return s, s.selectCallProvider(listenIP)
+}
+
+func isSet(variable string) bool {
+	return os.Getenv(variable) != ""
+}
+
+// usesReal reports whether variable is set, and adds the choice to the summary.
+func (s *services) usesReal(name, variable, fakeDescription string) bool {
+	choice := fmt.Sprintf("fake: %s (set %s for a real one)", fakeDescription, variable)
+	if isSet(variable) {
+		choice = "real, from " + variable
+	}
+	s.summary = append(s.summary, fmt.Sprintf("  %-13s%s", name, choice))
+	return isSet(variable)
+}
+
+func (s *services) printSummary() {
+	fmt.Println("Services:")
+	for _, line := range s.summary {
+		fmt.Println(line)
+	}
+}
+
+// loadAdapter constructs an adapter from its settings in the environment.
+func loadAdapter[Config, Adapter any](newAdapter func(Config) (Adapter, error)) (adapter Adapter, err error) {
+	settings, err := config.Load[Config]()
+	if err != nil {
+		return adapter, err
+	}
+	return newAdapter(settings)
+}
+
+func (s *services) selectObjectStore(directory string) (err error) {
+	s.ObjectStore = &fake.ObjectStore{Directory: directory}
+	if s.usesReal("Recordings", "S3_ENDPOINT", "files in "+directory) {
+		s.ObjectStore, err = loadAdapter(s3.New)
+	}
+	return err
+}
+
+func (s *services) selectTranscriber() error {
+	if s.usesReal("Speech", "TRANSCRIBER_URL", "the script's text") {
+		settings, err := config.Load[speech.Config]()
+		s.Transcriber = speech.NewTranscriber(settings, s.ObjectStore)
+		return err
+	}
+	transcriber := &fake.Transcriber{Store: s.ObjectStore}
+	transcriber.SetDelay(transcriberDelay)
+	s.Transcriber = transcriber
+	return nil
+}
+
+func (s *services) selectAnalyst() (err error) {
+	if s.usesReal("Model", "ANALYST_URL", "phrase rules") {
+		s.Analyst, err = loadAdapter(llm.NewAnalyst)
+		return err
+	}
+	analyst := &fake.Analyst{}
+	analyst.SetDelay(analystDelay)
+	s.Analyst = analyst
+	return nil
+}
+
+func (s *services) selectMailer() (err error) {
+	if s.usesReal("Mail", "SMTP_HOST", "printed here") {
+		s.Mailer, err = loadAdapter(smtp.NewMailer)
+		return err
+	}
+	s.fakeMailer = &fake.Mailer{Console: os.Stdout}
+	s.Mailer = s.fakeMailer
+	return nil
+}
+
+func (s *services) selectIdentityVerifier() (err error) {
+	if s.usesReal("Social login", "OIDC_0_ISSUER", "a local issuer") {
+		settings, err := config.Load[oidc.Config]()
+		s.IdentityVerifier = oidc.NewVerifier(settings.Providers)
+		return err
+	}
+	if s.fakeIssuer, err = fake.NewIssuer(s.baseURL + issuerPath); err != nil {
+		return err
+	}
+	s.IdentityVerifier = oidc.NewVerifier([]oidc.ProviderConfig{s.fakeIssuer.GetProviderConfig()})
+	return nil
+}
+
+func (s *services) selectCallProvider(listenIP netip.Addr) error {
+	if s.usesReal("Calls", "SIP_HOST", "scripted contacts") {
+		return s.connectTrunk()
+	}
+	engine, err := media.NewEngine(media.Config{ListenIP: listenIP})
+	if err != nil {
+		return err
+	}
+	s.CallProvider = &fake.CallProvider{Engine: engine, Store: s.ObjectStore, Timing: fake.DevelopmentCallTiming}
+	s.closeCallProvider = engine.Close
+	return nil
+}
+
+func (s *services) connectTrunk() error {
+	settings, err := config.Load[sip.Config]()
+	if err != nil {
+		return err
+	}
+	if s.trunkRegion = phone.GetRegion(settings.CallerID); s.trunkRegion == "" {
+		return errors.New("SIP_CALLER_ID must be a number of a known region")
+	}
+	trunk, err := sip.New(settings, sip.DefaultTiming(), s.ObjectStore)
+	s.CallProvider = trunk
+	s.closeCallProvider = func() error {
+		ctx, cancel := context.WithTimeout(context.Background(), trunkShutdownTimeout)
+		defer cancel()
+		return trunk.Shutdown(ctx)
+	}
+	return err
+}
