@@ -15,6 +15,8 @@ import (
 	"slices"
 	"strings"
 
+	"ringside/server/dev/evaluate/analyst"
+	"ringside/server/dev/evaluate/contacts"
 	"ringside/server/dev/evaluate/questions"
 	"ringside/server/dev/evaluate/scorecards"
 	"ringside/server/dev/evaluate/speech"
@@ -26,6 +28,8 @@ type evaluation func(ctx context.Context, path string) (any, error)
 var evaluations = map[string]evaluation{
 	"scorecards": adaptEvaluation(scorecards.Evaluate),
 	"speech":     adaptEvaluation(speech.Evaluate),
+	"analyst":    adaptEvaluation(analyst.Evaluate),
+	"contacts":   adaptEvaluation(contacts.Evaluate),
 	"questions":  adaptEvaluation(questions.Evaluate),
 }
 

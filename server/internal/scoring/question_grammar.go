@@ -18,7 +18,7 @@ const (
 	// whPhrase opens a question by asking for a kind or a degree.
 	whPhrase = `(what (kinds?|sorts?|types?|else|other|part|time)|who else|which ones?|how (many|much|long|often|soon|big|far|old))`
 	// indirectQuestion asks without inverting the word order.
-	indirectQuestion = `(i'm|i am|i was) (just )?(wondering|curious)`
+	indirectQuestion = `((i'm|i am|i was) (just )?(wondering|curious)|(let me|can i|may i) (just )?ask( you)?)`
 	request          = `((walk|take|talk) (me|us) through|tell (me|us) (about|more|a little|a bit|` + whWord + `)|help me understand)`
 )
 
@@ -38,7 +38,7 @@ var (
 		`(are|do|did|have|can|could|would|were) (you|y'all)`,
 		`(is|are) there any\w*`,
 		indirectQuestion+` (if|whether)`,
-		`i don't know if (you|you've|you're|your)`,
+		`i don't know if (you've|you're|you (have|know))`,
 	)
 
 	// These are questions only at the start of a clause: compare "how is it
@@ -47,7 +47,7 @@ var (
 		whWord+`( exactly| really)? `+auxiliary,
 		whWord+`('s|'re|'d)`,
 		whPhrase,
-		`(what|which|how) \S+( \S+)? `+auxiliary+` (`+pronoun+`|your)`,
+		`(what|which|how) \S+( of)?( \S+)? `+auxiliary+` (`+pronoun+`|your)`,
 		`(what|who) (\w+ed|\w+s|made|brought|got|kept|led|went|took)`,
 		`what if|how come|how so|why not`,
 		`((can|could|would) you )?(please )?(describe|explain)`,
@@ -70,11 +70,13 @@ var (
 	// relativeClauseRule matches a comment on the previous words: "which is a pity".
 	relativeClauseRule = compileRule(`which (` + auxiliary + `|means|makes)`)
 	// phaticRule matches a whole sentence that only acknowledges the other speaker.
-	phaticRule = regexp.MustCompile(`^(really|huh|no|no kidding|is that (right|so)|isn't (it|that)|sorry|pardon( me)?|excuse me|hello|what i mean|how about that)$`)
+	phaticRule = regexp.MustCompile(`^(really|huh|no|no kidding|is that (right|so)|sorry|pardon( me)?|excuse me|hello|what i mean|how about that)$`)
 	// quotationRule matches reported speech, whose questions are not the speaker's.
 	quotationRule = regexp.MustCompile(`\b((i|he|she|they|we) (\w+ )?(said|says?|asked|thought|goes)|(was|were|i'm|it's|'re|'s) (kind of )?(like|going|thinking|asking|saying),).*`)
 	// tagRule matches the end of a statement that asks for agreement.
-	tagRule = regexp.MustCompile(`\S \S+ (huh|(isn't|aren't|doesn't|don't|didn't|wouldn't) (it|you|they|we))$`)
+	tagRule = regexp.MustCompile(`\S \S+ (huh|(isn't|aren't|doesn't|don't|didn't|wouldn't) (it|you|they|we|he|she|there))$`)
+	// addressRule matches a sentence that speaks to the listener.
+	addressRule = regexp.MustCompile(`\b(you|your|yourself|y'all|me|us)\b`)
 	// fragmentRule matches a sentence that is open only with a question mark:
 	// "Why?", "Starting when?", "For how many trucks?".
 	fragmentRule = regexp.MustCompile(`^(\S+ )?` + whWord + `\b|\b` + whWord + `$`)

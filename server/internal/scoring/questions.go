@@ -68,8 +68,11 @@ func countSentenceQuestions(sentence string) Questions {
 		return Questions{}
 	}
 	questions := countByWordOrder(words)
+	// In a sentence that is punctuated as a statement, question order is mostly
+	// rhetorical, unless the sentence addresses the listener.
+	isRhetorical := !hasQuestionMark && strings.ContainsAny(sentence, ".,") && !addressRule.MatchString(content)
 	switch {
-	case questions.Total() > 0:
+	case questions.Total() > 0 && !isRhetorical:
 		return questions
 	case hasQuestionMark && fragmentRule.MatchString(content) && !embeddedClauseRule.MatchString(content):
 		return Questions{Open: 1}
