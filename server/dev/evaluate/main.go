@@ -17,6 +17,7 @@ import (
 
 	"ringside/server/dev/evaluate/analyst"
 	"ringside/server/dev/evaluate/contacts"
+	"ringside/server/dev/evaluate/memory"
 	"ringside/server/dev/evaluate/questions"
 	"ringside/server/dev/evaluate/scorecards"
 	"ringside/server/dev/evaluate/speech"
@@ -30,6 +31,7 @@ var evaluations = map[string]evaluation{
 	"speech":     adaptEvaluation(speech.Evaluate),
 	"analyst":    adaptEvaluation(analyst.Evaluate),
 	"contacts":   adaptEvaluation(contacts.Evaluate),
+	"memory":     adaptEvaluation(memory.Evaluate),
 	"questions":  adaptEvaluation(questions.Evaluate),
 }
 

@@ -23,7 +23,8 @@ const minSpeechMs = 30_000
 var voicemailPattern = regexp.MustCompile(strings.Join([]string{
 	`\b(leave|record) (me |us )?(a|your) (\w+ ){0,2}(message|voicemail|name|number)\b`,
 	`\b(after|at) the (tone|beep)\b`,
-	`\b(voice ?mail|mail ?box|voice messag\w+ (system|service))\b`,
+	`\b(voice ?mail|mail ?box) (box |)(of|for|is full|system|service|has not|hasn't)\b`,
+	`\b(reached|forwarded to|this is) (\S+ ){0,4}(voice ?mail|voice messag\w+)\b`,
 	`\b(can't|cannot|unable to|not able to) (take|answer|get to|come to) (your call|the phone|my phone)\b`,
 }, "|"))
 
@@ -39,15 +40,16 @@ func ClassifyTranscript(segments []model.Segment) Classification {
 }
 
 // isVoicemail reports whether the contact's side is a recorded greeting that only
-// the rep follows. The rep's "Hello?" over the greeting does not end it.
+// the rep follows. A greeting plays on over the rep's "Hello?", but never comes
+// after the rep's message.
 func isVoicemail(segments []model.Segment) bool {
 	var greetingWords []string
-	hasMessageStarted := false
+	repSpeechMs := 0
 	for _, segment := range copySorted(segments) {
 		switch {
 		case segment.Speaker == model.SpeakerRep:
-			hasMessageStarted = len(greetingWords) > 0
-		case hasMessageStarted:
+			repSpeechMs += segment.EndMs - segment.StartMs
+		case repSpeechMs > maxBackchannelMs:
 			return false
 		default:
 			greetingWords = append(greetingWords, SplitWords(segment.Text)...)

@@ -55,6 +55,7 @@ var (
 	closedAtStartRule = compileRule(
 		`(`+beVerb+`|`+modalVerb+`) (`+pronoun+`|your)`,
 		`(is|are|does|did|has|would) (the|any|anyone|our|their)`,
+		`(does|did|would|will) \S+( \S+)? (work|suit|sound|make sense)`,
 		`you mean`,
 		bareVerb+` (`+person+`|your)`,
 	)

@@ -2,9 +2,16 @@
 // Its functions are pure and accept segments in any order.
 package scoring
 
-import "ringside/server/internal/model"
+import (
+	"regexp"
+	"strings"
+
+	"ringside/server/internal/model"
+)
 
 const maxScore = 100
+
+var sentenceEndPattern = regexp.MustCompile(`[.?!]\W*$`)
 
 // BuildScorecard computes every metric of a transcript that ClassifyTranscript
 // calls Scorable. It clamps the Analyst's two scores and leaves CallID unset.
@@ -55,8 +62,8 @@ func divideRounded(dividend, divisor int) int {
 
 func measureQuestions(segments []model.Segment) (questionCount int, openQuestionRatio *float64) {
 	openCount := 0
-	for _, segment := range selectSegments(segments, model.SpeakerRep) {
-		questions := CountQuestions(segment.Text)
+	for _, text := range joinSentences(selectSegments(segments, model.SpeakerRep)) {
+		questions := CountQuestions(text)
 		questionCount += questions.Total()
 		openCount += questions.Open
 	}
@@ -64,6 +71,23 @@ func measureQuestions(segments []model.Segment) (questionCount int, openQuestion
 		return 0, nil
 	}
 	return questionCount, new(float64(openCount) / float64(questionCount))
+}
+
+// joinSentences returns the text of each segment, with the end of a question
+// that a pause split ("What is your" "budget?") joined to its start.
+func joinSentences(sortedSegments []model.Segment) []string {
+	var texts []string
+	for index, segment := range sortedSegments {
+		last := len(texts) - 1
+		isContinuation := index > 0 && segment.StartMs-sortedSegments[index-1].EndMs <= maxMonologuePauseMs &&
+			!sentenceEndPattern.MatchString(texts[last]) && strings.Contains(segment.Text, "?")
+		if isContinuation {
+			texts[last] += " " + segment.Text
+		} else {
+			texts = append(texts, segment.Text)
+		}
+	}
+	return texts
 }
 
 func measureWordsPerMinute(segments []model.Segment, repSpeechMs int) int {

@@ -39,7 +39,8 @@ func parsePhoneCell(cell, region string) []phone.Number {
 }
 
 func parsePhoneValue(value, region string) (phone.Number, bool) {
-	value = strings.TrimSpace(value)
+	// Exports write ="+1415…" or '+1415… so that a spreadsheet keeps the text.
+	value = strings.Trim(strings.TrimSpace(value), `="'`)
 	if value == "" || hasLostDigits(value) {
 		return phone.Number{}, false
 	}

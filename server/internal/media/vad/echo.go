@@ -36,7 +36,7 @@ func suppressEcho(levels, sourceLevels []float64) []float64 {
 	if !hasEcho {
 		return levels
 	}
-	noiseLevel := findPercentile(levels, noisePercentile)
+	noiseLevel := estimateNoiseLevel(levels)
 	suppressed := slices.Clone(levels)
 	for index := delay; index < len(levels); index++ {
 		// The delay is no whole number of frames, and a room prolongs the echo.

@@ -7,6 +7,8 @@ const (
 	// line's noise and for the speaker's voice.
 	noisePercentile  = 10
 	speechPercentile = 99
+	// minNoiseFrameCount is the least sound from which to estimate the noise: 3 s.
+	minNoiseFrameCount = 150
 	// An utterance needs frames onsetMargin dB above the noise, and lasts while
 	// its frames stay offsetMargin dB above it.
 	onsetMargin  = 9.0
@@ -41,7 +43,7 @@ func findUtterances(levels []float64) []Interval {
 	if len(levels) == 0 {
 		return nil
 	}
-	noiseLevel, speechLevel := findPercentile(levels, noisePercentile), findPercentile(levels, speechPercentile)
+	noiseLevel, speechLevel := estimateNoiseLevel(levels), findPercentile(levels, speechPercentile)
 	onsetLevel := max(noiseLevel+onsetMargin, speechLevel-onsetRange, minSpeechLevel)
 	offsetLevel := max(noiseLevel+offsetMargin, speechLevel-offsetRange)
 
@@ -57,6 +59,16 @@ func findUtterances(levels []float64) []Interval {
 		}
 	}
 	return utterances
+}
+
+// estimateNoiseLevel leaves out digital silence, which comes from mute and packet
+// loss, unless the remaining frames are too few to include a pause.
+func estimateNoiseLevel(levels []float64) float64 {
+	audibleLevels := slices.DeleteFunc(slices.Clone(levels), func(level float64) bool { return level == silenceLevel })
+	if len(audibleLevels) < minNoiseFrameCount {
+		return findPercentile(levels, noisePercentile)
+	}
+	return findPercentile(audibleLevels, noisePercentile)
 }
 
 // findRuns returns the stretches of consecutive frames above threshold.

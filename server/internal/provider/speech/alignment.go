@@ -11,14 +11,16 @@ const (
 	// maxSpillMs is how far a recognizer's times commonly reach into the next or
 	// the previous utterance.
 	maxSpillMs = 300
+	// maxSentencePauseMs is the longest pause at which a segment stays whole.
+	maxSentencePauseMs = 1000
 	// maxCutShift is how many words a cut may move to reach a sentence's end.
 	maxCutShift = 2
 )
 
 // alignSegment fits a recognized segment to the detected utterances. A
 // recognizer's segment includes silence and can span the other speaker's turn,
-// so it becomes one segment for each utterance that it covers, and none when its
-// words were invented in silence.
+// so it is trimmed to the speech and split at long pauses. Words that were
+// invented in silence yield no segment.
 func alignSegment(segment model.Segment, utterances []vad.Interval) []model.Segment {
 	overlaps := findOverlaps(segment, utterances)
 	words := strings.Fields(segment.Text)
@@ -53,6 +55,8 @@ func findOverlaps(segment model.Segment, utterances []vad.Interval) []vad.Interv
 		case overlap.DurationMs() <= 0:
 		case overlap.DurationMs() <= maxSpillMs && 2*overlap.DurationMs() < utterance.DurationMs():
 			edges = append(edges, overlap)
+		case len(overlaps) > 0 && overlap.StartMs-overlaps[len(overlaps)-1].EndMs <= maxSentencePauseMs:
+			overlaps[len(overlaps)-1].EndMs = overlap.EndMs
 		default:
 			overlaps = append(overlaps, overlap)
 		}
@@ -63,13 +67,15 @@ func findOverlaps(segment model.Segment, utterances []vad.Interval) []vad.Interv
 	return overlaps
 }
 
-// findCut returns the number of words before a pause: estimate, moved to the
-// nearest punctuation mark if there is one within maxCutShift words.
+// findCut returns the number of words before a pause: estimate, moved to the end
+// of a sentence, or else of a clause, if there is one within maxCutShift words.
 func findCut(words []string, estimate int) int {
-	for shift := range maxCutShift + 1 {
-		for _, cut := range []int{estimate - shift, estimate + shift} {
-			if cut > 0 && cut < len(words) && strings.TrimRight(words[cut-1], ".?!,") != words[cut-1] {
-				return cut
+	for _, marks := range []string{".?!", ","} {
+		for shift := range maxCutShift + 1 {
+			for _, cut := range []int{estimate - shift, estimate + shift} {
+				if cut > 0 && cut < len(words) && strings.TrimRight(words[cut-1], marks) != words[cut-1] {
+					return cut
+				}
 			}
 		}
 	}
