@@ -73,7 +73,7 @@ var (
 	// phaticRule matches a whole sentence that only acknowledges the other speaker.
 	phaticRule = regexp.MustCompile(`^(really|huh|no|no kidding|is that (right|so)|sorry|pardon( me)?|excuse me|hello|what i mean|how about that)$`)
 	// quotationRule matches reported speech, whose questions are not the speaker's.
-	quotationRule = regexp.MustCompile(`\b((i|he|she|they|we) (\w+ )?(said|says?|asked|thought|goes)|(was|were|i'm|it's|'re|'s) (kind of )?(like|going|thinking|asking|saying),).*`)
+	quotationRule = regexp.MustCompile(`\b((i|he|she|they|we) (\w+ )?(said|says?|asked|thought|goes)|(said|says|asked)[,:]|(was|were|i'm|it's|'re|'s) (kind of )?(like|going|thinking|asking|saying),).*`)
 	// tagRule matches the end of a statement that asks for agreement.
 	tagRule = regexp.MustCompile(`\S \S+ (huh|(isn't|aren't|doesn't|don't|didn't|wouldn't) (it|you|they|we|he|she|there))$`)
 	// addressRule matches a sentence that speaks to the listener.

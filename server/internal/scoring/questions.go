@@ -23,7 +23,9 @@ const (
 	ruleWordCount = 9
 	// minClauseWordCount excludes abandoned starts ("what do") and echoes ("do you").
 	minClauseWordCount = 3
-	// minQuestionWordCount makes a restart ("do you, do you plan") one question.
+	// maxRestartWordCount is the longest repetition to drop: "how do you, how do you".
+	maxRestartWordCount = 4
+	// minQuestionWordCount keeps a rephrased start ("do you, did you plan") one question.
 	minQuestionWordCount = 4
 )
 
@@ -83,7 +85,7 @@ func countSentenceQuestions(sentence string) Questions {
 	}
 }
 
-// parseSentence drops hesitations and stutters, and marks each word that only
+// parseSentence drops hesitations and restarts, and marks each word that only
 // lead-ins separate from the start of its clause. Without a question mark only
 // the first clause counts, since later ones are mostly relative clauses.
 func parseSentence(sentence string, hasQuestionMark bool) []word {
@@ -95,10 +97,19 @@ func parseSentence(sentence string, hasQuestionMark bool) []word {
 			if hesitations[text] {
 				continue
 			}
-			if len(words) == 0 || words[len(words)-1].text != text {
-				words = append(words, word{text, isClauseStart})
-			}
+			words = dropRestart(append(words, word{text, isClauseStart}))
 			isClauseStart = isClauseStart && leadIns[text]
+		}
+	}
+	return words
+}
+
+// dropRestart removes the final words when they repeat the words before them.
+func dropRestart(words []word) []word {
+	for length := 1; length <= maxRestartWordCount && 2*length <= len(words); length++ {
+		start := len(words) - length
+		if slices.EqualFunc(words[start-length:start], words[start:], func(a, b word) bool { return a.text == b.text }) {
+			return words[:start]
 		}
 	}
 	return words

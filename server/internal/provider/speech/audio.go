@@ -27,7 +27,7 @@ func muteOutside(samples []int16, utterances []vad.Interval) []int16 {
 
 // interpolationWeights is one half of a Hann-windowed sinc filter that yields
 // the signal midway between two samples.
-var interpolationWeights = func() (weights [8]float64) {
+var interpolationWeights = func() (weights [12]float64) {
 	for index := range weights {
 		distance := float64(index) + 0.5
 		window := 0.5 + 0.5*math.Cos(math.Pi*distance/float64(len(weights)))
