@@ -1,0 +1,106 @@
+package test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ringside/server/internal/model"
+	"ringside/server/internal/openapi"
+	"ringside/server/test/testserver"
+)
+
+func listSharedNotes(client *testserver.Client, query string) (notes []string, nextCursor *string) {
+	page := testserver.Decode[openapi.SharedInsightPage](client.Get("/team/insights%s", query))
+	for _, insight := range page.Items {
+		notes = append(notes, insight.Note)
+	}
+	return notes, page.NextCursor
+}
+
+func shareNewCall(lead *testserver.Client, note string) (model.Call, openapi.SharedInsight) {
+	call := lead.InsertScoredCall(time.Now(), 70)
+	response := lead.Post(openapi.SharedInsightInput{CallID: call.ID, Note: note}, "/team/insights")
+	return call, testserver.Decode[openapi.SharedInsight](response)
+}
+
+func TestSharedInsights(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	t.Run("a member sees the note and the one excerpt, and no call ID", func(t *testing.T) {
+		lead := server.SignUpLead()
+		member := lead.AddTeamMember()
+		call := lead.InsertScoredCall(time.Now(), 70)
+		segments := []model.TranscriptSegment{
+			{CallID: call.ID, OwnerID: call.OwnerID, Segment: model.Segment{Speaker: "contact", Text: "Private budget."}},
+			{CallID: call.ID, OwnerID: call.OwnerID, Segment: model.Segment{Speaker: "rep", Text: "Compared with what?"}},
+		}
+		require.NoError(t, server.DB.Create(&segments).Error)
+		input := openapi.SharedInsightInput{CallID: call.ID, SegmentID: &segments[1].ID, Note: "Ask first."}
+		lead.Post(input, "/team/insights").RequireSuccess()
+
+		response := member.Get("/team/insights")
+
+		actual := testserver.Decode[openapi.SharedInsightPage](response).Items[0]
+		assert.Equal(t, "Ask first.", actual.Note)
+		assert.Equal(t, &openapi.InsightExcerpt{Speaker: "rep", Text: "Compared with what?"}, actual.Excerpt)
+		assert.NotContains(t, string(response.Body), call.ID.String())
+	})
+
+	t.Run("a lead cannot share a member's call", func(*testing.T) {
+		lead := server.SignUpLead()
+		call := lead.AddTeamMember().InsertScoredCall(time.Now(), 70)
+
+		lead.Post(openapi.SharedInsightInput{CallID: call.ID, Note: "Look."}, "/team/insights").
+			RequireError(openapi.ErrorCodeNotFound)
+	})
+
+	t.Run("the feed is paginated, newest first", func(t *testing.T) {
+		lead := server.SignUpLead()
+		for _, note := range []string{"first", "second", "third"} {
+			shareNewCall(lead, note)
+		}
+
+		firstPage, cursor := listSharedNotes(lead, "?limit=2")
+		secondPage, lastCursor := listSharedNotes(lead, "?limit=2&cursor="+*cursor)
+
+		assert.Equal(t, []string{"third", "second"}, firstPage)
+		assert.Equal(t, []string{"first"}, secondPage)
+		assert.Nil(t, lastCursor)
+	})
+
+	t.Run("a lead can delete an insight", func(t *testing.T) {
+		lead := server.SignUpLead()
+		_, insight := shareNewCall(lead, "note")
+
+		lead.Delete("/team/insights/%s", insight.ID).RequireSuccess()
+
+		actual, _ := listSharedNotes(lead, "")
+		assert.Empty(t, actual)
+	})
+
+	t.Run("deleting the call deletes its insights", func(t *testing.T) {
+		lead := server.SignUpLead()
+		call, _ := shareNewCall(lead, "note")
+
+		lead.Delete("/calls/%s", call.ID).RequireSuccess()
+
+		actual, _ := listSharedNotes(lead, "")
+		assert.Empty(t, actual)
+	})
+
+	t.Run("a lead who leaves takes their insights along", func(t *testing.T) {
+		lead := server.SignUpLead()
+		member := lead.AddTeamMember()
+		shareNewCall(lead, "note")
+		lead.Put(openapi.MemberRoleInput{Role: openapi.RoleLead}, "/team/members/%s/role", member.User.ID).RequireSuccess()
+
+		lead.Post(nil, "/team/leave").RequireSuccess()
+
+		actual, _ := listSharedNotes(member, "")
+		assert.Empty(t, actual)
+	})
+}

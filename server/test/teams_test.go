@@ -1,0 +1,135 @@
+package test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ringside/server/internal/model"
+	"ringside/server/internal/openapi"
+	"ringside/server/test/testenv"
+	"ringside/server/test/testserver"
+)
+
+func getTeamRole(client *testserver.Client) *openapi.Role {
+	return testserver.Decode[openapi.User](client.Get("/me")).TeamRole
+}
+
+func TestTeamMembership(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	t.Run("the creator becomes the lead", func(t *testing.T) {
+		assert.Equal(t, new(openapi.RoleLead), getTeamRole(server.SignUpLead()))
+	})
+
+	t.Run("a member cannot create a second team", func(t *testing.T) {
+		server.SignUpLead().Post(openapi.TeamInput{Name: "East"}, "/team").RequireError(openapi.ErrorCodeAlreadyInTeam)
+	})
+
+	t.Run("a blank name is invalid", func(t *testing.T) {
+		server.SignUp().Post(openapi.TeamInput{Name: "   "}, "/team").RequireError(openapi.ErrorCodeInvalidInput)
+	})
+
+	t.Run("a rename puts the name on one line", func(t *testing.T) {
+		response := server.SignUpLead().Patch(openapi.TeamInput{Name: " East\r\nCoast "}, "/team")
+
+		assert.Equal(t, "East Coast", testserver.Decode[openapi.Team](response).Name)
+	})
+
+	t.Run("the last lead cannot leave", func(t *testing.T) {
+		lead := server.SignUpLead()
+		lead.AddTeamMember()
+
+		lead.Post(nil, "/team/leave").RequireError(openapi.ErrorCodeLastLead)
+	})
+
+	t.Run("the last lead cannot become a rep", func(t *testing.T) {
+		lead := server.SignUpLead()
+
+		lead.Put(openapi.MemberRoleInput{Role: openapi.RoleRep}, "/team/members/%s/role", lead.User.ID).
+			RequireError(openapi.ErrorCodeLastLead)
+	})
+
+	t.Run("a lead can leave after handing over", func(t *testing.T) {
+		lead := server.SignUpLead()
+		member := lead.AddTeamMember()
+		lead.Put(openapi.MemberRoleInput{Role: openapi.RoleLead}, "/team/members/%s/role", member.User.ID).RequireSuccess()
+
+		lead.Post(nil, "/team/leave").RequireSuccess()
+
+		assert.Nil(t, getTeamRole(lead))
+	})
+
+	t.Run("a lead cannot remove a member of another team", func(t *testing.T) {
+		outsider := server.SignUpLead().AddTeamMember()
+
+		server.SignUpLead().Delete("/team/members/%s", outsider.User.ID).RequireError(openapi.ErrorCodeNotFound)
+	})
+
+	t.Run("dissolving removes every member", func(t *testing.T) {
+		lead := server.SignUpLead()
+		member := lead.AddTeamMember()
+
+		lead.Delete("/team").RequireSuccess()
+
+		member.Get("/team").RequireError(openapi.ErrorCodeNotInTeam)
+	})
+
+	t.Run("a removed member loses access at once", func(t *testing.T) {
+		lead := server.SignUpLead()
+		member := lead.AddTeamMember()
+
+		lead.Delete("/team/members/%s", member.User.ID).RequireSuccess()
+
+		member.Get("/team/insights").RequireError(openapi.ErrorCodeNotInTeam)
+	})
+
+	t.Run("a removed member's open WebSocket gets no later team event", func(t *testing.T) {
+		lead := server.SignUpLead()
+		member := lead.AddTeamMember()
+		stream := member.OpenEventStream()
+		lead.Delete("/team/members/%s", member.User.ID).RequireSuccess()
+		stream.WaitForEvent(openapi.EventTypeTeamUpdated)
+
+		lead.Patch(openapi.TeamInput{Name: "Renamed"}, "/team").RequireSuccess()
+		member.Post(openapi.BlockedNumber{PhoneE164: "+14155550132"}, "/blocked-numbers").RequireSuccess()
+
+		actual, err := stream.ReadEvent()
+		require.NoError(t, err)
+		assert.Equal(t, openapi.EventTypeContactsUpdated, actual.Type)
+	})
+}
+
+func TestErasedLeadIsSucceededByLongestStandingMember(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	lead := server.SignUpLead()
+	firstMember := lead.AddTeamMember()
+	secondMember := lead.AddTeamMember()
+
+	lead.Delete("/me").RequireSuccess()
+
+	var team model.Team
+	testenv.WaitUntil(t, "the team passes to a member", func() bool {
+		require.NoError(t, server.DB.Take(&team).Error)
+		return team.CreatedBy != lead.User.ID
+	})
+	assert.Equal(t, firstMember.User.ID, team.CreatedBy)
+	assert.Equal(t, new(openapi.RoleLead), getTeamRole(firstMember))
+	assert.Equal(t, new(openapi.RoleRep), getTeamRole(secondMember))
+}
+
+func TestErasingTheOnlyMemberDeletesTheTeam(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	server.SignUpLead().Delete("/me").RequireSuccess()
+
+	testenv.WaitUntil(t, "no team is left", func() bool {
+		var teamCount int64
+		require.NoError(t, server.DB.Model(&model.Team{}).Count(&teamCount).Error)
+		return teamCount == 0
+	})
+}
