@@ -46,3 +46,10 @@ export async function startRuntime({
   }
   return { ...runtime, services, server, device, disk }
 }
+
+/** Runs the fake timers and the promises that they release. For tests without views. */
+export const runTimers = (durationMs = 100) =>
+  jest.advanceTimersByTimeAsync(durationMs)
+
+/** Sends a query to the server, whether or not its result is in memory. */
+export const refetchOptions = { forceRefetch: true, subscribe: false }

@@ -18,11 +18,12 @@ export const callDeletionTags: Tag[] = [
   "SharedInsight",
 ]
 
-/** Calls are included because they show their contact's name. */
+/** Calls and citations are included because they show a contact's name. */
 export const contactTags: Tag[] = [
   "Contact",
   "ContactList",
   "BlockedNumber",
+  "CoachThread",
   "Call",
   "CallList",
 ]
@@ -58,6 +59,10 @@ const providesCall = provideTags(({ callId }: CallArgument) => [
 const changesCall = invalidateOnSuccess(({ callId }: CallArgument) => [
   getCallTag(callId),
   ...callSummaryTags,
+])
+const changesThread = invalidateOnSuccess(({ threadId }: ThreadArgument) => [
+  { type: "CoachThread", id: threadId },
+  "CoachThreadList",
 ])
 const changesContacts = invalidateOnSuccess(() => contactTags)
 const changesTeam = invalidateOnSuccess(() => teamTags)
@@ -108,11 +113,8 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     getCoachThread: provideTags(({ threadId }: ThreadArgument) => [
       { type: "CoachThread", id: threadId },
     ]),
-    askCoach: invalidateOnSuccess(({ threadId }: ThreadArgument) => [
-      { type: "CoachThread", id: threadId },
-      "CoachThreadList",
-    ]),
-    deleteCoachThread: invalidateOnSuccess(() => ["CoachThreadList"]),
+    askCoach: changesThread,
+    deleteCoachThread: changesThread,
 
     getInsights: { providesTags: ["Insights"] },
     getMemberTrends: { providesTags: ["Insights", "Team"] },

@@ -22,6 +22,10 @@ type WatchOptions = {
 // The WebSocket can drop an event, and closes with the app's views.
 const pollIntervalMs = 3_000
 
+// The server hangs up 20 s after it loses the media. Without a connection the
+// app cannot learn that, and would show "Reconnecting" forever.
+const reconnectTimeoutMs = 30_000
+
 /** Calls `onChange` each time the selected value changes from `initialValue`. */
 function observeValue<Value>(
   store: AppStore,
@@ -45,6 +49,9 @@ function observeValue<Value>(
 
 const selectIsRinging = ({ call }: CallSession) =>
   call.state === "dialing" && call.ringingAt !== undefined
+
+const selectIsReconnecting = (session: CallSession) =>
+  session.mediaState === "reconnecting"
 
 /** The rep's side of a cellular call must not reach the contact. */
 const selectIsSilenced = (session: CallSession) =>
@@ -70,10 +77,19 @@ export function watchCall(options: WatchOptions): () => void {
     })
   }
 
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined
+  function limitReconnecting(isReconnecting: boolean) {
+    clearTimeout(reconnectTimer)
+    if (isReconnecting) {
+      reconnectTimer = setTimeout(hangUp, reconnectTimeoutMs)
+    }
+  }
+
   callAudio.startSession()
   const pollTimer = setInterval(refreshCall, pollIntervalMs)
   const subscriptions = [
     observeValue(store, selectRecordingText, "", showNotification),
+    observeValue(store, selectIsReconnecting, false, limitReconnecting),
     observeValue(store, selectIsSilenced, false, mediaLink.setMuted),
     observeValue(
       store,
@@ -108,6 +124,7 @@ export function watchCall(options: WatchOptions): () => void {
 
   return () => {
     clearInterval(pollTimer)
+    clearTimeout(reconnectTimer)
     subscriptions.forEach((unsubscribe) => unsubscribe())
     callAudio.stopRingback()
     callAudio.stopSession()

@@ -17,6 +17,7 @@ import {
   type Contact,
 } from "services/api"
 import { formatPhoneNumber } from "utils/formatPhoneNumber"
+import { joinDetails } from "utils/joinDetails"
 
 import { styles } from "../styles"
 
@@ -33,9 +34,10 @@ export function ContactResults({ query, onSelect }: ContactResultsProps) {
   const renderContact = ({ item: contact }: { item: Contact }) => (
     <ListRow
       title={contact.name}
-      subtitle={[contact.company, formatPhoneNumber(contact, region)]
-        .filter(Boolean)
-        .join(" · ")}
+      subtitle={joinDetails(
+        contact.company,
+        formatPhoneNumber(contact, region)
+      )}
       leading={<Avatar name={contact.name} />}
       trailing={
         contact.doNotCall && (

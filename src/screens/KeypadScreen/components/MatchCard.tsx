@@ -5,6 +5,7 @@ import { Avatar } from "components/Avatar/Avatar"
 import { BriefSheet } from "components/BriefSheet/BriefSheet"
 import type { Contact } from "services/api"
 import { formatDate } from "utils/formatDate"
+import { joinDetails } from "utils/joinDetails"
 
 import { StatusCard } from "./StatusCard"
 
@@ -24,7 +25,7 @@ export function MatchCard({ contact }: { contact: Contact }) {
     <>
       <StatusCard
         title={name}
-        message={details.filter(Boolean).join(" · ")}
+        message={joinDetails(...details)}
         tone={doNotCall ? "poor" : undefined}
         leading={<Avatar name={name} tone={doNotCall ? "poor" : "contact"} />}
         action={{
