@@ -1,6 +1,183 @@
+import { useNavigation } from "@react-navigation/native"
+import BookUser from "lucide-react-native/icons/book-user"
+import Ellipsis from "lucide-react-native/icons/ellipsis"
+import FileUp from "lucide-react-native/icons/file-up"
+import PhoneOff from "lucide-react-native/icons/phone-off"
+import Plus from "lucide-react-native/icons/plus"
+import SearchX from "lucide-react-native/icons/search-x"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { ActionSheet } from "components/ActionSheet/ActionSheet"
+import { EmptyState } from "components/EmptyState/EmptyState"
+import { IconButton } from "components/IconButton/IconButton"
+import { PagedList } from "components/PagedList/PagedList"
+import { QueryView } from "components/QueryView/QueryView"
 import { Screen } from "components/Screen/Screen"
+import { SearchField } from "components/SearchField/SearchField"
+import { SectionLabel } from "components/SectionLabel/SectionLabel"
+import { SkeletonRows } from "components/Skeleton/Skeleton"
 import { StackHeader } from "components/StackHeader/StackHeader"
+import { useDebouncedValue } from "hooks/useDebouncedValue"
+import { useQueuedContacts } from "hooks/useQueuedContacts"
+import { useStartCall } from "hooks/useStartCall"
+import { flattenPages, useContactPagesInfiniteQuery } from "services/api"
+
+import { ContactRow } from "./components/ContactRow"
+import { QueuedContacts } from "./components/QueuedContacts"
+import { getSectionLetter } from "./sectionLetter"
+import { styles } from "./styles"
 
 export function ContactsScreen() {
-  return <Screen header={<StackHeader />}>{null}</Screen>
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { startCall, isStarting } = useStartCall()
+  const { queuedContacts } = useQueuedContacts()
+  const [searchText, setSearchText] = useState("")
+  const searchQuery = useDebouncedValue(searchText.trim())
+  const query = useContactPagesInfiniteQuery({
+    query: searchQuery || undefined,
+  })
+
+  const contacts = flattenPages(
+    query.isFetching ? query.data : query.currentData
+  )
+  const isQueueShown = queuedContacts.length > 0 && !searchQuery
+  const hasNoContacts =
+    !searchText && !searchQuery && !!query.currentData && contacts.length === 0
+
+  const empty = searchQuery ? (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t("common.contactPicker.noMatchTitle")}
+      message={t("common.contactPicker.noMatchMessage")}
+      action={{
+        label: t("contacts.new"),
+        icon: Plus,
+        onPress: () => navigation.navigate("ContactForm"),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon={BookUser}
+      title={t("contacts.list.emptyTitle")}
+      message={t("contacts.list.emptyMessage")}
+      action={{
+        label: t("contacts.import.title"),
+        icon: FileUp,
+        onPress: () => navigation.navigate("ContactImport"),
+      }}
+    />
+  )
+
+  return (
+    <Screen header={<ContactsHeader />}>
+      {!hasNoContacts && (
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t("contacts.list.search")}
+          style={styles.search}
+        />
+      )}
+      {contacts.length === 0 && !isQueueShown ? (
+        <QueryView query={query} skeleton={<SkeletonRows />}>
+          {() => empty}
+        </QueryView>
+      ) : (
+        <PagedList
+          key={searchQuery}
+          query={query}
+          data={contacts}
+          keyExtractor={(contact) => contact.id}
+          contentContainerStyle={styles.list}
+          // The queue stays visible while the saved contacts load or fail.
+          ListHeaderComponent={isQueueShown ? <QueuedContacts /> : null}
+          ListEmptyComponent={
+            <QueryView
+              query={query}
+              skeleton={
+                <SkeletonRows rowCount={4} style={styles.nestedSkeleton} />
+              }
+              isCompact
+            >
+              {() => null}
+            </QueryView>
+          }
+          renderItem={({ item: contact, index }) => {
+            const letter = getSectionLetter(contact.name)
+            const isSectionStart =
+              !searchQuery &&
+              letter !== getSectionLetter(contacts[index - 1]?.name ?? "")
+            return (
+              <>
+                {isSectionStart && (
+                  <SectionLabel label={letter} style={styles.sectionLabel} />
+                )}
+                <ContactRow
+                  contact={contact}
+                  isCallDisabled={isStarting}
+                  onCall={() =>
+                    startCall({
+                      phoneE164: contact.phoneE164,
+                      extension: contact.extension,
+                      contact,
+                    })
+                  }
+                />
+              </>
+            )
+          }}
+        />
+      )}
+    </Screen>
+  )
+}
+
+function ContactsHeader() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+
+  return (
+    <>
+      <StackHeader
+        title={t("common.contacts")}
+        actions={
+          <>
+            <IconButton
+              icon={Plus}
+              label={t("contacts.new")}
+              onPress={() => navigation.navigate("ContactForm")}
+            />
+            <IconButton
+              icon={Ellipsis}
+              label={t("common.actions.more")}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        }
+      />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t("common.contacts")}
+        actions={[
+          {
+            icon: FileUp,
+            label: t("contacts.import.title"),
+            description: t("contacts.list.importHint"),
+            onPress: () => navigation.navigate("ContactImport"),
+          },
+          {
+            icon: PhoneOff,
+            label: t("contacts.blocked.title"),
+            description: t("contacts.list.blockedHint"),
+            onPress: () => navigation.navigate("BlockedNumbers"),
+          },
+        ]}
+      />
+    </>
+  )
 }
