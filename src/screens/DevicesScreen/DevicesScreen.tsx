@@ -1,6 +1,70 @@
-import { Screen } from "components/Screen/Screen"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
+import { QueryView } from "components/QueryView/QueryView"
+import { Screen, ScrollContent } from "components/Screen/Screen"
+import { SkeletonRows } from "components/Skeleton/Skeleton"
 import { StackHeader } from "components/StackHeader/StackHeader"
+import { Text } from "components/Text/Text"
+import { useToast } from "components/Toast/useToast"
+import {
+  useListAuthSessionsQuery,
+  useRevokeAuthSessionMutation,
+  type AuthSession,
+} from "services/api"
+import { getErrorText } from "services/api/errors"
+
+import { DeviceRow } from "./components/DeviceRow"
+import { styles } from "./styles"
 
 export function DevicesScreen() {
-  return <Screen header={<StackHeader />}>{null}</Screen>
+  const { t } = useTranslation()
+  const { showToast } = useToast()
+  const query = useListAuthSessionsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  })
+  const [revokeSession, revocation] = useRevokeAuthSessionMutation()
+  const [selectedSession, setSelectedSession] = useState<AuthSession>()
+
+  async function confirmSignOut() {
+    if (!selectedSession) return
+    if ((await revokeSession({ sessionId: selectedSession.id })).error) return
+    setSelectedSession(undefined)
+    showToast(t("settings.devices.signedOut"))
+  }
+
+  return (
+    <Screen header={<StackHeader title={t("settings.devices.title")} />}>
+      <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
+        {({ items }) => (
+          <ScrollContent style={styles.content}>
+            {items.map((session) => (
+              <DeviceRow
+                key={session.id}
+                session={session}
+                onSignOut={() => setSelectedSession(session)}
+              />
+            ))}
+            <Text variant="small" color="textMuted" style={styles.message}>
+              {t("settings.devices.message")}
+            </Text>
+          </ScrollContent>
+        )}
+      </QueryView>
+      <ConfirmSheet
+        isOpen={!!selectedSession}
+        title={t("settings.devices.confirmTitle")}
+        message={t("settings.devices.confirmMessage", {
+          name: selectedSession?.deviceName,
+        })}
+        confirmLabel={t("settings.signOut.title")}
+        isLoading={revocation.isLoading}
+        errorText={revocation.error && getErrorText(revocation.error)}
+        onConfirm={confirmSignOut}
+        onClose={() => setSelectedSession(undefined)}
+        onClosed={revocation.reset}
+      />
+    </Screen>
+  )
 }

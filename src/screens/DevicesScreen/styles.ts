@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native"
+
+import { spacing } from "styles/theme"
+
+export const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
+  message: { marginTop: spacing.gutter },
+})

@@ -1,0 +1,10 @@
+import { StyleSheet } from "react-native"
+
+import { spacing } from "styles/theme"
+
+export const styles = StyleSheet.create({
+  profile: { paddingVertical: spacing.lg },
+  verifyNotice: { marginTop: spacing.gutter },
+  verifyButton: { alignSelf: "flex-start" },
+  sectionLabel: { paddingTop: spacing.xl, paddingBottom: 0 },
+})
