@@ -81,7 +81,7 @@ func (s *Server) ReceiveMailedCode(email string, requestCode func()) string {
 	var code string
 	testenv.WaitUntil(s.t, "a code is mailed", func() bool {
 		for _, mail := range s.FakeMailer.ListMails(email)[earlierMailCount:] {
-			code += mailedCodePattern.FindString(mail.Body)
+			code = mailedCodePattern.FindString(mail.Body)
 		}
 		return code != ""
 	})
