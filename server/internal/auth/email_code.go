@@ -29,7 +29,7 @@ func (s *Service) issueCode(ctx context.Context, purpose model.CodePurpose, emai
 		return err
 	}
 	perDay := ratelimit.Rule{
-		Name: action + "_per_day", Limit: s.Settings.CodesPerDay, Window: 24 * time.Hour, Code: apperror.RateLimited,
+		Name: action + "_per_day", Limit: s.Settings.CodesPerDay, Window: 24 * time.Hour, Code: apperror.DailyCodeLimit,
 	}
 	if err := s.Limiter.Consume(ctx, perDay, email, 1); err != nil {
 		return err

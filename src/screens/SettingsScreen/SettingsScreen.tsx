@@ -46,13 +46,25 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
             />
           </Notice>
         )}
-        <SectionLabel label={t("settings.calling.title")} style={styles.sectionLabel} />
+        <SectionLabel
+          label={t("settings.calling.title")}
+          style={styles.sectionLabel}
+        />
         <CallingRows />
-        <SectionLabel label={t("settings.team.title")} style={styles.sectionLabel} />
+        <SectionLabel
+          label={t("settings.team.title")}
+          style={styles.sectionLabel}
+        />
         <TeamRows />
-        <SectionLabel label={t("settings.account.title")} style={styles.sectionLabel} />
+        <SectionLabel
+          label={t("settings.account.title")}
+          style={styles.sectionLabel}
+        />
         <AccountRows />
-        <SectionLabel label={t("settings.data.title")} style={styles.sectionLabel} />
+        <SectionLabel
+          label={t("settings.data.title")}
+          style={styles.sectionLabel}
+        />
         <DataRows />
       </ScrollContent>
     </Screen>

@@ -8,14 +8,13 @@ import { useTranslation } from "react-i18next"
 import { ListRow } from "components/ListRow/ListRow"
 import { OptionSheet } from "components/OptionSheet/OptionSheet"
 import { RegionSheet } from "components/RegionSheet/RegionSheet"
-import { Spinner } from "components/Spinner/Spinner"
 import { useToast } from "components/Toast/useToast"
 import { useRegion } from "hooks/useRegion"
 import { useSignedInUser } from "hooks/useSignedInUser"
-import { useUpdateUserMutation, type Methodology } from "services/api"
+import { useUpdateUserMutation, type UserUpdate } from "services/api"
 import { getErrorText } from "services/api/errors"
 import { listMethodologyOptions } from "utils/methodologies"
-import { getRegionName } from "utils/regions"
+import { getRegionName } from "utils/regionName"
 
 export function CallingRows() {
   const { t } = useTranslation()
@@ -23,13 +22,13 @@ export function CallingRows() {
   const navigation = useNavigation()
   const user = useSignedInUser()
   const region = useRegion()
-  const [updateUser, { isLoading }] = useUpdateUserMutation()
+  const [updateUser] = useUpdateUserMutation()
   const [openSheet, setOpenSheet] = useState<"methodology" | "region">()
 
-  async function saveMethodology(methodology: Methodology) {
-    const { error } = await updateUser({ userUpdate: { methodology } })
+  async function saveSetting(userUpdate: UserUpdate, successText: string) {
+    const { error } = await updateUser({ userUpdate })
     if (error) showErrorToast(getErrorText(error))
-    else showToast(t("settings.calling.methodologySaved"))
+    else showToast(successText)
   }
 
   return (
@@ -38,8 +37,7 @@ export function CallingRows() {
         icon={Compass}
         title={t("settings.calling.methodology")}
         value={t(`common.methodologies.${user.methodology}`)}
-        trailing={isLoading && <Spinner />}
-        hasChevron={!isLoading}
+        hasChevron
         onPress={() => setOpenSheet("methodology")}
       />
       <ListRow
@@ -60,11 +58,20 @@ export function CallingRows() {
         title={t("settings.calling.methodology")}
         options={listMethodologyOptions()}
         value={user.methodology}
-        onSelect={saveMethodology}
+        onSelect={(methodology) =>
+          saveSetting({ methodology }, t("settings.calling.methodologySaved"))
+        }
         onClose={() => setOpenSheet(undefined)}
       />
       <RegionSheet
         isOpen={openSheet === "region"}
+        value={region}
+        onSelect={(selectedRegion) =>
+          saveSetting(
+            { region: selectedRegion },
+            t("settings.calling.regionSaved")
+          )
+        }
         onClose={() => setOpenSheet(undefined)}
       />
     </>

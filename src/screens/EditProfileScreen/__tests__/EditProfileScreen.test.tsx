@@ -1,0 +1,27 @@
+import { screen } from "@testing-library/react-native"
+
+import { buildUser } from "test/support/fixtures"
+import { fillFields, pressControl } from "test/support/formActions"
+import { getCurrentRoute, renderScreen } from "test/support/renderScreen"
+
+test("a saved name shows in Settings", async () => {
+  const user = buildUser()
+  const handlers = { "PATCH /me": { ...user, displayName: "Sam Okafor" } }
+  await renderScreen("Settings", { user, handlers })
+  await pressControl(/Sam Rivera/)
+
+  fillFields({ "Your name": "Sam Okafor" })
+  await pressControl("Save")
+
+  expect(getCurrentRoute().name).toBe("Settings")
+  expect(screen.getByText("Sam Okafor")).toBeVisible()
+})
+
+test("leaving with an unsaved name asks first", async () => {
+  await renderScreen("EditProfile")
+  fillFields({ "Your name": "Sam Okafor" })
+
+  await pressControl("Back")
+
+  expect(screen.getByText("Discard your changes?")).toBeVisible()
+})
