@@ -9,7 +9,7 @@ const AnyEmailDomain = "*"
 type Settings struct {
 	// TokenSecret signs tokens and derives mailed codes.
 	TokenSecret []byte
-	// SignUpEmailDomains lists the domains that may create an account.
+	// SignUpEmailDomains lists the domains that may create an account. Empty allows none.
 	SignUpEmailDomains []string
 	BcryptCost         int
 
@@ -28,7 +28,6 @@ type Settings struct {
 // DefaultSettings returns the production values.
 func DefaultSettings() Settings {
 	return Settings{
-		SignUpEmailDomains:   []string{AnyEmailDomain},
 		BcryptCost:           12,
 		AccessTokenLifetime:  15 * time.Minute,
 		RefreshTokenLifetime: 60 * 24 * time.Hour,

@@ -58,7 +58,7 @@ export function DevicesScreen() {
         message={t("settings.devices.confirmMessage", {
           name: selectedSession?.deviceName,
         })}
-        confirmLabel={t("settings.signOut.title")}
+        confirmLabel={t("settings.devices.confirm")}
         isLoading={revocation.isLoading}
         errorText={revocation.error && getErrorText(revocation.error)}
         onConfirm={confirmSignOut}

@@ -26,7 +26,7 @@ test("a device that is signed out leaves the list", async () => {
   })
 
   await pressControl("Sign out iPad")
-  await pressControl(/^Sign out$/)
+  await pressControl("Sign out device")
 
   expect(screen.queryByText("iPad")).toBeNull()
 })

@@ -6,8 +6,9 @@ import { getCurrentRoute, renderScreen } from "test/support/renderScreen"
 
 test("a saved name shows in Settings", async () => {
   const user = buildUser()
-  const handlers = { "PATCH /me": { ...user, displayName: "Sam Okafor" } }
-  await renderScreen("Settings", { user, handlers })
+  const { server } = await renderScreen("Settings", { user })
+  const savedUser = { ...user, displayName: "Sam Okafor" }
+  server.setHandlers({ "PATCH /me": savedUser, "GET /me": savedUser })
   await pressControl(/Sam Rivera/)
 
   fillFields({ "Your name": "Sam Okafor" })

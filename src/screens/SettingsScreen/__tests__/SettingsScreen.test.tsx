@@ -12,10 +12,9 @@ import {
 
 test("a chosen methodology is saved and shown", async () => {
   const user = buildUser()
-  const { server } = await renderScreen("Settings", {
-    user,
-    handlers: { "PATCH /me": { ...user, methodology: "meddic" } },
-  })
+  const { server } = await renderScreen("Settings", { user })
+  const savedUser = { ...user, methodology: "meddic" }
+  server.setHandlers({ "PATCH /me": savedUser, "GET /me": savedUser })
 
   await pressControl(/^Methodology/)
   await pressControl(/^MEDDIC/, "radio")
