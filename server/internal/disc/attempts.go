@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"ringside/server/internal/lifecycle"
 	"ringside/server/internal/model"
 )
 
@@ -18,11 +19,6 @@ const (
 	restartDelay = 15 * time.Minute
 )
 
-// addToNow uses the database's clock, as the trigger that writes due_at does.
-func addToNow(delay time.Duration) clause.Expr {
-	return gorm.Expr("now() + make_interval(secs => ?)", delay.Seconds())
-}
-
 func selectDueRecomputations(db *gorm.DB) *gorm.DB {
 	return db.Where("failed_at IS NULL AND due_at <= now()")
 }
@@ -33,7 +29,7 @@ func claimAttempt(db *gorm.DB, contactID uuid.UUID) (model.DiscRecomputation, bo
 	var attempt model.DiscRecomputation
 	result := selectDueRecomputations(db).Model(&attempt).Clauses(clause.Returning{}).
 		Where("contact_id = ?", contactID).
-		Updates(map[string]any{"attempt_count": gorm.Expr("attempt_count + 1"), "due_at": addToNow(leaseDuration)})
+		Updates(map[string]any{"attempt_count": gorm.Expr("attempt_count + 1"), "due_at": lifecycle.AddToNow(leaseDuration)})
 	return attempt, result.RowsAffected > 0, result.Error
 }
 
@@ -44,7 +40,7 @@ func selectAttempt(db *gorm.DB, attempt model.DiscRecomputation) *gorm.DB {
 }
 
 func scheduleRetry(db *gorm.DB, attempt model.DiscRecomputation, delay time.Duration) error {
-	return selectAttempt(db, attempt).Update("due_at", addToNow(delay)).Error
+	return selectAttempt(db, attempt).Update("due_at", lifecycle.AddToNow(delay)).Error
 }
 
 func failRecomputation(db *gorm.DB, attempt model.DiscRecomputation) error {
@@ -53,6 +49,6 @@ func failRecomputation(db *gorm.DB, attempt model.DiscRecomputation) error {
 
 func restartFailedRecomputation(db *gorm.DB, contactID uuid.UUID) error {
 	return db.Model(&model.DiscRecomputation{}).
-		Where("contact_id = ? AND failed_at < ?", contactID, addToNow(-restartDelay)).
+		Where("contact_id = ? AND failed_at < ?", contactID, lifecycle.AddToNow(-restartDelay)).
 		Updates(map[string]any{"attempt_count": 0, "due_at": gorm.Expr("now()"), "failed_at": nil}).Error
 }

@@ -8,14 +8,12 @@ import (
 	"ringside/server/internal/provider"
 )
 
-const maxItemCount = 3
-
-var (
-	openQuestionPattern = compilePhrases(
-		`(?:what|how|why|who|where|when|which)(?:'s|(?: \w+){0,2} (?:is|are|was|do|does|did|would|will|happens|signs))`,
-		`(?:walk|talk|take) me through`, `tell me (?:about|more|how|what)`)
-	hedgePattern = compilePhrases(`maybe`, `sometime`, `no pressure`, `i guess`, `let me know`, `if you want`)
+const (
+	maxItemCount        = 3
+	maxSummaryFactCount = 4
 )
+
+var hedgePattern = compilePhrases(`maybe`, `sometime`, `no pressure`, `i guess`, `let me know`, `if you want`)
 
 // call is a transcript and what the rules found in it.
 type call struct {
@@ -36,7 +34,7 @@ func readCall(request provider.AnalysisRequest) call {
 		request:     request,
 		contactName: getFirstName(request.ContactName, "the contact"),
 		sentences:   sentences,
-		questions:   filterSentences(sentences, model.SpeakerRep, openQuestionPattern),
+		questions:   filterSentences(sentences, model.SpeakerRep, openQuestionMatcher{}),
 		objections:  findObjections(sentences),
 		facts:       findDealFacts(sentences),
 		coverage:    findCoverage(sentences, request.Methodology),
@@ -82,12 +80,14 @@ func (c call) scoreCommitment() int {
 func (c call) listSummaryBullets() []string {
 	var bullets []string
 	for _, fact := range c.facts {
-		bullets = append(bullets, fact.Text)
+		if fact.Kind != model.FactCompetitor || len(c.facts) <= maxSummaryFactCount {
+			bullets = append(bullets, fact.Text)
+		}
 	}
 	if len(bullets) == 0 {
 		bullets = append(bullets, "No budget, timeline or decision maker came up.")
 	}
-	bullets = takeFirst(slices.Compact(bullets), 4)
+	bullets = slices.Compact(bullets)
 	if len(c.objections) > 0 {
 		bullets = append(bullets, "The main concern was "+objectionTopics[c.objections[0].Type]+".")
 	}

@@ -25,7 +25,7 @@ var (
 			`(?:biggest|main|real) (?:problem|issue)`, `miss(?:ed|ing)?`, `complain\w*`),
 	}
 	// coveragePatterns match the rep's words.
-	coveragePatterns = map[model.MethodologyElement]*regexp.Regexp{
+	coveragePatterns = map[model.MethodologyElement]matcher{
 		"teach":             compilePhrases(`we(?:'ve)? (?:see|seen|found|find)`, `most (?:teams|companies)`, `research`),
 		"tailor":            compilePhrases(`your size`, `in your case`, `for you`, `like yours`, `you (?:said|mentioned)`),
 		"take_control":      compilePhrases(`let's`, `i (?:suggest|recommend|propose)`),
@@ -40,7 +40,7 @@ var (
 		"identify_pain":     compilePhrases(`problems?`, `challenges?`, `hardest`, `go(?:es)? wrong`, `pain`),
 		"champion":          compilePhrases(`introduce`, `make the case`, `on your side`, `share it with`),
 		"agenda":            compilePhrases(`agenda`, `i'd like to`, `reason (?:for|i'm)`, `calling (?:about|because)`),
-		"discovery":         openQuestionPattern,
+		"discovery":         openQuestionMatcher{},
 		"value":             compilePhrases(`saves?`, `cuts?`, `reduces?`, `helps?`, `pays? for itself`),
 		"next_step":         compilePhrases(`i(?:'ll| will) send`, `next step`, weekdayExpression),
 	}

@@ -49,6 +49,16 @@ func (c call) findRepReply(segmentIndex int) (int, bool) {
 	return segmentIndex + offset, offset >= 0
 }
 
+// findUnexploredObjection returns the first objection whose reply has no open question.
+func (c call) findUnexploredObjection() (objectionType model.ObjectionType, replyIndex int, isFound bool) {
+	for _, objection := range c.objections {
+		if index, hasReply := c.findRepReply(objection.SegmentIndex); hasReply && !c.hasOpenQuestion(index) {
+			return objection.Type, index, true
+		}
+	}
+	return "", 0, false
+}
+
 func (c call) listLanded() []provider.CitedText {
 	var items []provider.CitedText
 	for _, fact := range c.facts {
@@ -80,19 +90,16 @@ func (c call) listLanded() []provider.CitedText {
 
 func (c call) listRefinements() []provider.CitedText {
 	var items []provider.CitedText
-	for _, objection := range c.objections {
-		if replyIndex, hasReply := c.findRepReply(objection.SegmentIndex); hasReply && !c.hasOpenQuestion(replyIndex) {
-			items = append(items, citeText(replyIndex,
-				"You answered the concern about %s right away. Ask what’s behind it first.", objectionTopics[objection.Type]))
-			break
-		}
+	if objectionType, replyIndex, isFound := c.findUnexploredObjection(); isFound {
+		items = append(items, citeText(replyIndex,
+			"You answered the concern about %s right away. Ask what’s behind it first.", objectionTopics[objectionType]))
 	}
 	if index, durationMs := c.findLongestRepSegment(); durationMs >= longTurnMs {
 		items = append(items, citeText(index, "You spoke for %d seconds straight. Pause and check in.", durationMs/1000))
 	}
 	if hedges := filterSentences(c.sentences, model.SpeakerRep, hedgePattern); len(hedges) > 0 {
 		items = append(items, citeText(hedges[0].segmentIndex,
-			"“%s” softens your ask. Say what you recommend.", hedgePattern.FindString(hedges[0].text)))
+			"“%s” softens your ask. Say what you recommend.", capitalize(hedgePattern.FindString(hedges[0].text))))
 	}
 	if c.meeting == nil {
 		items = append(items, citeText(c.getLastIndex(), "The call ended without a date. Propose one before you hang up."))
@@ -114,10 +121,13 @@ func (c call) findLongestRepSegment() (segmentIndex, durationMs int) {
 }
 
 func (c call) chooseFocus() string {
+	if objectionType, _, isFound := c.findUnexploredObjection(); isFound {
+		return "When they push back on " + objectionTopics[objectionType] + ", ask a question before you answer."
+	}
 	for _, element := range c.request.Methodology.Elements() {
 		if !slices.ContainsFunc(c.coverage, func(covered provider.CitedElement) bool { return covered.Element == element }) {
 			return focusByMissingElement[element]
 		}
 	}
-	return focusByMissingElement["implication"]
+	return "Ask what could still stop this deal, and plan for it together."
 }

@@ -1,7 +1,6 @@
 package phraserules
 
 import (
-	"regexp"
 	"strings"
 
 	"ringside/server/internal/provider"
@@ -16,12 +15,12 @@ var discountPattern = compilePhrases(`discount`, `percent off`, `lower the price
 
 // gradeCriteria are in order of importance.
 var gradeCriteria = []struct {
-	pattern        *regexp.Regexp
+	pattern        matcher
 	points         int
 	praise, advice string
 }{
 	{
-		pattern: openQuestionPattern, points: 30,
+		pattern: openQuestionMatcher{}, points: 30,
 		praise: "Your open question keeps them talking.",
 		advice: "Ask an open question to find out what’s behind the objection.",
 	},

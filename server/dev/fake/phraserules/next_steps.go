@@ -36,8 +36,7 @@ func findCommitments(sentences []sentence) commitments {
 			continue
 		}
 		if time := meetingPattern.FindString(candidate.text); time != "" && proposalPattern.MatchString(candidate.text) {
-			time = strings.ToUpper(time[:1]) + time[1:]
-			found.meeting = &provider.CitedText{Text: time, SegmentIndex: candidate.segmentIndex}
+			found.meeting = &provider.CitedText{Text: capitalize(time), SegmentIndex: candidate.segmentIndex}
 		}
 	}
 	found.promises = takeFirst(found.promises, 2)

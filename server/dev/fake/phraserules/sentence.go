@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"ringside/server/internal/model"
+	"ringside/server/internal/scoring"
 )
 
 // sentence is one sentence of a segment, or the whole of an unpunctuated one.
@@ -15,6 +16,15 @@ type sentence struct {
 	segmentIndex int
 	speaker      model.Speaker
 	text         string
+}
+
+// matcher is a regular expression, or openQuestionMatcher.
+type matcher interface{ MatchString(text string) bool }
+
+type openQuestionMatcher struct{}
+
+func (openQuestionMatcher) MatchString(text string) bool {
+	return scoring.CountQuestions(text).Open > 0
 }
 
 var sentencePattern = regexp.MustCompile(`\S.*?(?:[.?!]+(?:\s|$)|$)`)
@@ -43,7 +53,7 @@ func splitSentences(segments []model.Segment) []sentence {
 	return sentences
 }
 
-func filterSentences(sentences []sentence, speaker model.Speaker, pattern *regexp.Regexp) []sentence {
+func filterSentences(sentences []sentence, speaker model.Speaker, pattern matcher) []sentence {
 	return slices.DeleteFunc(slices.Clone(sentences), func(candidate sentence) bool {
 		return candidate.speaker != speaker || !pattern.MatchString(candidate.text)
 	})

@@ -10,8 +10,9 @@ import (
 const maxSentenceWordCount = 26
 
 var (
-	leadingFillerPattern = regexp.MustCompile(
-		`(?i)^(?:(?:well|so|and|but|okay|ok|yeah|yes|sure|right|honestly|look|um|uh|great|good|perfect)\b[,.]?\s+)+`)
+	fillerPattern = regexp.MustCompile(
+		`(?i)^(?:(?:well|so|and|but|okay|ok|yeah|yes|sure|right|honestly|look|um|uh|great|good|perfect)\b[,.]?\s+)+|` +
+			`,? (?:just so you know|to be honest|anyway)\b`)
 	wordPattern = regexp.MustCompile(`(?i)\bI (?:am|was)\b|[a-z]+(?:'[a-z]+)?`)
 
 	// thirdPersonWords turns the contact's own words into a report.
@@ -35,10 +36,10 @@ func replaceWords(text string, replacements map[string]string) string {
 	})
 }
 
-// formatSentence drops leading fillers, limits the length, and adds the capital
+// formatSentence drops fillers, limits the length, and adds the capital
 // and the final period that recognizer output lacks.
 func formatSentence(text string) string {
-	words := strings.Fields(leadingFillerPattern.ReplaceAllString(text, ""))
+	words := strings.Fields(fillerPattern.ReplaceAllString(text, ""))
 	if len(words) == 0 {
 		return ""
 	}
@@ -48,6 +49,10 @@ func formatSentence(text string) string {
 	} else if !strings.ContainsAny(text[len(text)-1:], ".?!") {
 		text += "."
 	}
+	return capitalize(strings.ReplaceAll(text, "'", "’"))
+}
+
+func capitalize(text string) string {
 	initial, size := utf8.DecodeRuneInString(text)
 	return string(unicode.ToUpper(initial)) + text[size:]
 }
