@@ -9,7 +9,7 @@ import { navigationRef } from "navigation/navigationRef"
 import { useCallController } from "services/call/CallControllerContext"
 import { useServices } from "services/device/ServicesContext"
 import { selectActiveCallId } from "store/activeCall"
-import { useAppSelector, useAppStore } from "store/hooks"
+import { addAppListener, useAppStore } from "store/hooks"
 
 /** Opens Active Call whenever a call comes to exist without a tap on Call. */
 function useReturnToCall() {
@@ -36,27 +36,28 @@ function useReturnToCall() {
   }, [callController, store, isOnline])
 }
 
+/** Active Call shows the end of a call by itself. Any other screen gets a toast. */
 function useCallEndedToast() {
   const { t } = useTranslation()
   const { showToast } = useToast()
-  const store = useAppStore()
-  const activeCallId = useAppSelector(selectActiveCallId)
+  const { dispatch } = useAppStore()
 
-  const handleCallEnd = useEffectEvent((callId: string) => {
-    const route = navigationRef.getCurrentRoute()
-    const isVisible =
-      route?.name === "ActiveCall" ||
-      (route?.params &&
-        "callId" in route.params &&
-        route.params.callId === callId)
-    if (!selectActiveCallId(store.getState()) && !isVisible) {
+  const handleCallEnd = useEffectEvent(() => {
+    if (navigationRef.getCurrentRoute()?.name !== "ActiveCall") {
       showToast(t("activeCall.ended"))
     }
   })
 
   useEffect(
-    () => (activeCallId ? () => handleCallEnd(activeCallId) : undefined),
-    [activeCallId]
+    () =>
+      dispatch(
+        addAppListener({
+          predicate: (_, state, previousState) =>
+            !selectActiveCallId(state) && !!selectActiveCallId(previousState),
+          effect: () => handleCallEnd(),
+        })
+      ),
+    [dispatch]
   )
 }
 
