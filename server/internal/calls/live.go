@@ -31,7 +31,7 @@ func (s *Service) receiveEvent(live *liveCall, event provider.CallEvent) {
 	case provider.EventNoticePlayed:
 		live.isNoticeReported.Store(true)
 	case provider.EventEnded:
-		live.endedOnce.Do(func() { close(live.ended) })
+		live.hasEnded.Store(true)
 	}
 	select {
 	case live.events <- timedEvent{event, s.Clock.Now()}:
@@ -133,9 +133,7 @@ func (s *Service) enforceTimeLimit(live *liveCall) {
 }
 
 func (s *Service) hangUpProviderCall(live *liveCall, reason model.EndReason) {
-	select {
-	case <-live.ended:
-	default:
+	if !live.hasEnded.Load() {
 		callProvider(live, "hang up", func(ctx context.Context, providerCallID string) error {
 			return s.Provider.HangUpCall(ctx, providerCallID, reason)
 		})

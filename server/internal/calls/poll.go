@@ -1,9 +1,11 @@
 package calls
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"log/slog"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -53,12 +55,11 @@ func (s *Service) followCall(ctx context.Context, live *liveCall, call model.Cal
 		s.discardProviderRecording(live)
 	}
 	if !call.IsActive() {
-		reason := model.EndHangup
-		if call.EndReason != nil {
-			reason = *call.EndReason
-		}
-		s.hangUpProviderCall(live, reason)
+		s.followEndedCall(live, call)
 		return nil
+	}
+	if limit := s.GetTimeLimit(call); limit != nil && s.Clock.Now().After(*limit) {
+		s.hangUpProviderCall(live, model.EndTimeLimit)
 	}
 	// The report of the notice may be among the events that an outage has delayed.
 	if !s.isNoticeOverdue(&call) || live.isNoticeReported.Load() {
@@ -70,6 +71,16 @@ func (s *Service) followCall(ctx context.Context, live *liveCall, call model.Cal
 		}
 		return nil
 	})
+}
+
+// followEndedCall leaves the call to orphan recovery when the provider never
+// confirms the hang-up.
+func (s *Service) followEndedCall(live *liveCall, call model.Call) {
+	s.hangUpProviderCall(live, *cmp.Or(call.EndReason, new(model.EndHangup)))
+	live.hangUpSeenAt.CompareAndSwap(nil, new(time.Now()))
+	if !live.hasEnded.Load() && time.Since(*live.hangUpSeenAt.Load()) > s.Settings.LatePartTimeout {
+		live.abandon()
+	}
 }
 
 func (s *Service) isNoticeOverdue(call *model.Call) bool {

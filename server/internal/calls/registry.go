@@ -6,6 +6,7 @@ import (
 	"slices"
 	"sync"
 	"sync/atomic"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -27,13 +28,15 @@ type liveCall struct {
 	// ctx ends when the call is abandoned, which leaves it to orphan recovery.
 	ctx     context.Context
 	abandon context.CancelFunc
-	// answered and ended close when the provider reports them.
-	answered, ended       chan struct{}
-	answerOnce, endedOnce sync.Once
+	// answered closes when the provider reports the answer.
+	answered   chan struct{}
+	answerOnce sync.Once
 	// done closes when the call leaves the registry.
 	done chan struct{}
 
 	providerCallID   atomic.Pointer[string]
+	hangUpSeenAt     atomic.Pointer[time.Time]
+	hasEnded         atomic.Bool
 	isNoticeReported atomic.Bool
 	isDiscarded      atomic.Bool
 }
@@ -69,7 +72,7 @@ func (r *liveCallRegistry) addCall(call model.Call, maxCallCount int) (*liveCall
 	}
 	live := &liveCall{
 		id: call.ID, ownerID: call.OwnerID, events: make(chan timedEvent, eventBufferSize),
-		answered: make(chan struct{}), ended: make(chan struct{}), done: make(chan struct{}),
+		answered: make(chan struct{}), done: make(chan struct{}),
 	}
 	live.ctx, live.abandon = context.WithCancel(telemetry.AddLogAttribute(context.Background(), "call_id", call.ID.String()))
 	if r.calls == nil {

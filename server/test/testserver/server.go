@@ -38,6 +38,7 @@ type Option func(*Config)
 type Server struct {
 	Config
 	URL             string
+	DatabaseURL     string
 	FakeAnalyst     *fake.Analyst
 	FakeCalls       *fake.CallProvider
 	FakeMailer      *fake.Mailer
@@ -52,9 +53,18 @@ type Server struct {
 // Start runs a server with short delays until the test ends.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	redis := testenv.ConnectRedis(t)
+	server := Prepare(t, options...)
+	server.RunInstance()
+	return server
+}
+
+// Prepare returns a Server that does not run until RunInstance.
+func Prepare(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	database, redis := testenv.CreateDatabase(t), testenv.ConnectRedis(t)
 	server := &Server{
 		t:               t,
+		DatabaseURL:     database.URL,
 		FakeAnalyst:     &fake.Analyst{},
 		FakeCalls:       &fake.CallProvider{Engine: startMediaEngine(t)},
 		FakeMailer:      &fake.Mailer{},
@@ -62,7 +72,7 @@ func Start(t testing.TB, options ...Option) *Server {
 		FakeTranscriber: &fake.Transcriber{},
 	}
 	server.Dependencies = app.Dependencies{
-		DB:               testenv.CreateDatabase(t).DB,
+		DB:               database.DB,
 		Redis:            redis.Client,
 		Clock:            clockwork.NewRealClock(),
 		Analyst:          server.FakeAnalyst,
@@ -77,14 +87,13 @@ func Start(t testing.TB, options ...Option) *Server {
 		applyOption(&server.Config)
 	}
 	server.FakeCalls.Store, server.FakeTranscriber.Store = server.ObjectStore, server.ObjectStore
-	server.runInstance()
 	return server
 }
 
 // StartSecondInstance runs another instance on the same database, Redis and fakes.
 func (s *Server) StartSecondInstance() *Server {
 	second := *s
-	second.runInstance()
+	second.RunInstance()
 	return &second
 }
 
@@ -112,7 +121,8 @@ func startMediaEngine(t testing.TB) *media.Engine {
 	return engine
 }
 
-func (s *Server) runInstance() {
+// RunInstance runs an instance until the test ends, and points URL at it.
+func (s *Server) RunInstance() {
 	instance, err := app.New(s.Dependencies, s.Settings)
 	require.NoError(s.t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
