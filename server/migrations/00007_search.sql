@@ -5,6 +5,17 @@ CREATE FUNCTION extract_terms(input text) RETURNS text[]
     LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
     RETURN tsvector_to_array(to_tsvector('english', regexp_replace(fold_text(input), '[^[:alnum:]]+', ' ', 'g')));
 
+-- The words of a contact's name and company, and its owner's ID as one more word.
+-- A query then needs no condition on owner_id, which the planner would prefer
+-- to this index even for a user with 20,000 contacts.
+CREATE FUNCTION extract_name_words(owner_id uuid, search_text text) RETURNS tsvector
+    LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+    RETURN array_to_tsvector(
+        array_remove(regexp_split_to_array(search_text COLLATE "default", '[^[:alnum:]]+'), '') || ('@' || owner_id::text));
+
+CREATE INDEX contacts_name_words_index ON contacts USING gin (extract_name_words(owner_id, search_text))
+    WITH (fastupdate = off);
+
 -- The inverted index of the transcripts. It has one row for each term of a
 -- call, so a common word costs a query one index entry per call, not one heap
 -- fetch per segment. The empty term is in every segment, and counts them.
@@ -62,4 +73,4 @@ CREATE TRIGGER transcript_segments_index_delete AFTER DELETE ON transcript_segme
 -- +goose Down
 DROP FUNCTION index_inserted_segments, reindex_changed_calls, index_segments CASCADE;
 DROP TABLE call_terms;
-DROP FUNCTION extract_terms;
+DROP FUNCTION extract_terms, extract_name_words CASCADE;

@@ -14,9 +14,11 @@ const (
 	// allSegmentsTerm is in every segment, so its count is the size of the corpus.
 	allSegmentsTerm = ""
 	// maxScoredTermCount keeps the rarest terms of a long question.
-	maxScoredTermCount = 12
+	maxScoredTermCount = 10
 	// maxCandidateCallCount bounds the postings that one query reads.
-	maxCandidateCallCount = 150
+	maxCandidateCallCount = 80
+	// maxCandidateEntryCount bounds the index entries that select those calls.
+	maxCandidateEntryCount = 10_000
 )
 
 // newArray binds values as one PostgreSQL array. GORM would expand a slice.
@@ -42,6 +44,7 @@ func findStems(db *gorm.DB, words []string) (map[string]string, error) {
 type weightedTerm struct {
 	term                      string
 	segmentWeight, callWeight float64
+	callCount                 int
 }
 
 // weighTerms returns the terms that the user's calls hold, rarest first.
@@ -51,9 +54,11 @@ func weighTerms(db *gorm.DB, userID uuid.UUID, terms []string) ([]weightedTerm, 
 		SegmentCount, CallCount float64
 	}
 	err := db.Raw(`
-		SELECT term, sum(segment_count) AS segment_count, count(*) AS call_count FROM call_terms
-		WHERE owner_id = ? AND term = ANY (?) GROUP BY term ORDER BY term`,
-		userID, newArray(append([]string{allSegmentsTerm}, terms...))).Scan(&rows).Error
+		SELECT * FROM unnest(CAST(? AS text[])) AS query (term) CROSS JOIN LATERAL (
+			SELECT sum(segment_count) AS segment_count, count(*) AS call_count FROM call_terms
+			WHERE owner_id = ? AND term = query.term
+		) AS counts WHERE call_count > 0 ORDER BY term`,
+		newArray(append([]string{allSegmentsTerm}, terms...)), userID).Scan(&rows).Error
 	if err != nil || len(rows) == 0 {
 		return nil, err
 	}
@@ -62,6 +67,7 @@ func weighTerms(db *gorm.DB, userID uuid.UUID, terms []string) ([]weightedTerm, 
 	for _, row := range rows[1:] {
 		weighted = append(weighted, weightedTerm{
 			term:          row.Term,
+			callCount:     int(row.CallCount),
 			segmentWeight: computeIDF(row.SegmentCount, corpus.SegmentCount),
 			callWeight:    computeIDF(row.CallCount, corpus.CallCount),
 		})
@@ -82,23 +88,29 @@ type scoredCall struct {
 }
 
 // findCandidateCalls returns the best of scopedCalls, and the newest among equals.
+// It leaves out the commonest terms, which are in most calls and tell none apart.
 func findCandidateCalls(db *gorm.DB, userID uuid.UUID, scopedCalls *gorm.DB, terms []weightedTerm) ([]scoredCall, error) {
-	texts, weights := make([]string, len(terms)), make([]float64, len(terms))
-	for index, term := range terms {
-		texts[index], weights[index] = term.term, term.callWeight
+	var texts []string
+	var weights []float64
+	entryCount := 0
+	for _, term := range terms {
+		if entryCount += term.callCount; entryCount > maxCandidateEntryCount && len(texts) > 0 {
+			break
+		}
+		texts, weights = append(texts, term.term), append(weights, term.callWeight)
 	}
 	var calls []scoredCall
 	// A union that is grouped has one plan, whereas a join of these two sets
 	// becomes a nested loop when the planner takes the user for an average one.
 	err := db.Raw(`
 		SELECT id, sum(score) AS score FROM (
-			SELECT id, started_at, NULL AS score FROM (?) AS scoped_calls
+			SELECT id, started_at, CAST(0 AS float8) AS score FROM (?) AS scoped_calls
 			UNION ALL
 			SELECT call_id, NULL, weight * segment_count / (segment_count + CAST(? AS float8))
 			FROM unnest(CAST(? AS text[]), CAST(? AS float8[])) AS query (term, weight)
 			JOIN call_terms ON owner_id = ? AND call_terms.term = query.term
 		) AS matches
-		GROUP BY id HAVING count(started_at) > 0 AND count(score) > 0
+		GROUP BY id HAVING count(started_at) > 0
 		ORDER BY score DESC, max(started_at) DESC LIMIT ?`,
 		scopedCalls, termSaturation, newArray(texts), newArray(weights), userID, maxCandidateCallCount).Scan(&calls).Error
 	return calls, err
@@ -107,28 +119,39 @@ func findCandidateCalls(db *gorm.DB, userID uuid.UUID, scopedCalls *gorm.DB, ter
 // termRange is the terms from first to last, inclusive.
 type termRange struct{ first, last string }
 
-// posting lists the segments of a call that hold a term of one range.
-type posting struct {
-	CallID     uuid.UUID
-	RangeIndex int
-	StartTimes []int `gorm:"serializer:json"`
+// postingKey is a call and the index of a termRange.
+type postingKey struct {
+	callID     uuid.UUID
+	rangeIndex int
 }
 
-// findPostings does not check who owns the calls.
-func findPostings(db *gorm.DB, callIDs []uuid.UUID, ranges []termRange) ([]posting, error) {
+// findPostings returns the start times of the segments that hold a term of each
+// range. It does not check who owns the calls.
+func findPostings(db *gorm.DB, callIDs []uuid.UUID, ranges []termRange) (map[postingKey][]int, error) {
 	firstTerms, lastTerms := make([]string, len(ranges)), make([]string, len(ranges))
 	for index, termRange := range ranges {
 		firstTerms[index], lastTerms[index] = termRange.first, termRange.last
 	}
-	var postings []posting
+	var rows []struct {
+		CallIndex, RangeIndex int
+		StartTimes            []int `gorm:"serializer:json"`
+	}
+	// OFFSET 0 keeps the planner to one index lookup for each call and range.
 	err := db.Raw(`
-		SELECT call_id, ranges.number - 1 AS range_index, matches.start_times
-		FROM unnest(CAST(? AS uuid[])) AS candidates (call_id)
+		SELECT candidates.number - 1 AS call_index, ranges.number - 1 AS range_index, to_json(start_times) AS start_times
+		FROM unnest(CAST(? AS uuid[])) WITH ORDINALITY AS candidates (id, number)
 		CROSS JOIN unnest(CAST(? AS text[]), CAST(? AS text[])) WITH ORDINALITY AS ranges (first, last, number)
-		JOIN LATERAL (
-			SELECT json_agg(DISTINCT start_ms) AS start_times FROM call_terms, unnest(start_times) AS start_ms
-			WHERE call_id = candidates.call_id AND term BETWEEN ranges.first AND ranges.last
-		) AS matches ON matches.start_times IS NOT NULL`,
-		newArray(callIDs), newArray(firstTerms), newArray(lastTerms)).Scan(&postings).Error
+		CROSS JOIN LATERAL (
+			SELECT start_times FROM call_terms
+			WHERE call_id = candidates.id AND term BETWEEN ranges.first AND ranges.last OFFSET 0
+		) AS matches`,
+		newArray(callIDs), newArray(firstTerms), newArray(lastTerms)).Scan(&rows).Error
+	postings := map[postingKey][]int{}
+	for _, row := range rows {
+		key := postingKey{callIDs[row.CallIndex], row.RangeIndex}
+		startTimes := append(postings[key], row.StartTimes...)
+		slices.Sort(startTimes)
+		postings[key] = slices.Compact(startTimes)
+	}
 	return postings, err
 }

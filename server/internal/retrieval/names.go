@@ -1,16 +1,13 @@
 package retrieval
 
 import (
+	"fmt"
 	"slices"
 	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
-
-// wordBoundary matches at either end of a word in contacts.search_text. Its "C"
-// collation gives \m and \M no meaning outside ASCII.
-const wordBoundary = `(^|$|[[:space:][:punct:]])`
 
 // namedContact is a contact whose name or company shares a word with a question.
 type namedContact struct {
@@ -64,18 +61,21 @@ func getNameCandidates(parsed question, stems map[string]string) phraseList {
 	return candidates
 }
 
+// selectContacts selects the user's contacts whose name and company match a
+// tsquery. Its words must come from splitWords.
+func selectContacts(db *gorm.DB, userID uuid.UUID, nameQuery string) *gorm.DB {
+	return db.Table("contacts").Where("extract_name_words(owner_id, search_text) @@ CAST(? AS tsquery)",
+		fmt.Sprintf("'@%s' & (%s)", userID, nameQuery))
+}
+
 func findNamedContacts(db *gorm.DB, userID uuid.UUID, words []string) ([]namedContact, error) {
-	patterns := make([]string, len(words))
-	for index, word := range words {
-		patterns[index] = "%" + word + "%"
+	if len(words) == 0 {
+		return nil, nil
 	}
 	var contacts []namedContact
-	// LIKE is the faster filter, and leaves the regular expression few rows.
-	err := db.Raw(`
-		SELECT id, search_text AS name_words FROM contacts
-		CROSS JOIN LATERAL (SELECT FROM calls WHERE contact_id = contacts.id LIMIT 1) AS any_call
-		WHERE owner_id = ? AND CASE WHEN search_text LIKE ANY (?) THEN search_text ~ ? END`,
-		userID, newArray(patterns), wordBoundary+"("+strings.Join(words, "|")+")"+wordBoundary).Scan(&contacts).Error
+	err := selectContacts(db, userID, strings.Join(words, " | ")).Select("id, search_text AS name_words").
+		Joins("CROSS JOIN LATERAL (SELECT FROM calls WHERE contact_id = contacts.id LIMIT 1) AS any_call").
+		Scan(&contacts).Error
 	for index := range contacts {
 		contacts[index].NameWords = normalizeWords(contacts[index].NameWords)
 	}

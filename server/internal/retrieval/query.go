@@ -31,7 +31,8 @@ type Query struct {
 	Terms  []string `json:"terms,omitempty"`
 	Topics []Topic  `json:"topics,omitempty"`
 	// Speaker is the side whose words are asked for, or empty.
-	Speaker model.Speaker `json:"speaker,omitempty"`
+	Speaker    model.Speaker `json:"speaker,omitempty"`
+	AnswerType AnswerType    `json:"answerType,omitempty"`
 }
 
 // Request is a question with the state of its thread.
@@ -78,7 +79,7 @@ func BuildQuery(db *gorm.DB, request Request) (Query, error) {
 func combineQuery(parsed question, stems map[string]string, names nameMatch, repName phraseList) Query {
 	query := Query{
 		Scope:  Scope{ContactIDs: names.contactIDs, Period: parsed.period, OnlyLatestCall: parsed.asksLatestCall},
-		Topics: parsed.topics,
+		Topics: parsed.topics, AnswerType: parsed.answerType,
 	}
 	for _, word := range parsed.words {
 		namesContact, namesRep := names.words.contains(word.text), word.isProperNoun && repName.contains(word.text)
@@ -123,6 +124,6 @@ func (q *Query) inheritFromThread(parsed question, request Request) {
 	}
 	if !q.hasSubject() && !parsed.asksForOverview {
 		q.Terms, q.Topics, q.Speaker = previous.Terms, previous.Topics, cmp.Or(q.Speaker, previous.Speaker)
-		q.Period = cmp.Or(q.Period, previous.Period)
+		q.Period, q.AnswerType = cmp.Or(q.Period, previous.Period), cmp.Or(q.AnswerType, previous.AnswerType)
 	}
 }

@@ -12,6 +12,7 @@ type question struct {
 	words           []word
 	period          *Period
 	topics          []Topic
+	answerType      AnswerType
 	asksLatestCall  bool
 	asksForOverview bool
 	asksAcrossCalls bool
@@ -22,6 +23,7 @@ func parseQuestion(text string, now time.Time) question {
 	normalizedText := normalizeWords(text)
 	parsed := question{
 		topics:          parseTopics(normalizedText),
+		answerType:      parseAnswerType(normalizedText),
 		asksLatestCall:  latestCallPhrases.occursIn(normalizedText),
 		asksForOverview: overviewPhrases.occursIn(normalizedText),
 		asksAcrossCalls: crossCallPhrases.occursIn(normalizedText),

@@ -8,8 +8,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-
-	"ringside/server/internal/model"
 )
 
 const (
@@ -31,6 +29,8 @@ const (
 	callShare = 0.8
 	// otherSpeakerFactor lowers the side that the question does not ask about.
 	otherSpeakerFactor = 0.5
+	// answerTypeFactor raises a segment with a date for "when", or a number for "how many".
+	answerTypeFactor = 1.5
 	// lengthExponent favors a statement over a backchannel such as "I see".
 	lengthExponent = 0.15
 )
@@ -82,7 +82,7 @@ func (t scoreTable) selectHits(limit int) []location {
 
 // rankContexts spreads the score of each hit over its context, and returns the
 // distinct segments, best first.
-func (t scoreTable) rankContexts(hits []location, contexts []contextSegment, speaker model.Speaker) []Segment {
+func (t scoreTable) rankContexts(hits []location, contexts []contextSegment, query Query) []Segment {
 	isQuestion := make([]bool, len(hits))
 	for _, context := range contexts {
 		if context.Offset == 0 && strings.Contains(context.Text, "?") {
@@ -98,8 +98,11 @@ func (t scoreTable) rankContexts(hits []location, contexts []contextSegment, spe
 	for id, segment := range segments {
 		scores[id] += t.segments[segment.getLocation()] + callShare*t.calls[segment.CallID]
 		scores[id] *= math.Pow(float64(len(segment.Text)), lengthExponent)
-		if speaker != "" && segment.Speaker != speaker {
+		if query.Speaker != "" && segment.Speaker != query.Speaker {
 			scores[id] *= otherSpeakerFactor
+		}
+		if query.AnswerType.occursIn(segment.Text) {
+			scores[id] *= answerTypeFactor
 		}
 	}
 	return slices.SortedFunc(maps.Values(segments), func(a, b Segment) int {

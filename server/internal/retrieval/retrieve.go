@@ -31,7 +31,7 @@ func RetrieveSegments(db *gorm.DB, userID uuid.UUID, query Query, limit int) ([]
 	if err != nil {
 		return nil, fmt.Errorf("read segments: %w", err)
 	}
-	segments := scores.rankContexts(hits, contexts, query.Speaker)
+	segments := scores.rankContexts(hits, contexts, query)
 	segments = segments[:min(len(segments), limit)]
 	if err := describeSegments(db, segments); err != nil {
 		return nil, fmt.Errorf("describe segments: %w", err)
@@ -102,9 +102,11 @@ func scoreTerms(db *gorm.DB, userID uuid.UUID, query Query, scores scoreTable) e
 		ranges[index] = termRange{term.term, term.term}
 	}
 	postings, err := findPostings(db, callIDs, ranges)
-	for _, posting := range postings {
-		for _, startMs := range posting.StartTimes {
-			scores.segments[location{posting.CallID, startMs}] += terms[posting.RangeIndex].segmentWeight
+	for index, term := range terms {
+		for _, callID := range callIDs {
+			for _, startMs := range postings[postingKey{callID, index}] {
+				scores.segments[location{callID, startMs}] += term.segmentWeight
+			}
 		}
 	}
 	return err

@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ringside/server/internal/model"
 )
@@ -73,8 +72,8 @@ func SearchCalls(db *gorm.DB, userID uuid.UUID, request SearchRequest) ([]Search
 	return readMatches(db, candidates[:min(len(candidates), request.Limit)], words[len(words)-1])
 }
 
-// findSearchCandidates returns the newest matching calls, after those that match
-// by contact alone.
+// findSearchCandidates returns the newest calls whose contact has every word, and
+// the newest that match in any way.
 func findSearchCandidates(db *gorm.DB, userID uuid.UUID, words []searchWord, request SearchRequest) ([]*searchCandidate, error) {
 	calls := db.Table("calls").Select("id, started_at, contact_id, phone_e164").Where("owner_id = ?", userID)
 	if request.Status != nil {
@@ -83,21 +82,26 @@ func findSearchCandidates(db *gorm.DB, userID uuid.UUID, words []searchWord, req
 	if request.ContactID != nil {
 		calls = calls.Where("contact_id = ?", *request.ContactID)
 	}
-	var namedConditions []clause.Expression
+	calls = calls.Order("started_at DESC").Session(&gorm.Session{})
+
+	matchingCalls := calls.Limit(maxCandidateCallCount)
+	var namePrefixes []string
 	for _, word := range words {
-		isNamed := gorm.Expr(`contact_id IN (
-			SELECT id FROM contacts WHERE owner_id = ? AND CASE WHEN search_text LIKE ? THEN search_text ~ ? END
-		) OR ? AND phone_e164 LIKE ?`, userID, "%"+word.text+"%", wordBoundary+word.text, word.isNumber(), "%"+word.text+"%")
-		namedConditions = append(namedConditions, isNamed)
-		calls = calls.Where("? OR id IN (SELECT call_id FROM call_terms WHERE owner_id = ? AND term BETWEEN ? AND ?)",
-			isNamed, userID, word.terms.first, word.terms.last)
+		namePrefix := word.text + ":*"
+		namePrefixes = append(namePrefixes, namePrefix)
+		matchingCalls = matchingCalls.Where(`id IN (SELECT call_id FROM call_terms WHERE owner_id = ? AND term BETWEEN ? AND ?)
+			OR contact_id IN (?) OR (? AND phone_e164 LIKE ?)`,
+			userID, word.terms.first, word.terms.last,
+			selectContacts(db, userID, namePrefix).Select("id"), word.isNumber(), "%"+word.text+"%")
 	}
-	calls = calls.Order(clause.OrderBy{Expression: gorm.Expr("(?) IS TRUE DESC, started_at DESC", clause.And(namedConditions...))})
+	namedContacts := selectContacts(db, userID, strings.Join(namePrefixes, " & ")).Select("id")
+	namedCalls := calls.Where("contact_id = ANY (ARRAY(?))", namedContacts).Limit(request.Limit)
+
 	var candidates []*searchCandidate
 	err := db.Raw(`
-		SELECT calls.id, calls.phone_e164, search_text FROM (?) AS calls
+		SELECT calls.id, calls.phone_e164, search_text FROM ((?) UNION (?)) AS calls
 		LEFT JOIN contacts ON contacts.id = contact_id ORDER BY started_at DESC`,
-		calls.Limit(maxCandidateCallCount)).Scan(&candidates).Error
+		namedCalls, matchingCalls).Scan(&candidates).Error
 	return candidates, err
 }
 
@@ -113,13 +117,13 @@ func locateWords(db *gorm.DB, candidates []*searchCandidate, words []searchWord)
 		ranges[index] = word.terms
 	}
 	postings, err := findPostings(db, slices.Collect(maps.Keys(candidatesByID)), ranges)
-	for _, posting := range postings {
-		candidate := candidatesByID[posting.CallID]
-		if candidate.isNamedBy(words[posting.RangeIndex]) {
+	for key, startTimes := range postings {
+		candidate := candidatesByID[key.callID]
+		if candidate.isNamedBy(words[key.rangeIndex]) {
 			continue
 		}
 		candidate.spokenWordCount++
-		for _, startMs := range posting.StartTimes {
+		for _, startMs := range startTimes {
 			candidate.wordCounts[startMs]++
 			lead := candidate.wordCounts[startMs] - candidate.wordCounts[candidate.bestStartMs]
 			if lead > 0 || (lead == 0 && startMs < candidate.bestStartMs) {

@@ -23,7 +23,7 @@ func removeAccents(db *gorm.DB, text string) (string, error) {
 }
 
 // splitWords returns runs of letters and digits, which are safe in a LIKE
-// pattern and in a regular expression.
+// pattern and in a tsquery.
 func splitWords(text string) []word {
 	fields := strings.FieldsFunc(text, func(character rune) bool {
 		return !unicode.IsLetter(character) && !unicode.IsDigit(character)

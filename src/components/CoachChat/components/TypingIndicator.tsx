@@ -1,0 +1,43 @@
+import { useEffect } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated"
+
+import { styles } from "./styles"
+
+const PULSE_MS = 480
+const DOT_DELAYS_MS = [0, 160, 320]
+
+function Dot({ delayMs }: { delayMs: number }) {
+  const opacity = useSharedValue(0.3)
+  useEffect(() => {
+    const pulse = withRepeat(withTiming(1, { duration: PULSE_MS }), -1, true)
+    opacity.set(withDelay(delayMs, pulse))
+  }, [opacity, delayMs])
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }))
+
+  return <Animated.View style={[styles.dot, fade]} />
+}
+
+export function TypingIndicator() {
+  const { t } = useTranslation()
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("coach.typing")}
+      style={[styles.bubble, styles.answer, styles.dots]}
+    >
+      {DOT_DELAYS_MS.map((delayMs) => (
+        <Dot key={delayMs} delayMs={delayMs} />
+      ))}
+    </View>
+  )
+}
