@@ -24,7 +24,12 @@ type CoachChatProps = {
 }
 
 /** A conversation with Coach: its messages, suggested questions and the composer. */
-export function CoachChat({ chat, topic, header, emptyFooter }: CoachChatProps) {
+export function CoachChat({
+  chat,
+  topic,
+  header,
+  emptyFooter,
+}: CoachChatProps) {
   const isOnline = useIsOnline()
   const scrollRef = useRef<ScrollView>(null)
   const lastTurnOffset = useRef(0)
@@ -38,7 +43,11 @@ export function CoachChat({ chat, topic, header, emptyFooter }: CoachChatProps) 
   }
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.chat}>
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      style={styles.chat}
+    >
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"

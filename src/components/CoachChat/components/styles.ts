@@ -4,7 +4,8 @@ import { colors, radii, sizes, spacing, typography } from "styles/theme"
 
 const TAIL_RADIUS = 2
 const ANSWER_WIDTH = "90%"
-export const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2
+export const INPUT_PADDING =
+  (sizes.touchTarget - typography.body.lineHeight) / 2
 
 export const styles = StyleSheet.create({
   turn: { gap: spacing.sm },

@@ -33,7 +33,7 @@ export function ThreadRow({ thread, onDelete }: ThreadRowProps) {
     <View style={styles.row}>
       <ListRow
         title={title}
-        subtitle={joinDetails([kind, formatDayAndTime(thread.updatedAt)])}
+        subtitle={joinDetails(kind, formatDayAndTime(thread.updatedAt))}
         leading={
           <View style={styles.icon}>
             <Icon glyph={callId ? Phone : MODE_ICONS[mode]} color="accent" />
