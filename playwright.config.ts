@@ -14,7 +14,13 @@ export default defineConfig({
   globalSetup: "./test/support/playwright/globalSetup.ts",
   projects: [
     { name: "flows", testDir: "test/flows" },
-    { name: "screenshots", testDir: "test/screenshots" },
+    {
+      name: "screenshots",
+      testDir: "test/screenshots",
+      // A scenario captures and scans several states.
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   fullyParallel: true,
   forbidOnly: true,
@@ -23,7 +29,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
     locale: "en-US",
     timezoneId: "America/New_York",
     permissions: ["microphone", "clipboard-read", "clipboard-write"],
@@ -36,7 +41,7 @@ export default defineConfig({
         "--allow-loopback-in-peer-connection",
         "--autoplay-policy=no-user-gesture-required",
         "--disable-background-networking",
-        "--disable-features=WebRtcHideLocalIpsWithMdns",
+        "--disable-gpu",
       ],
     },
   },
