@@ -14,5 +14,12 @@ export function useMicrophonePermission() {
     return newStatus
   }
 
-  return { status, requestPermission, openSettings: microphone.openSettings }
+  /** Asks first, because Android can show its prompt again after a refusal. */
+  async function openSettings() {
+    if ((await requestPermission()) !== "granted") {
+      await microphone.openSettings()
+    }
+  }
+
+  return { status, requestPermission, openSettings }
 }
