@@ -1,0 +1,91 @@
+package faults
+
+import (
+	"context"
+	"errors"
+	"io"
+	"net"
+	"net/url"
+	"sync"
+	"testing"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ringside/server/internal/database"
+	"ringside/server/test/testserver"
+)
+
+// databaseProxy forwards to the developer's PostgreSQL. While it is cut it drops
+// every connection, as a restart of PostgreSQL does.
+type databaseProxy struct {
+	network, address string
+
+	mutex sync.Mutex
+	// session ends when the proxy is cut.
+	session    context.Context
+	endSession context.CancelFunc
+}
+
+// routeThroughProxy makes the server's next instance reach its database through a proxy.
+func routeThroughProxy(t *testing.T, server *testserver.Server) *databaseProxy {
+	t.Helper()
+	config, err := pgconn.ParseConfig(server.DatabaseURL)
+	require.NoError(t, err)
+	proxy := &databaseProxy{}
+	proxy.network, proxy.address = pgconn.NetworkAddress(config.Host, config.Port)
+	proxy.restore()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	go proxy.acceptConnections(listener)
+
+	address := url.URL{
+		Scheme: "postgres", User: url.UserPassword(config.User, config.Password),
+		Host: listener.Addr().String(), Path: config.Database,
+	}
+	db, err := database.Open(address.String())
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, errors.Join(database.Close(db), listener.Close())) })
+	server.DB = db
+	return proxy
+}
+
+func (p *databaseProxy) cut() {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.endSession()
+}
+
+func (p *databaseProxy) restore() {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.session, p.endSession = context.WithCancel(context.Background())
+}
+
+func (p *databaseProxy) acceptConnections(listener net.Listener) {
+	for {
+		client, err := listener.Accept()
+		if err != nil {
+			return
+		}
+		p.mutex.Lock()
+		go p.forwardConnection(p.session, client)
+		p.mutex.Unlock()
+	}
+}
+
+// forwardConnection ignores errors, because each one is the end of the connection.
+func (p *databaseProxy) forwardConnection(session context.Context, client net.Conn) {
+	defer client.Close()
+	upstream, err := new(net.Dialer).DialContext(session, p.network, p.address)
+	if err != nil {
+		return
+	}
+	defer context.AfterFunc(session, func() { _ = upstream.Close() })()
+	go func() {
+		_, _ = io.Copy(upstream, client)
+		_ = upstream.Close()
+	}()
+	_, _ = io.Copy(client, upstream)
+}

@@ -1,0 +1,136 @@
+package faults
+
+import (
+	"context"
+	"fmt"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ringside/server/dev/fake"
+	"ringside/server/dev/fake/script"
+	"ringside/server/internal/openapi"
+	"ringside/server/internal/provider"
+	"ringside/server/test/testenv"
+	"ringside/server/test/testserver"
+)
+
+var failures = []fake.Failure{fake.FailureRefuse, fake.FailureError, fake.FailureTimeout}
+
+// shortenTimeouts lets four hanging attempts pass in a few seconds.
+func shortenTimeouts(config *testserver.Config) {
+	config.Settings.Analysis.TranscriptionTimeout = time.Second
+	config.Settings.Analysis.AnalysisTimeout = time.Second
+}
+
+func TestFailingSpeechOrModelServerFailsTheCallUntilRetry(t *testing.T) {
+	t.Parallel()
+	for expected, getBehavior := range map[openapi.FailureReason]func(*testserver.Server) *fake.Behavior{
+		openapi.FailureReasonTranscriptionFailed: func(server *testserver.Server) *fake.Behavior { return &server.FakeTranscriber.Behavior },
+		openapi.FailureReasonAnalysisFailed:      func(server *testserver.Server) *fake.Behavior { return &server.FakeAnalyst.Behavior },
+	} {
+		for _, failure := range failures {
+			t.Run(fmt.Sprintf("%s after %s", expected, failure), func(t *testing.T) {
+				t.Parallel()
+				server := testserver.Start(t, shortenTimeouts)
+				getBehavior(server).SetFailure(failure)
+				rep := server.SignUp()
+				failed := rep.CompleteCall(script.NumberDiscovery).Call
+				require.Equal(t, &expected, failed.FailureReason)
+
+				getBehavior(server).SetFailure(fake.FailureNone)
+				rep.Post(nil, "/calls/%s/retry-analysis", failed.ID).RequireSuccess()
+
+				assertAnalysedInFull(t, rep, failed.ID)
+			})
+		}
+	}
+}
+
+func TestStoreOutageForTheWholeCallFailsItWithoutRetry(t *testing.T) {
+	t.Parallel()
+	for _, failure := range failures {
+		t.Run(string(failure), func(t *testing.T) {
+			t.Parallel()
+			server := testserver.Start(t)
+			server.FakeStore.SetFailure(failure)
+
+			actual := server.SignUp().CompleteCall(script.NumberTooShort)
+
+			assert.Equal(t, new(openapi.FailureReasonTranscriptionFailed), actual.Call.FailureReason)
+			assert.False(t, actual.CanRetryAnalysis)
+		})
+	}
+}
+
+func TestPlaybackIsBuiltAfterStoreOutage(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, testserver.UseManualProvider, func(config *testserver.Config) {
+		config.Settings.Analysis.PlaybackSeriesDelay = time.Millisecond
+	})
+	rep := server.SignUp()
+	call := rep.StartManualCall()
+	call.SendEvents(provider.EventAnswered, provider.EventNoticePlayed)
+	call.SendParts(0, 1, 2, 3)
+	testenv.WaitUntil(t, "all parts are transcribed", func() bool { return len(rep.GetTranscript(call.ID).Segments) == 4 })
+	server.FakeStore.SetFailure(fake.FailureError)
+	requestCount := server.FakeStore.GetRequestCount()
+
+	call.SendEvent(call.BuildEndEvent())
+
+	assert.Equal(t, openapi.AudioStatusPreparing, rep.WaitForState(call.ID, openapi.CallStateReady).AudioStatus)
+	testenv.WaitUntil(t, "a whole series has failed", func() bool { return server.FakeStore.GetRequestCount() > requestCount+4 })
+	server.FakeStore.SetFailure(fake.FailureNone)
+	rep.WaitForAudio(call.ID)
+}
+
+func TestPurgeIsRetriedThroughStoreOutage(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	rep := server.SignUp()
+	callID := rep.CompleteCall(script.NumberTooShort).Call.ID
+	rep.WaitForAudio(callID)
+	server.FakeStore.SetFailure(fake.FailureError)
+	requestCount := server.FakeStore.GetRequestCount()
+
+	rep.Delete("/calls/%s", callID).RequireSuccess()
+	testenv.WaitUntil(t, "five attempts have failed", func() bool { return server.FakeStore.GetRequestCount() > requestCount+5 })
+	server.FakeStore.SetFailure(fake.FailureNone)
+
+	server.WaitForPurges()
+	assert.Empty(t, server.ListObjectPaths())
+}
+
+func TestCodeIsMailedAfterSMTPOutage(t *testing.T) {
+	t.Parallel()
+	for _, failure := range failures {
+		t.Run(string(failure), func(t *testing.T) {
+			t.Parallel()
+			server := testserver.Start(t, func(config *testserver.Config) {
+				config.Settings.Auth.StalledMailTimeout = time.Second
+				config.Mailer = timeoutMailer{config.Mailer}
+			})
+			server.FakeMailer.SetFailure(failure)
+			rep := server.SignUp()
+
+			code := server.ReceiveMailedCode(rep.User.Email, func() {
+				rep.Post(nil, "/auth/email-verification").RequireSuccess()
+				testenv.WaitUntil(t, "five attempts have begun", func() bool { return server.FakeMailer.GetRequestCount() >= 5 })
+				server.FakeMailer.SetFailure(fake.FailureNone)
+			})
+
+			rep.Post(openapi.CodeInput{Code: code[:6]}, "/auth/email-verification/confirm").RequireSuccess()
+		})
+	}
+}
+
+// timeoutMailer gives the fake the timeout that the SMTP adapter has.
+type timeoutMailer struct{ provider.Mailer }
+
+func (m timeoutMailer) SendMail(ctx context.Context, mail provider.Mail) error {
+	ctx, cancel := context.WithTimeout(ctx, 200*time.Millisecond)
+	defer cancel()
+	return m.Mailer.SendMail(ctx, mail)
+}
