@@ -55,7 +55,8 @@ export function toDialString(text: string): string {
 /** Formats a complete or partial dial string for display. */
 export function formatDialString(dialString: string, region: CountryCode) {
   const [number = "", extension] = dialString.split("x")
-  const isFormattable = /^\+?\d+$/.test(number)
+  // A short code such as 911 is not an area code, so it stays as typed.
+  const isFormattable = /^(\+\d+|\d{4,})$/.test(number)
   const text = isFormattable ? new AsYouType(region).input(number) : number
   return extension === undefined ? text : `${text} x${extension}`
 }

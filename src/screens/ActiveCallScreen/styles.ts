@@ -71,9 +71,13 @@ export const styles = StyleSheet.create({
   },
   activeControlCircle: { backgroundColor: colors.background },
 
-  tonePad: { flex: 1, paddingBottom: spacing.md },
+  tonePad: {
+    flex: 1,
+    justifyContent: "space-between",
+    paddingBottom: spacing.md,
+  },
   toneDisplay: {
-    flexGrow: 0.1,
+    flexGrow: 0.2,
     alignItems: "center",
     justifyContent: "center",
     paddingVertical: spacing.sm,

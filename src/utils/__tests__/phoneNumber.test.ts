@@ -42,6 +42,7 @@ test("findEmergencyNumber ignores a longer number with an emergency prefix", () 
 })
 
 test.each([
+  ["911", "911"],
   ["41555", "(415) 55"],
   ["+442079460958", "+44 20 7946 0958"],
   ["4155550132x", "(415) 555-0132 x"],

@@ -10,11 +10,13 @@ import { styles } from "../styles"
 import { useIsShortScreen } from "../useIsShortScreen"
 
 const avatarSize = 96
+const maxShortNameLength = 20
 
 export function CallIdentity({ session }: { session: CallSession }) {
   const { contact } = session.call
   const name = useCallName(session.call)
   const isShortScreen = useIsShortScreen()
+  const shortNameVariant = isShortScreen ? "title" : "display"
 
   return (
     <View style={styles.identity}>
@@ -27,10 +29,12 @@ export function CallIdentity({ session }: { session: CallSession }) {
       )}
       <Text
         role="heading"
-        variant={isShortScreen ? "title" : "display"}
+        variant={
+          name.length > maxShortNameLength ? "subtitle" : shortNameVariant
+        }
         color="textInverse"
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
       >
         {name}
       </Text>

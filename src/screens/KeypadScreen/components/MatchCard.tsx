@@ -27,7 +27,7 @@ export function MatchCard({ contact }: { contact: Contact }) {
         title={name}
         message={joinDetails(...details)}
         tone={doNotCall ? "poor" : undefined}
-        leading={<Avatar name={name} tone={doNotCall ? "poor" : "contact"} />}
+        leading={<Avatar name={name} />}
         action={{
           label: t("keypad.match.brief"),
           onPress: () => setIsBriefOpen(true),

@@ -57,7 +57,7 @@ export function StatusCard({
         <Text
           variant="caption"
           color={toneColors?.text ?? "textMuted"}
-          numberOfLines={leading ? 1 : 2}
+          numberOfLines={2}
           maxFontSizeMultiplier={fontScaleLimits.compact}
         >
           {message}
