@@ -33,5 +33,5 @@ export const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   message: { maxWidth: 300 },
-  action: { marginTop: spacing.md },
+  action: { minWidth: 160, marginTop: spacing.md },
 })

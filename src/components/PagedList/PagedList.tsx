@@ -10,6 +10,7 @@ import { View } from "react-native"
 import { Button } from "components/Button/Button"
 import { Spinner } from "components/Spinner/Spinner"
 import { Text } from "components/Text/Text"
+import { useToast } from "components/Toast/useToast"
 
 import { styles } from "./styles"
 
@@ -19,7 +20,7 @@ export type PagedQuery = {
   isFetchingNextPage: boolean
   isError: boolean
   fetchNextPage: () => unknown
-  refetch: () => unknown
+  refetch: () => Promise<{ isError: boolean }>
 }
 
 type PagedListProps<Item> = FlashListProps<Item> & {
@@ -54,6 +55,8 @@ function NextPageStatus({ query }: { query: PagedQuery }) {
 
 /** A FlashList that loads the next page near its end and refreshes on a pull. */
 export function PagedList<Item>({ query, ...props }: PagedListProps<Item>) {
+  const { t } = useTranslation()
+  const { showErrorToast } = useToast()
   const [isRefreshing, setIsRefreshing] = useState(false)
   const [isNextPageDue, setIsNextPageDue] = useState(false)
 
@@ -67,8 +70,9 @@ export function PagedList<Item>({ query, ...props }: PagedListProps<Item>) {
 
   async function refreshList() {
     setIsRefreshing(true)
-    await query.refetch()
+    const { isError } = await query.refetch()
     setIsRefreshing(false)
+    if (isError) showErrorToast(t("common.states.refreshFailed"))
   }
 
   return (

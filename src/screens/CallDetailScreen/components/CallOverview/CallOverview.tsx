@@ -74,13 +74,17 @@ export function CallOverview({ detail }: { detail: CallDetail }) {
         <Avatar name={call.contact?.name} size={RING_SIZE} />
       )}
       <View style={styles.text}>
-        <Text
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={fontScaleLimits.compact}
-        >
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {!isCompact && <StatusTag detail={detail} />}
+        </View>
         <Text
           variant="caption"
           color="textMuted"
@@ -93,7 +97,6 @@ export function CallOverview({ detail }: { detail: CallDetail }) {
         </Text>
         {isCompact && <StatusTag detail={detail} />}
       </View>
-      {!isCompact && <StatusTag detail={detail} />}
     </View>
   )
 }

@@ -13,5 +13,12 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "stretch",
+    gap: spacing.sm,
+  },
+  title: { flex: 1 },
   text: { flex: 1, alignItems: "flex-start", gap: 2 },
 })

@@ -2,10 +2,9 @@ import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Info from "lucide-react-native/icons/info"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Card } from "components/Card/Card"
-import { Icon } from "components/Icon/Icon"
+import { IconTextRow } from "components/IconTextRow/IconTextRow"
 import { Notice } from "components/Notice/Notice"
 import { ScrollContent } from "components/Screen/Screen"
 import { Text } from "components/Text/Text"
@@ -82,10 +81,7 @@ export function FeedbackPanel({
               startMs={item.startMs}
               onOpenMoment={onOpenMoment}
             >
-              <View style={styles.item}>
-                <Icon glyph={icon} color={color} />
-                <Text style={styles.itemText}>{item.text}</Text>
-              </View>
+              <IconTextRow icon={icon} color={color} text={item.text} />
             </EvidenceRow>
           ))}
         </EvidenceSection>

@@ -21,7 +21,7 @@ export function NextStepCheckbox({ step, onChange }: NextStepCheckboxProps) {
       role="checkbox"
       aria-checked={isCompleted}
       onPress={() => onChange(!isCompleted)}
-      style={[styles.item, styles.checkbox]}
+      style={styles.checkbox}
     >
       <Icon
         glyph={isCompleted ? SquareCheck : Square}
@@ -29,7 +29,7 @@ export function NextStepCheckbox({ step, onChange }: NextStepCheckboxProps) {
       />
       <Text
         color={isCompleted ? "textMuted" : "text"}
-        style={[styles.itemText, isCompleted && styles.completed]}
+        style={[styles.stepText, isCompleted && styles.completed]}
       >
         {step.text}
       </Text>

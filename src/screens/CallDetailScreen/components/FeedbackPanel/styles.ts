@@ -5,10 +5,14 @@ import { spacing } from "styles/theme"
 export const styles = StyleSheet.create({
   leadingCard: { marginTop: 14 },
   focus: { gap: 6, paddingVertical: 14 },
-  item: { flexDirection: "row", gap: 10 },
-  itemText: { flex: 1 },
+  stepText: { flex: 1 },
   // The negative margin keeps the touch target from making its row taller.
-  checkbox: { paddingVertical: spacing.md, marginVertical: -spacing.md },
+  checkbox: {
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.sm,
+  },
   completed: { textDecorationLine: "line-through" },
   objection: { padding: 14 },
   objectionHeader: {

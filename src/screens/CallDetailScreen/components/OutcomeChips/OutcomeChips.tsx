@@ -34,7 +34,7 @@ export function OutcomeChips({ call }: { call: Call }) {
         // The selected chip can be scrolled out of view.
         trailing={
           call.outcome && (
-            <Text variant="tag" color="accent" aria-hidden>
+            <Text variant="caption" color="textMuted" aria-hidden>
               {t(`common.outcomes.${call.outcome}`)}
             </Text>
           )

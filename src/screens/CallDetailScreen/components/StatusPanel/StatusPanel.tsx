@@ -10,8 +10,11 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "components/Button/Button"
+import { Card } from "components/Card/Card"
 import { EmptyState } from "components/EmptyState/EmptyState"
+import { Icon } from "components/Icon/Icon"
 import { ScrollContent } from "components/Screen/Screen"
+import { Text } from "components/Text/Text"
 import { useToast } from "components/Toast/useToast"
 import {
   useRetryAnalysisMutation,
@@ -19,6 +22,7 @@ import {
   type CallDetail,
 } from "services/api"
 import { getErrorText } from "services/api/errors"
+import { sizes, tones } from "styles/theme"
 import { CALL_STATUS_TONES } from "utils/callStatus"
 
 import { OutcomeChips } from "../OutcomeChips/OutcomeChips"
@@ -72,42 +76,57 @@ export function StatusPanel({
   const { showErrorToast } = useToast()
   const [retryAnalysis, { isLoading }] = useRetryAnalysisMutation()
   const { icon, cause } = explainStatus(call)
+  const tone = CALL_STATUS_TONES[call.status]
+  const explanation = {
+    icon,
+    tone,
+    title: t(`callDetail.statuses.${cause}.title`),
+    message: t(`callDetail.statuses.${cause}.message`),
+  }
 
   async function requestRetry() {
     const { error } = await retryAnalysis({ callId: call.id })
     if (error) showErrorToast(getErrorText(error))
   }
 
+  if (call.status === "active") {
+    const returnToCall = () =>
+      navigation.navigate("ActiveCall", undefined, { pop: true })
+    return (
+      <EmptyState
+        {...explanation}
+        action={{
+          label: t("callDetail.actions.returnToCall"),
+          onPress: returnToCall,
+        }}
+      />
+    )
+  }
+  if (!call.answeredAt && !canRetryAnalysis)
+    return <EmptyState {...explanation} />
+
   return (
     <ScrollContent>
-      <View style={styles.status}>
-        <EmptyState
-          isCompact
-          icon={icon}
-          tone={CALL_STATUS_TONES[call.status]}
-          title={t(`callDetail.statuses.${cause}.title`)}
-          message={t(`callDetail.statuses.${cause}.message`)}
-        />
+      <Card tone={tone} style={styles.card}>
+        <View style={styles.heading}>
+          <Icon glyph={icon} size={sizes.iconLarge} color={tones[tone].text} />
+          <Text role="heading" variant="heading" style={styles.title}>
+            {explanation.title}
+          </Text>
+        </View>
+        <Text variant="small">{explanation.message}</Text>
         {canRetryAnalysis && (
           <Button
+            size="small"
             label={t("callDetail.actions.retryAnalysis")}
             icon={RotateCw}
             isLoading={isLoading}
             onPress={requestRetry}
+            style={styles.retryButton}
           />
         )}
-        {call.status === "active" && (
-          <Button
-            label={t("callDetail.actions.returnToCall")}
-            onPress={() =>
-              navigation.navigate("ActiveCall", undefined, { pop: true })
-            }
-          />
-        )}
-      </View>
-      {call.status !== "active" && !!call.answeredAt && (
-        <OutcomeChips call={call} />
-      )}
+      </Card>
+      <OutcomeChips call={call} />
     </ScrollContent>
   )
 }

@@ -47,10 +47,12 @@ export function SummaryPanel({
             startMs={fact.startMs}
             onOpenMoment={onOpenMoment}
           >
-            <Text variant="smallStrong" color="contactText">
-              {t(`common.dealFactKinds.${fact.kind}`)}
-            </Text>
-            <Text selectable>{fact.text}</Text>
+            <View style={styles.fact}>
+              <Text variant="smallStrong" color="contactText">
+                {t(`common.dealFactKinds.${fact.kind}`)}
+              </Text>
+              <Text selectable>{fact.text}</Text>
+            </View>
           </EvidenceRow>
         ))}
       </EvidenceSection>

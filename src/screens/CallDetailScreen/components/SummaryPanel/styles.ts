@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   bullet: { flexDirection: "row", gap: 10, paddingLeft: 2, paddingVertical: 2 },
   bulletText: { flex: 1 },
   syncStatus: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  fact: { paddingVertical: spacing.xs },
   stack: { gap: spacing.md },
   draft: { lineHeight: 21 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },

@@ -1,0 +1,115 @@
+import { subHours } from "date-fns"
+
+import { buildCall, buildContact } from "test/support/fixtures"
+import {
+  createAccount,
+  expect,
+  scriptNumbers,
+  test,
+} from "test/support/playwright"
+
+test("acceptance 1: a new account has no calls and a Keypad button", async ({
+  app,
+  page,
+}) => {
+  await app.launch(await createAccount())
+
+  await expect(page.getByText("No calls yet")).toBeVisible()
+  await page.getByRole("button", { name: "Open Keypad" }).click()
+
+  await expect(
+    page.getByRole("tab", { name: "Keypad", selected: true })
+  ).toBeVisible()
+})
+
+test("a swipe reveals Delete, which removes the call", async ({
+  app,
+  page,
+}) => {
+  const account = await createAccount()
+  await account.placeCall({ phoneE164: scriptNumbers.tooShort })
+  await app.launch(account)
+  const row = page.getByRole("button", { name: /Too short/ })
+  await row.hover()
+  const { y, height } = (await row.boundingBox())!
+
+  await page.mouse.move(300, y + height / 2)
+  await page.mouse.down()
+  await page.mouse.move(100, y + height / 2, { steps: 10 })
+  await page.mouse.up()
+  await page.getByRole("button", { name: "Delete", exact: true }).click()
+  await page.getByRole("button", { name: "Delete call" }).click()
+
+  await expect(page.getByText("No calls yet")).toBeVisible()
+})
+
+test("the state filter leaves only the calls in that state", async ({
+  app,
+  page,
+}) => {
+  const account = await createAccount()
+  await account.placeCall({ phoneE164: scriptNumbers.tooShort })
+  await account.placeCall({ phoneE164: scriptNumbers.busy })
+  await app.launch(account)
+
+  await page.getByRole("button", { name: "State" }).click()
+  await page.getByRole("radio", { name: "Unanswered" }).click()
+
+  await expect(page.getByRole("button", { name: /Busy/ })).toBeVisible()
+  await expect(page.getByRole("button", { name: /Too short/ })).toBeHidden()
+})
+
+test("a search for spoken words opens the call at that segment", async ({
+  app,
+  page,
+}) => {
+  const account = await createAccount()
+  await account.placeCall()
+  await app.launch(account)
+
+  await page.getByRole("searchbox").fill("eighteen thousand")
+  await page
+    .getByRole("button", { name: /eighteen thousand/ })
+    .first()
+    .click()
+
+  const segment = page.getByTestId("active-segment")
+  await expect(segment).toContainText("eighteen thousand")
+  await expect(segment).toBeInViewport()
+})
+
+test("scrolling pages through 5,000 calls with fewer than 60 rows mounted", async ({
+  app,
+  page,
+}) => {
+  const calls = Array.from({ length: 5000 }, (_, index) =>
+    buildCall({
+      contact: buildContact({ name: `Prospect ${index}` }),
+      startedAt: subHours(Date.now(), index).toISOString(),
+    })
+  )
+  await app.interceptRequests("GET /calls", (route) => {
+    const start = Number(
+      new URL(route.request().url()).searchParams.get("cursor")
+    )
+    const end = start + 1000
+    return route.fulfill({
+      json: {
+        items: calls.slice(start, end),
+        nextCursor: end < calls.length ? String(end) : undefined,
+      },
+      headers: { "Access-Control-Allow-Origin": "*" },
+    })
+  })
+  await app.launch(await createAccount())
+  await page.getByText("Prospect 1", { exact: true }).hover()
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000)
+    await expect(page.getByText("Prospect 4999")).toBeInViewport({
+      timeout: 500,
+    })
+  }).toPass({ intervals: [100] })
+
+  expect(await page.getByText(/^Prospect/).count()).toBeLessThan(60)
+})
