@@ -27,8 +27,8 @@ export function Screen({ header, footer, children }: ScreenProps) {
           paddingTop: top,
           paddingLeft: left,
           paddingRight: right,
-          paddingBottom: footer ? 0 : bottom,
         },
+        !footer && { paddingBottom: bottom },
       ]}
     >
       {header}
