@@ -1,6 +1,8 @@
 package media
 
 import (
+	"github.com/zaf/g711"
+
 	"ringside/server/internal/media/vad"
 	"ringside/server/internal/provider"
 )
@@ -14,7 +16,6 @@ const (
 // activityMeter measures who talks, one frame of both channels at a time.
 type activityMeter struct {
 	detectors [channelCount]vad.Detector
-	samples   []int16
 	activity  provider.SpeechActivity
 
 	// silenceMs counts since either side last spoke.
@@ -48,6 +49,9 @@ func (m *activityMeter) addFrames(repAudio, contactAudio []byte) {
 }
 
 func (m *activityMeter) detectSpeech(channel Channel, audio []byte) bool {
-	m.samples = AppendDecoded(m.samples[:0], audio)
-	return m.detectors[channel].DetectSpeech(m.samples)
+	var samples [FrameSampleCount]int16
+	for index, sample := range audio {
+		samples[index] = g711.DecodeUlawFrame(sample)
+	}
+	return m.detectors[channel].DetectSpeech(samples[:])
 }

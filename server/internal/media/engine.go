@@ -90,8 +90,9 @@ func (e *Engine) Close() error {
 }
 
 func buildSettings(config Config) (webrtc.SettingEngine, error) {
+	// pion reports each packet that a closed call drops as an error.
 	settings := webrtc.SettingEngine{LoggerFactory: &logging.DefaultLoggerFactory{
-		Writer:          slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn).Writer(),
+		Writer:          slog.NewLogLogger(slog.Default().Handler(), slog.LevelDebug).Writer(),
 		DefaultLogLevel: logging.LogLevelError,
 	}}
 	// An ICE-lite agent only answers checks, so an offer cannot make the server

@@ -7,8 +7,6 @@ import (
 	"math/rand/v2"
 	"slices"
 	"time"
-
-	"github.com/zaf/g711"
 )
 
 // The audio format of every call: G.711 at 8 kHz, one byte per sample.
@@ -68,15 +66,6 @@ func AppendSilence(audio []byte, sampleCount int) []byte {
 		audio = append(audio, silentFrame[:min(sampleCount, FrameSampleCount)]...)
 	}
 	return audio
-}
-
-// AppendDecoded appends the linear samples of µ-law audio to samples.
-func AppendDecoded(samples []int16, audio []byte) []int16 {
-	samples = slices.Grow(samples, len(audio))
-	for _, sample := range audio {
-		samples = append(samples, g711.DecodeUlawFrame(sample))
-	}
-	return samples
 }
 
 func countMilliseconds(sampleCount int) int {

@@ -4,8 +4,11 @@ import (
 	"bytes"
 	"context"
 	"log/slog"
+	"slices"
 	"sync"
 	"time"
+
+	"github.com/zaf/g711"
 
 	"ringside/server/internal/media/wav"
 	"ringside/server/internal/provider"
@@ -178,9 +181,12 @@ func (r *Recorder) uploadPart(closed part) error {
 	}
 }
 
+// encodePart decodes straight into the file, which is then the only allocation.
 func encodePart(closed part) []byte {
-	return wav.Encode(wav.Audio{SampleRate: SampleRate, Channels: [][]int16{
-		AppendDecoded(nil, closed.channels[RepChannel]),
-		AppendDecoded(nil, closed.channels[ContactChannel]),
-	}})
+	repAudio, contactAudio := closed.channels[RepChannel], closed.channels[ContactChannel]
+	file := slices.Grow(wav.EncodeHeader(SampleRate, channelCount, len(repAudio)), len(repAudio)*channelCount*wav.BytesPerSample)
+	for index, repSample := range repAudio {
+		file = wav.AppendSamples(file, []int16{g711.DecodeUlawFrame(repSample), g711.DecodeUlawFrame(contactAudio[index])})
+	}
+	return file
 }
