@@ -1,0 +1,101 @@
+//go:build interop
+
+package interop
+
+import (
+	"net/http"
+	"net/http/httptest"
+	"net/netip"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/johannesboyne/gofakes3"
+	"github.com/johannesboyne/gofakes3/backend/s3mem"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ringside/server/internal/media"
+	"ringside/server/internal/openapi"
+	"ringside/server/internal/provider/s3"
+	"ringside/server/internal/provider/sip"
+	"ringside/server/internal/provider/speech"
+	"ringside/server/test/testserver"
+)
+
+const contactNumber = "+14155550132"
+
+// phone is the WebRTC side of the rep's app.
+type phone interface {
+	CreateOffer() (string, error)
+	AcceptAnswer(answerSDP string) error
+}
+
+func buildTrunkConfig(transport sip.Transport, port uint16) sip.Config {
+	return sip.Config{
+		Media: media.Config{ListenIP: netip.MustParseAddr("127.0.0.1")}, Host: "127.0.0.1", Port: port, Transport: transport,
+		Username: "ringside", Password: "secret", CallerID: "+14155550100", RTPPortMin: 10000, RTPPortMax: 19999,
+	}
+}
+
+// startServer runs the server with the production SIP, S3 and speech adapters
+// and the fake Analyst, and returns the client of a signed-in rep.
+func startServer(t *testing.T, trunk sip.Config, timing sip.Timing) *testserver.Client {
+	t.Helper()
+	buckets := s3mem.New()
+	require.NoError(t, buckets.CreateBucket("recordings"))
+	storeServer := httptest.NewServer(gofakes3.New(buckets).Server())
+	t.Cleanup(storeServer.Close)
+	speechServer := httptest.NewServer(http.HandlerFunc(serveTranscription))
+	t.Cleanup(speechServer.Close)
+
+	store, err := s3.New(s3.Config{
+		Endpoint: storeServer.URL, Region: "us-east-1", Bucket: "recordings",
+		AccessKeyID: "key", SecretAccessKey: "secret", Timeout: time.Minute,
+	})
+	require.NoError(t, err)
+	callProvider, err := sip.New(trunk, timing, store)
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, callProvider.Shutdown(t.Context())) })
+
+	return testserver.Start(t, func(config *testserver.Config) {
+		config.ObjectStore, config.CallProvider = store, callProvider
+		config.Transcriber = speech.NewTranscriber(speech.Config{URL: speechServer.URL, Timeout: waitTimeout}, store)
+	}).SignUp()
+}
+
+func placeCall(t *testing.T, rep *testserver.Client, repPhone phone) uuid.UUID {
+	t.Helper()
+	offerSDP, err := repPhone.CreateOffer()
+	require.NoError(t, err)
+	input := openapi.StartCallInput{ID: uuid.New(), PhoneE164: contactNumber, OfferSdp: offerSDP}
+	started := testserver.Decode[openapi.StartedCall](rep.Post(input, "/calls"))
+	require.NoError(t, repPhone.AcceptAnswer(*started.AnswerSdp))
+	return input.ID
+}
+
+func placeRecordedCall(t *testing.T, rep *testserver.Client, repPhone phone) uuid.UUID {
+	t.Helper()
+	callID := placeCall(t, rep, repPhone)
+	rep.WaitForRecordingState(callID, openapi.RecordingStateRecording)
+	return callID
+}
+
+func waitForResult(t *testing.T, rep *testserver.Client, callID uuid.UUID) (detail openapi.CallDetail) {
+	t.Helper()
+	waitUntil(t, "the call is in a final state", func() bool {
+		detail = rep.GetCall(callID)
+		return detail.Call.Status != openapi.CallStatusActive && detail.Call.Status != openapi.CallStatusProcessing
+	})
+	return detail
+}
+
+func joinTranscript(rep *testserver.Client, callID uuid.UUID, speaker openapi.Speaker) string {
+	text := ""
+	for _, segment := range rep.GetTranscript(callID).Segments {
+		if segment.Speaker == speaker {
+			text += segment.Text + "\n"
+		}
+	}
+	return text
+}

@@ -1,0 +1,77 @@
+//go:build interop
+
+package interop
+
+import (
+	"fmt"
+	"testing"
+	"time"
+
+	"github.com/pion/webrtc/v4"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"ringside/server/dev/softphone"
+	"ringside/server/internal/media"
+	"ringside/server/internal/openapi"
+	"ringside/server/internal/provider/sip"
+)
+
+// startSIPp plays the trunk for one call. It exits cleanly only if the server's
+// messages match the scenario.
+func startSIPp(t *testing.T, scenario string) (*process, sip.Config) {
+	t.Helper()
+	port := findFreePorts()
+	sipp := startProcess(t, "sipp", "-sf", "testdata/"+scenario, "-m", "1", "-nostdin",
+		"-i", "127.0.0.1", "-bind_local", "-p", fmt.Sprint(port), "-ci", "127.0.0.1", "-cp", fmt.Sprint(port+1),
+		"-mi", "127.0.0.1", "-mp", fmt.Sprint(findFreePorts()))
+	return sipp, buildTrunkConfig(sip.TransportUDP, port)
+}
+
+func startSoftphone(t *testing.T) *softphone.Phone {
+	t.Helper()
+	repPhone, err := softphone.New(webrtc.NetworkTypeUDP4, func(media.Frame) {})
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = repPhone.Close() })
+	return repPhone
+}
+
+func TestSIPpAcceptsDigestAuthentication(t *testing.T) {
+	sipp, trunk := startSIPp(t, "authentication.xml")
+	rep := startServer(t, trunk, sip.DefaultTiming())
+
+	rep.HangUp(placeRecordedCall(t, rep, startSoftphone(t)))
+
+	sipp.requireCleanExit()
+}
+
+func TestSIPpRejectionOfWrongPasswordFailsCall(t *testing.T) {
+	sipp, trunk := startSIPp(t, "authentication.xml")
+	trunk.Password = "wrong"
+	rep := startServer(t, trunk, sip.DefaultTiming())
+
+	detail := waitForResult(t, rep, placeCall(t, rep, startSoftphone(t)))
+
+	assert.Equal(t, new(openapi.FailureReasonProviderUnreachable), detail.Call.FailureReason)
+	sipp.requireCleanExit()
+}
+
+func TestSIPpLeavesCallUnanswered(t *testing.T) {
+	for scenario, expected := range map[string]openapi.EndReason{
+		"busy.xml":      openapi.EndReasonBusy,
+		"no_answer.xml": openapi.EndReasonNoAnswer,
+	} {
+		t.Run(scenario, func(t *testing.T) {
+			sipp, trunk := startSIPp(t, scenario)
+			timing := sip.DefaultTiming()
+			timing.AnswerTimeout = 5 * time.Second
+			rep := startServer(t, trunk, timing)
+
+			detail := waitForResult(t, rep, placeCall(t, rep, startSoftphone(t)))
+
+			assert.Equal(t, openapi.CallStatusUnanswered, detail.Call.Status)
+			assert.Equal(t, &expected, detail.Call.EndReason)
+			sipp.requireCleanExit()
+		})
+	}
+}
