@@ -3,6 +3,7 @@
 package interop
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -34,8 +35,8 @@ type recognizedSegment struct {
 	Text  string  `json:"text"`
 }
 
-func runCommand(name string, arguments ...string) error {
-	if output, err := exec.Command(name, arguments...).CombinedOutput(); err != nil {
+func runCommand(ctx context.Context, name string, arguments ...string) error {
+	if output, err := exec.CommandContext(ctx, name, arguments...).CombinedOutput(); err != nil {
 		return fmt.Errorf("%s: %w: %s", name, err, output)
 	}
 	return nil
@@ -45,7 +46,7 @@ func runCommand(name string, arguments ...string) error {
 func resampleFile(t *testing.T, path string, sampleRate int) []int16 {
 	t.Helper()
 	resampledPath := filepath.Join(t.TempDir(), "resampled.wav")
-	require.NoError(t, runCommand("sox", "--no-dither", path, "--rate", fmt.Sprint(sampleRate), resampledPath))
+	require.NoError(t, runCommand(t.Context(), "sox", "--no-dither", path, "--rate", fmt.Sprint(sampleRate), resampledPath))
 	file, err := os.ReadFile(resampledPath)
 	require.NoError(t, err)
 	audio, err := wav.Decode(file)
@@ -53,11 +54,12 @@ func resampleFile(t *testing.T, path string, sampleRate int) []int16 {
 	return audio.Channels[0]
 }
 
-// synthesizeSpeech returns 8 kHz samples of text in a flite voice.
-func synthesizeSpeech(t *testing.T, voice, text string) []int16 {
+// synthesizeSpeech returns 8 kHz samples of text, in the flite voice that
+// pocketsphinx recognizes best.
+func synthesizeSpeech(t *testing.T, text string) []int16 {
 	t.Helper()
 	path := filepath.Join(t.TempDir(), "speech.wav")
-	require.NoError(t, runCommand("flite", "-voice", voice, "-t", text, "-o", path))
+	require.NoError(t, runCommand(t.Context(), "flite", "-voice", "rms", "-t", text, "-o", path))
 	return resampleFile(t, path, 8000)
 }
 
@@ -93,23 +95,28 @@ func transcribeUpload(request *http.Request) ([]recognizedSegment, error) {
 	if err := errors.Join(readErr, decodeErr); err != nil {
 		return nil, err
 	}
-	return recognizeSpeech(audio.Channels[0])
+	samples := audio.Channels[0]
+	return recognizeSpeech(request.Context(), samples, findUtterances(samples))
+}
+
+// findUtterances takes 16 kHz samples.
+func findUtterances(samples []int16) []vad.Interval {
+	var decimated []int16
+	for pair := range slices.Chunk(samples, 2) {
+		decimated = append(decimated, pair[0])
+	}
+	return vad.FindSpeechIntervals(decimated)
 }
 
 // recognizeSpeech decodes 16 kHz samples one utterance at a time, which is far
 // more accurate than pocketsphinx's continuous mode.
-func recognizeSpeech(samples []int16) ([]recognizedSegment, error) {
+func recognizeSpeech(ctx context.Context, samples []int16, utterances []vad.Interval) ([]recognizedSegment, error) {
 	directory, err := os.MkdirTemp("", "pocketsphinx-")
 	if err != nil {
 		return nil, err
 	}
 	defer os.RemoveAll(directory)
 
-	var decimated []int16
-	for pair := range slices.Chunk(samples, 2) {
-		decimated = append(decimated, pair[0])
-	}
-	utterances := vad.FindSpeechIntervals(decimated)
 	var control []byte
 	for index, utterance := range utterances {
 		start, end := max(utterance.StartMs-utteranceMarginMs, 0)*16, min((utterance.EndMs+utteranceMarginMs)*16, len(samples))
@@ -118,7 +125,7 @@ func recognizeSpeech(samples []int16) ([]recognizedSegment, error) {
 		}
 		control = fmt.Appendln(control, index)
 	}
-	lines, err := runPocketsphinx(directory, control)
+	lines, err := runPocketsphinx(ctx, directory, control)
 	if err != nil {
 		return nil, err
 	}
@@ -132,13 +139,13 @@ func recognizeSpeech(samples []int16) ([]recognizedSegment, error) {
 }
 
 // runPocketsphinx returns one line, "TEXT (NAME SCORE)", for each name in control.
-func runPocketsphinx(directory string, control []byte) ([]string, error) {
+func runPocketsphinx(ctx context.Context, directory string, control []byte) ([]string, error) {
 	controlPath, resultPath := filepath.Join(directory, "control"), filepath.Join(directory, "result")
 	if err := os.WriteFile(controlPath, control, 0o600); err != nil {
 		return nil, err
 	}
 	// -maxhmmpf and -fwdflat trade a little accuracy for less CPU time.
-	err := runCommand("pocketsphinx_batch", "-adcin", "yes", "-cepdir", directory, "-cepext", ".raw",
+	err := runCommand(ctx, "pocketsphinx_batch", "-adcin", "yes", "-cepdir", directory, "-cepext", ".raw",
 		"-maxhmmpf", "3000", "-fwdflat", "no", "-ctl", controlPath, "-hyp", resultPath, "-hmm", modelDirectory+"/en-us",
 		"-lm", modelDirectory+"/en-us.lm.bin", "-dict", modelDirectory+"/cmudict-en-us.dict")
 	if err != nil {
