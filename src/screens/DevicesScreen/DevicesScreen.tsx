@@ -18,6 +18,10 @@ import { getErrorText } from "services/api/errors"
 import { DeviceRow } from "./components/DeviceRow"
 import { styles } from "./styles"
 
+function sortCurrentFirst(sessions: AuthSession[]) {
+  return [...sessions].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent))
+}
+
 export function DevicesScreen() {
   const { t } = useTranslation()
   const { showToast } = useToast()
@@ -39,7 +43,7 @@ export function DevicesScreen() {
       <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {({ items }) => (
           <ScrollContent style={styles.content}>
-            {items.map((session) => (
+            {sortCurrentFirst(items).map((session) => (
               <DeviceRow
                 key={session.id}
                 session={session}
