@@ -30,7 +30,7 @@ const instructions = `
 Ringside is running.
 
   iOS simulator    npm run ios
-  Android          npm run android
+  Android          adb reverse tcp:${ports["api-port"]} tcp:${ports["api-port"]} && npm run android
   Phone on Wi-Fi   restart with: npm run dev -- --host THIS_COMPUTER_ADDRESS
   Browser preview  ${previewUrl}
   API              ${apiUrl}

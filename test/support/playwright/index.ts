@@ -16,7 +16,6 @@ export { scriptNumbers } from "./scriptNumbers"
 
 export const test = baseTest.extend<{ app: PreviewApp }>({
   // Playwright reads a fixture's dependencies from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
   app: [
     async ({ page }, provide) => {
