@@ -2,7 +2,6 @@ package sip
 
 import (
 	_ "embed"
-	"errors"
 	"fmt"
 	"os"
 
@@ -13,7 +12,11 @@ import (
 	"ringside/server/internal/media/wav"
 )
 
-const maxNoticeDurationMs = 20_000
+const (
+	maxNoticeDurationMs = 20_000
+	// minNoticeLevel is in dBFS.
+	minNoticeLevel = -50
+)
 
 // defaultNotice says "This call is being recorded." docs/telephony.md has the
 // command that made it.
@@ -47,8 +50,8 @@ func decodeNotice(file []byte) ([]byte, error) {
 		return nil, fmt.Errorf("sample rate is %d Hz and channel count is %d", audio.SampleRate, len(audio.Channels))
 	case audio.DurationMs() > maxNoticeDurationMs:
 		return nil, fmt.Errorf("duration is %d ms, over the limit of %d ms", audio.DurationMs(), maxNoticeDurationMs)
-	case len(vad.FindSpeechIntervals(audio.Channels[0])) == 0:
-		return nil, errors.New("no speech detected")
+	case vad.MeasureLevel(audio.Channels[0]) < minNoticeLevel:
+		return nil, fmt.Errorf("level is under %d dBFS", minNoticeLevel)
 	}
 	notice := g711.EncodeUlaw(wav.AppendSamples(nil, audio.Channels[0]))
 	paddingCount := (media.FrameSampleCount - len(notice)%media.FrameSampleCount) % media.FrameSampleCount

@@ -41,7 +41,7 @@ func TestNewRejectsInvalidSetting(t *testing.T) {
 		"sample rate is 44100 Hz and channel count is 1":     withNotice(44100, make([]int16, 100)),
 		"sample rate is 8000 Hz and channel count is 2":      withNotice(8000, make([]int16, 100), make([]int16, 100)),
 		"duration is 21000 ms, over the limit of 20000 ms":   withNotice(8000, make([]int16, 21*8000)),
-		"8000 Hz mono 16-bit WAV: no speech detected":        withNotice(8000, make([]int16, 8000)),
+		"8000 Hz mono 16-bit WAV: level is under -50 dBFS":   withNotice(8000, make([]int16, 8000)),
 	} {
 		config := buildConfig()
 		changeConfig(&config)

@@ -17,6 +17,7 @@ const (
 
 // relayRepFrame drops a frame that cannot be sent, as any RTP path may.
 func (c *call) relayRepFrame(frame media.Frame) {
+	c.recorder.WriteFrame(media.RepChannel, frame)
 	switch c.audioRoute.Load() {
 	case routeListenOnly:
 		// Outgoing packets open a NAT binding for the trunk's early media.
@@ -25,12 +26,11 @@ func (c *call) relayRepFrame(frame media.Frame) {
 	case routeConversation:
 		_ = c.leg.writeAudio(frame)
 	}
-	c.recorder.WriteFrame(media.RepChannel, frame)
 }
 
 func (c *call) relayContactFrame(frame media.Frame) {
+	c.recorder.WriteFrame(media.ContactChannel, frame)
 	if c.audioRoute.Load() != routeNotice {
 		c.session.WriteFrame(frame)
 	}
-	c.recorder.WriteFrame(media.ContactChannel, frame)
 }
