@@ -186,7 +186,8 @@ test("a press on the seek bar scrolls the transcript to that position", async ({
 
   await page.getByRole("slider").click()
 
-  await expect(page.getByTestId("active-segment")).toContainText(/1:[23]\d/)
+  // The middle of the script is 1:30, inside the segment that starts at 1:19.
+  await expect(page.getByTestId("active-segment")).toContainText("1:19")
   await expect(page.getByTestId("active-segment")).toBeInViewport()
 })
 
