@@ -18,10 +18,10 @@ var (
 	timeQuestionPhrases   = parsePhraseList("when, how long, how soon, what day, what date, what time, which day, which month, which year")
 	numberQuestionPhrases = parsePhraseList("how much, how many, how big, how old, budget, price")
 
-	timeWords = phraseList(slices.Concat(monthNames, weekdayNames, parsePhraseList(`today, tonight, tomorrow, yesterday, ago,
-		last, recently, days, week, weeks, weekend, month, months, quarter, year, years, spring, summer, autumn, winter`)))
-	numberWords = phraseList(slices.Concat(numberNames[2:], parsePhraseList(`fifteen, twenty, thirty, forty, fifty,
-		dozen, hundred, thousand, million, grand, percent`)))
+	timeWords = slices.Concat(monthNames, weekdayNames, parsePhraseList(`today, tonight, tomorrow, yesterday, ago,
+		last, recently, days, week, weeks, weekend, month, months, quarter, year, years, spring, summer, autumn, winter`))
+	numberWords = slices.Concat(numberNames[2:], parsePhraseList(`fifteen, twenty, thirty, forty, fifty,
+		dozen, hundred, thousand, million, grand, percent`))
 )
 
 func parseAnswerType(normalizedText string) AnswerType {

@@ -149,7 +149,7 @@ func findPostings(db *gorm.DB, callIDs []uuid.UUID, ranges []termRange) (map[pos
 	postings := map[postingKey][]int{}
 	for _, row := range rows {
 		key := postingKey{callIDs[row.CallIndex], row.RangeIndex}
-		startTimes := append(postings[key], row.StartTimes...)
+		startTimes := slices.Concat(postings[key], row.StartTimes)
 		slices.Sort(startTimes)
 		postings[key] = slices.Compact(startTimes)
 	}

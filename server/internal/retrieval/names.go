@@ -9,6 +9,9 @@ import (
 	"gorm.io/gorm"
 )
 
+// maxNameWordBytes exceeds any company name, and is under the limit of a tsquery word.
+const maxNameWordBytes = 500
+
 // namedContact is a contact whose name or company shares a word with a question.
 type namedContact struct {
 	ID        uuid.UUID
@@ -54,7 +57,8 @@ func matchNames(db *gorm.DB, userID uuid.UUID, parsed question, stems map[string
 func getNameCandidates(parsed question, stems map[string]string) phraseList {
 	var candidates phraseList
 	for _, word := range parsed.words {
-		if len(word.text) > 1 && (word.isProperNoun || (stems[word.text] != "" && !fillerWords.contains(word.text))) {
+		hasNameLength := len(word.text) > 1 && len(word.text) <= maxNameWordBytes
+		if hasNameLength && (word.isProperNoun || (stems[word.text] != "" && !fillerWords.contains(word.text))) {
 			candidates = append(candidates, word.text)
 		}
 	}

@@ -2,6 +2,7 @@ package retrieval_test
 
 import (
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -163,6 +164,10 @@ func TestRetrieveFindsOldRareWordAmongManyNewerCalls(t *testing.T) {
 
 func TestRetrieveReturnsNothingWithoutMatch(t *testing.T) {
 	assert.Empty(t, newThread(t, danaCall).retrieveTexts("Does Dana own a parrot?"))
+}
+
+func TestRetrieveAcceptsCapitalizedWordLongerThanAnyName(t *testing.T) {
+	assert.Empty(t, newThread(t, danaCall).retrieveTexts("Is X"+strings.Repeat("語", 990)))
 }
 
 func TestFollowUpKeepsContact(t *testing.T) {

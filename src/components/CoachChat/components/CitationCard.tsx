@@ -11,6 +11,7 @@ import { api, type Citation } from "services/api"
 import { formatDay } from "utils/formatDate"
 import { formatTimestamp } from "utils/formatDuration"
 import { formatPhoneNumber } from "utils/formatPhoneNumber"
+import { joinDetails } from "utils/joinDetails"
 
 import { styles } from "./styles"
 
@@ -42,16 +43,9 @@ export function CitationCard({ citation }: { citation: Citation }) {
       style={styles.citation}
     >
       <View style={styles.citationHeader}>
-        <View style={styles.citationSource}>
-          <Text
-            variant="smallStrong"
-            numberOfLines={1}
-            style={styles.shrinking}
-          >
-            {name}
-          </Text>
-          <Text variant="smallStrong">{t("coach.citationDay", { day })}</Text>
-        </View>
+        <Text variant="smallStrong" style={styles.filling}>
+          {joinDetails(name, day)}
+        </Text>
         <TimestampChip startMs={startMs} />
       </View>
       <Quote text={quote} speaker={speaker} numberOfLines={4} />

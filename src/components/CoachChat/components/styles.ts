@@ -4,8 +4,10 @@ import { colors, radii, sizes, spacing, typography } from "styles/theme"
 
 const TAIL_RADIUS = 2
 const ANSWER_WIDTH = "90%"
+// The margin keeps scrolled text inside the rounded border.
+const INPUT_MARGIN = 6
 export const INPUT_PADDING =
-  (sizes.touchTarget - typography.body.lineHeight) / 2
+  (sizes.touchTarget - typography.body.lineHeight) / 2 - INPUT_MARGIN
 
 export const styles = StyleSheet.create({
   turn: { gap: spacing.sm },
@@ -53,8 +55,6 @@ export const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
   },
-  citationSource: { flex: 1, flexDirection: "row" },
-  shrinking: { flexShrink: 1 },
 
   introduction: { gap: spacing.xs, paddingTop: spacing.sm },
   starters: { gap: spacing.sm },
@@ -91,7 +91,8 @@ export const styles = StyleSheet.create({
     ...typography.body,
     flex: 1,
     minWidth: 0,
-    maxHeight: 124,
+    maxHeight: 112,
+    marginVertical: INPUT_MARGIN,
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,
     paddingLeft: 14,
