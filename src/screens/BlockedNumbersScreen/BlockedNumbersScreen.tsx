@@ -76,10 +76,10 @@ export function BlockedNumbersScreen() {
                   trailing={
                     <Button
                       variant="link"
-                      label={t("contacts.blocked.allow")}
-                      aria-label={t("contacts.blocked.allowLabel", { number })}
+                      label={t("contacts.blocked.remove")}
+                      aria-label={t("contacts.blocked.removeLabel", { number })}
                       onPress={() => setSelectedE164(item.phoneE164)}
-                      style={styles.allowButton}
+                      style={styles.removeButton}
                     />
                   }
                 />

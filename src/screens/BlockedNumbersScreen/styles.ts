@@ -6,6 +6,6 @@ export const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter },
   intro: { paddingTop: spacing.gutter, paddingBottom: spacing.sm },
   row: { paddingVertical: spacing.xs },
-  allowButton: { maxWidth: "40%" },
+  removeButton: { maxWidth: "40%" },
   form: { gap: spacing.lg, paddingTop: spacing.sm },
 })

@@ -77,7 +77,7 @@ export function ContactsScreen() {
         <SearchField
           value={searchText}
           onChangeText={setSearchText}
-          placeholder={t("contacts.list.search")}
+          placeholder={t("common.contactPicker.search")}
           style={styles.search}
         />
       )}
