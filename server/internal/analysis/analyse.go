@@ -50,7 +50,10 @@ func (s *Service) requestAnalysis(ctx context.Context, call model.Call) (lifecyc
 			return err
 		}
 		telemetry.FeedbackLatency.Observe(s.Clock.Since(*call.EndedAt).Seconds())
-		return change.DeleteWindow()
+		if err := change.DeleteWindow(); err != nil {
+			return err
+		}
+		return change.SchedulePlayback()
 	}, nil
 }
 

@@ -3,6 +3,7 @@ package lifecycle
 import (
 	"cmp"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -11,6 +12,8 @@ import (
 	"ringside/server/internal/model"
 	"ringside/server/internal/scoring"
 )
+
+const playbackDelay = 2 * time.Second
 
 // ListParts returns the call's recording parts in order.
 func ListParts(db *gorm.DB, callID uuid.UUID) ([]model.RecordingPart, error) {
@@ -93,10 +96,14 @@ func (c *Change) classifyTranscript() error {
 }
 
 // SchedulePlayback has the playback file built, unless it exists or the
-// recording has expired.
+// recording has expired. During the analysis the build waits playbackDelay, so
+// that it takes no CPU from the request to the Analyst.
 func (c *Change) SchedulePlayback() error {
 	if c.Call.AudioPath != nil || c.Call.RecordingExpiredAt != nil {
 		return nil
+	}
+	if c.Call.State == model.StateAnalysing {
+		return c.ScheduleTask(jobs.BuildPlayback, playbackDelay)
 	}
 	return c.ScheduleTask(jobs.BuildPlayback, 0)
 }
