@@ -17,6 +17,9 @@ var (
 	meetingPattern  = compilePhrases(weekdayExpression + `(?: (?:morning|afternoon))?(?: at [\w:]+(?: thirty)?)?`)
 )
 
+// promiseOpenings has an entry for each promise that a follow-up repeats.
+var promiseOpenings = []string{"As promised, I’ll ", "I’ll also "}
+
 // commitments is what the rep promised and proposed.
 type commitments struct {
 	// promises hold the action only, as in "send the quote by Friday".
@@ -39,7 +42,7 @@ func findCommitments(sentences []sentence) commitments {
 			found.meeting = &provider.CitedText{Text: capitalize(time), SegmentIndex: candidate.segmentIndex}
 		}
 	}
-	found.promises = takeFirst(found.promises, 2)
+	found.promises = takeFirst(found.promises, len(promiseOpenings))
 	return found
 }
 
@@ -56,11 +59,11 @@ func (c call) listNextSteps() []provider.CitedText {
 }
 
 func (c call) draftFollowUp() string {
-	body := "Thanks for taking the time today. It helped to hear how things work on your side."
+	body := []string{"Thanks for taking the time today. It helped to hear how things work on your side."}
 	for index, promise := range c.promises {
-		body += []string{" As promised, I’ll ", " I’ll also "}[index] + promise.Text + "."
+		body = append(body, promiseOpenings[index]+promise.Text+".")
 	}
-	paragraphs := []string{"Hi " + getFirstName(c.request.ContactName, "there") + ",", body}
+	paragraphs := []string{"Hi " + getFirstName(c.request.ContactName, "there") + ",", strings.Join(body, " ")}
 	if len(c.objections) > 0 {
 		paragraphs = append(paragraphs, "I heard your concern about "+objectionTopics[c.objections[0].Type]+
 			", and I’d like to work through it with you.")

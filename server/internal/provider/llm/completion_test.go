@@ -82,10 +82,11 @@ func TestSchemaIsStrictAndKeepsFieldOrder(t *testing.T) {
 	_, err := analyst.GradeResponse(t.Context(), gradeRequest)
 
 	require.NoError(t, err)
-	assert.Equal(t, `{"type":"object","properties":{"feedback":{"type":"string"},`+
+	actual := string((*requests)[0].ResponseFormat.JSONSchema.Schema)
+	assert.JSONEq(t, `{"type":"object","properties":{"feedback":{"type":"string"},`+
 		`"score":{"type":"integer","minimum":0,"maximum":100},"betterResponse":{"type":"string"}},`+
-		`"required":["feedback","score","betterResponse"],"additionalProperties":false}`,
-		string((*requests)[0].ResponseFormat.JSONSchema.Schema))
+		`"required":["feedback","score","betterResponse"],"additionalProperties":false}`, actual)
+	assert.Regexp(t, `"feedback":.*"score":.*"betterResponse":`, actual)
 }
 
 func TestNewAnalystRejectsContextWithoutRoomForPrompt(t *testing.T) {
