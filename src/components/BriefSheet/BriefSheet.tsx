@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
 import NotebookText from "lucide-react-native/icons/notebook-text"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { ScrollView } from "react-native"
 
 import { EmptyState } from "components/EmptyState/EmptyState"
 import { QueryView } from "components/QueryView/QueryView"
@@ -23,6 +24,7 @@ export function BriefSheet({ contactId, isOpen, onClose }: BriefSheetProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const query = useGetBriefQuery({ contactId })
+  const scrollRef = useRef<ScrollView>(null)
   const [selectedItem, setSelectedItem] = useState<BriefItem>()
 
   function selectItem(item: BriefItem) {
@@ -43,29 +45,32 @@ export function BriefSheet({ contactId, isOpen, onClose }: BriefSheetProps) {
       onClose={onClose}
       onClosed={openSelectedItem}
       title={t("profile.brief.title")}
+      listRef={scrollRef}
     >
-      <QueryView
-        query={query}
-        skeleton={
-          <SkeletonRows
-            rowCount={4}
-            hasAvatar={false}
-            style={styles.skeleton}
-          />
-        }
-        isEmpty={(brief) => !brief.lastCall}
-        empty={
-          <EmptyState
-            icon={NotebookText}
-            title={t("profile.brief.emptyTitle")}
-            message={t("profile.brief.emptyMessage")}
-            isCompact
-          />
-        }
-        isCompact
-      >
-        {(brief) => <BriefContent brief={brief} onSelectItem={selectItem} />}
-      </QueryView>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <QueryView
+          query={query}
+          skeleton={
+            <SkeletonRows
+              rowCount={4}
+              hasAvatar={false}
+              style={styles.skeleton}
+            />
+          }
+          isEmpty={(brief) => !brief.lastCall}
+          empty={
+            <EmptyState
+              icon={NotebookText}
+              title={t("profile.brief.emptyTitle")}
+              message={t("profile.brief.emptyMessage")}
+              isCompact
+            />
+          }
+          isCompact
+        >
+          {(brief) => <BriefContent brief={brief} onSelectItem={selectItem} />}
+        </QueryView>
+      </ScrollView>
     </Sheet>
   )
 }
