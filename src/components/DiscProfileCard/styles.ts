@@ -37,4 +37,5 @@ export const styles = StyleSheet.create({
   percent: { minWidth: 36 },
   basis: { marginTop: spacing.xs },
   practiceLink: { alignSelf: "flex-start" },
+  skeleton: { gap: spacing.md },
 })

@@ -32,4 +32,5 @@ export const styles = StyleSheet.create({
     marginTop: spacing.xl,
   },
   gradeText: { flex: 1, gap: spacing.xs },
+  skeleton: { gap: spacing.md },
 })

@@ -99,7 +99,7 @@ function ShareRow({ type, value, isPrimary }: ShareRowProps) {
 export function DiscChartSkeleton() {
   return (
     <Card>
-      <Skeleton>
+      <Skeleton style={styles.skeleton}>
         <View style={styles.header}>
           <SkeletonBlock
             width={sizes.avatar}

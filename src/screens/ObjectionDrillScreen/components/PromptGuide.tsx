@@ -10,6 +10,7 @@ import { Text } from "components/Text/Text"
 import { radii } from "styles/theme"
 
 import type { DrillPrompt } from "../drillPrompts"
+import { styles } from "../styles"
 import { ObjectionCard } from "./ObjectionCard"
 
 export function PromptGuide({ prompt }: { prompt: DrillPrompt }) {
@@ -39,7 +40,7 @@ export function PromptGuide({ prompt }: { prompt: DrillPrompt }) {
 
 export function PromptGuideSkeleton() {
   return (
-    <Skeleton>
+    <Skeleton style={styles.skeleton}>
       <SkeletonBlock height={116} radius={radii.card} />
       <SkeletonBlock width="80%" />
       <SkeletonBlock width="65%" />
