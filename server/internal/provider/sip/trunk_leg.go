@@ -161,7 +161,8 @@ func (l *trunkLeg) writePacket(frame media.Frame, payloadType uint8) error {
 	if err != nil {
 		return err
 	}
-	data := append(l.sendBuffer[:headerSize], frame.Payload...)
+	data := l.sendBuffer[:headerSize]
+	data = append(data, frame.Payload...)
 	if payloadType == payloadTypePCMA {
 		convertSamples(data[headerSize:], g711.Ulaw2AlawFrame)
 	}
