@@ -1,6 +1,90 @@
-import { Screen } from "components/Screen/Screen"
-import { TabHeader } from "components/TabHeader/TabHeader"
+import { useFocusEffect } from "@react-navigation/native"
+import UserCog from "lucide-react-native/icons/user-cog"
+import UserPlus from "lucide-react-native/icons/user-plus"
+import { useCallback, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
-export function TeamScreen() {
-  return <Screen header={<TabHeader />}>{null}</Screen>
+import { IconButton } from "components/IconButton/IconButton"
+import { PagedList } from "components/PagedList/PagedList"
+import { PeriodChips } from "components/PeriodChips/PeriodChips"
+import { QueryView } from "components/QueryView/QueryView"
+import { Screen } from "components/Screen/Screen"
+import { SkeletonRows } from "components/Skeleton/Skeleton"
+import { TabHeader } from "components/TabHeader/TabHeader"
+import { usePeriod } from "hooks/usePeriod"
+import { useSignedInUser } from "hooks/useSignedInUser"
+import type { TabScreenProps } from "navigation/routes"
+import {
+  flattenPages,
+  useGetTeamBenchmarksQuery,
+  useGetTeamQuery,
+  useSharedInsightPagesInfiniteQuery,
+} from "services/api"
+
+import { DeleteInsightSheet } from "./components/DeleteInsightSheet"
+import { FeedHeader } from "./components/FeedHeader"
+import { InsightCard } from "./components/InsightCard"
+import { MemberTable } from "./components/MemberTable"
+import { OwnBenchmark } from "./components/OwnBenchmark"
+import { styles } from "./styles"
+
+export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
+  const { t } = useTranslation()
+  const isLead = useSignedInUser().teamRole === "lead"
+  const { period, setDays } = usePeriod()
+  const team = useGetTeamQuery().data
+  const benchmarks = useGetTeamBenchmarksQuery(period)
+  const feed = useSharedInsightPagesInfiniteQuery()
+  const [insightIdToDelete, setInsightIdToDelete] = useState<string>()
+
+  // No live update reports the calls of other members.
+  const refetchBenchmarks = benchmarks.refetch
+  useFocusEffect(useCallback(() => void refetchBenchmarks(), [refetchBenchmarks]))
+  const refetchAll = () => Promise.all([refetchBenchmarks(), feed.refetch()])
+
+  const header = (
+    <>
+      <QueryView isCompact query={benchmarks} skeleton={<SkeletonRows rowCount={4} hasAvatar={false} style={styles.skeleton} />}>
+        {(data) => (isLead ? <MemberTable benchmarks={data} days={period.days} /> : <OwnBenchmark benchmarks={data} />)}
+      </QueryView>
+      <FeedHeader feed={feed} isLead={isLead} />
+    </>
+  )
+
+  return (
+    <Screen header={<TabHeader title={team?.name ?? t("common.tabs.Team")} />}>
+      <View style={styles.toolbar}>
+        <View style={styles.toolbarChips}>
+          <PeriodChips days={period.days} onChange={setDays} />
+        </View>
+        <IconButton
+          variant="surface"
+          icon={UserCog}
+          label={t("team.settings.title")}
+          onPress={() => navigation.navigate("TeamSettings")}
+        />
+        {isLead && (
+          <IconButton
+            variant="primary"
+            icon={UserPlus}
+            label={t("team.invites.title")}
+            onPress={() => navigation.navigate("TeamInvites")}
+          />
+        )}
+      </View>
+      <PagedList
+        query={{ ...feed, refetch: refetchAll }}
+        data={flattenPages(feed.data)}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <InsightCard insight={item} onDelete={isLead ? () => setInsightIdToDelete(item.id) : undefined} />
+        )}
+      />
+      <DeleteInsightSheet insightId={insightIdToDelete} onClose={() => setInsightIdToDelete(undefined)} />
+    </Screen>
+  )
 }

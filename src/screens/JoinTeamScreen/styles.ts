@@ -1,0 +1,4 @@
+import { StyleSheet } from "react-native"
+
+
+export const styles = StyleSheet.create({card: { alignItems: "flex-start" }})

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Tag } from "components/Tag/Tag"
+import { Text } from "components/Text/Text"
+import { Touchable } from "components/Touchable/Touchable"
+import { useSignedInUser } from "hooks/useSignedInUser"
+import type { MemberBenchmark, MetricKey } from "services/api"
+
+import { styles } from "../styles"
+import { ValueCells } from "./ValueCells"
+
+type MemberRowProps = { member: MemberBenchmark; keys: MetricKey[]; onPress: () => void }
+
+export function MemberRow({ member, keys, onPress }: MemberRowProps) {
+  const { t } = useTranslation()
+  const isViewer = useSignedInUser().id === member.userId
+
+  return (
+    <Touchable style={[styles.row, styles.memberRow]} onPress={onPress}>
+      <View style={styles.nameCell}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {isViewer ? t("common.you") : member.displayName}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t("insights.callCount", { count: member.callCount })}
+        </Text>
+      </View>
+      {member.hasEnoughCalls ? (
+        <ValueCells keys={keys} values={member.values} />
+      ) : (
+        <View style={styles.values}>
+          <Tag label={t("team.benchmarks.notEnoughCalls")} tone="neutral" />
+        </View>
+      )}
+    </Touchable>
+  )
+}

@@ -1,0 +1,42 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import ChevronUp from "lucide-react-native/icons/chevron-up"
+import { useTranslation } from "react-i18next"
+
+import { Icon } from "components/Icon/Icon"
+import { Text } from "components/Text/Text"
+import { Touchable } from "components/Touchable/Touchable"
+import type { MetricKey } from "services/api"
+import { fontScaleLimits } from "styles/theme"
+
+import type { MemberSort } from "../sortMembers"
+import { styles } from "../styles"
+
+type SortButtonProps = {
+  /** Undefined for the name column. */
+  metricKey?: MetricKey
+  title: string
+  /** The full name of the column, for screen readers. */
+  label: string
+  sort: MemberSort
+  onChange: (sort: MemberSort) => void
+}
+
+/** A column heading. A second press reverses the order. */
+export function SortButton({ metricKey, title, label, sort, onChange }: SortButtonProps) {
+  const { t } = useTranslation()
+  const isActive = sort.key === metricKey
+  const color = isActive ? "accent" : "textMuted"
+
+  return (
+    <Touchable
+      aria-label={t("team.benchmarks.sortBy", { label })}
+      style={[styles.cell, styles.headerCell, !metricKey && styles.nameCell]}
+      onPress={() => onChange({ key: metricKey, isDescending: isActive ? !sort.isDescending : !!metricKey })}
+    >
+      {isActive && <Icon glyph={sort.isDescending ? ChevronDown : ChevronUp} size={10} color={color} />}
+      <Text variant="tag" color={color} align="right" maxFontSizeMultiplier={fontScaleLimits.compact} style={styles.cellText}>
+        {title}
+      </Text>
+    </Touchable>
+  )
+}
