@@ -105,9 +105,20 @@ export function StackNavigator() {
           <Stack.Screen name="CreateTeam" component={CreateTeamScreen} />
           <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
           <Stack.Screen name="TeamInvites" component={TeamInvitesScreen} />
-          <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
-          <Stack.Screen name="MemberTrend" component={MemberTrendScreen} />
-          <Stack.Screen name="ShareInsight" component={ShareInsightScreen} />
+          {/* These close when the user leaves the team or is removed. */}
+          {!!user?.teamId && (
+            <Stack.Group>
+              <Stack.Screen
+                name="TeamSettings"
+                component={TeamSettingsScreen}
+              />
+              <Stack.Screen name="MemberTrend" component={MemberTrendScreen} />
+              <Stack.Screen
+                name="ShareInsight"
+                component={ShareInsightScreen}
+              />
+            </Stack.Group>
+          )}
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />

@@ -54,7 +54,7 @@ export type RootStackParamList = {
   TeamInvites: undefined
   TeamSettings: undefined
   MemberTrend: { userId: string; days?: 7 | 30 | 90 }
-  ShareInsight: { callId: string; segmentStartMs?: number }
+  ShareInsight: { callId: string; segmentId?: string }
 
   Settings: undefined
   EditProfile: undefined

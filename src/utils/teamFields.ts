@@ -11,7 +11,10 @@ export function getTeamNameFieldProps() {
     rules: {
       validate(name: string) {
         const characterCount = [...name.trim()].length
-        return (characterCount >= min && characterCount <= max) || i18n.t("team.nameLength", { min, max })
+        return (
+          (characterCount >= min && characterCount <= max) ||
+          i18n.t("team.nameLength", { min, max })
+        )
       },
     },
   } as const

@@ -212,6 +212,7 @@ export function buildTranscript(): Transcript {
       text: "For a fleet your size it comes to twenty-four thousand a year, with onboarding included.",
     },
     {
+      id: "price-objection",
       startMs: 341_000,
       endMs: 351_000,
       speaker: "contact",

@@ -15,7 +15,11 @@ type ConfirmRequestSheetProps = Pick<
 }
 
 /** A `ConfirmSheet` that sends a request, and closes when it succeeds. */
-export function ConfirmRequestSheet({ sendRequest, successText, ...props }: ConfirmRequestSheetProps) {
+export function ConfirmRequestSheet({
+  sendRequest,
+  successText,
+  ...props
+}: ConfirmRequestSheetProps) {
   const { showToast } = useToast()
   const [isLoading, setIsLoading] = useState(false)
   const [errorText, setErrorText] = useState<string>()

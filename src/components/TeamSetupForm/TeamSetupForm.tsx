@@ -18,7 +18,14 @@ type TeamSetupFormProps = {
 }
 
 /** The frame that creating and joining a team share. */
-export function TeamSetupForm({ title, message, submitLabel, isSkippable, form, children }: TeamSetupFormProps) {
+export function TeamSetupForm({
+  title,
+  message,
+  submitLabel,
+  isSkippable,
+  form,
+  children,
+}: TeamSetupFormProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
 
@@ -27,8 +34,18 @@ export function TeamSetupForm({ title, message, submitLabel, isSkippable, form, 
       header={<StackHeader />}
       footer={
         <>
-          <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
-          {isSkippable && <Button variant="link" label={t("team.skip")} onPress={navigation.goBack} />}
+          <Button
+            label={submitLabel}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+          {isSkippable && (
+            <Button
+              variant="link"
+              label={t("team.skip")}
+              onPress={navigation.goBack}
+            />
+          )}
         </>
       }
     >

@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next"
 import { EmptyState } from "components/EmptyState/EmptyState"
 import type { PeriodDays } from "hooks/usePeriod"
 
-type EmptyPeriodProps = { days: PeriodDays; onChange: (days: PeriodDays) => void }
+type EmptyPeriodProps = {
+  days: PeriodDays
+  onChange: (days: PeriodDays) => void
+}
 
 export function EmptyPeriod({ days, onChange }: EmptyPeriodProps) {
   const { t } = useTranslation()
@@ -14,7 +17,14 @@ export function EmptyPeriod({ days, onChange }: EmptyPeriodProps) {
       icon={CalendarX}
       title={t("insights.emptyPeriodTitle", { count: days })}
       message={t("insights.emptyPeriodMessage")}
-      action={days < 90 ? { label: t("insights.showLongestPeriod"), onPress: () => onChange(90) } : undefined}
+      action={
+        days < 90
+          ? {
+              label: t("insights.showLongestPeriod"),
+              onPress: () => onChange(90),
+            }
+          : undefined
+      }
     />
   )
 }

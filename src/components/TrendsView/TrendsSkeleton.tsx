@@ -11,8 +11,18 @@ export function TrendsSkeleton() {
       <SkeletonBlock height={270} radius={radii.card} />
       <SkeletonBlock height={104} radius={radii.card} />
       <View style={styles.grid}>
-        <SkeletonBlock width="auto" height={104} radius={radii.card} style={styles.metricCard} />
-        <SkeletonBlock width="auto" height={104} radius={radii.card} style={styles.metricCard} />
+        <SkeletonBlock
+          width="auto"
+          height={104}
+          radius={radii.card}
+          style={styles.metricCard}
+        />
+        <SkeletonBlock
+          width="auto"
+          height={104}
+          radius={radii.card}
+          style={styles.metricCard}
+        />
       </View>
     </Skeleton>
   )

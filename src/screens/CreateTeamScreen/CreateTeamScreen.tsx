@@ -7,7 +7,10 @@ import type { StackScreenProps } from "navigation/routes"
 import { useCreateTeamMutation, type TeamInput } from "services/api"
 import { getTeamNameFieldProps } from "utils/teamFields"
 
-export function CreateTeamScreen({ navigation, route }: StackScreenProps<"CreateTeam">) {
+export function CreateTeamScreen({
+  navigation,
+  route,
+}: StackScreenProps<"CreateTeam">) {
   const { t } = useTranslation()
   const [createTeam] = useCreateTeamMutation()
   const form = useServerForm<TeamInput>({

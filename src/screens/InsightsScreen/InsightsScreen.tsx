@@ -23,7 +23,8 @@ export function InsightsScreen({ navigation }: TabScreenProps<"Insights">) {
   const { period, setDays } = usePeriod()
   const query = useGetInsightsQuery(period)
   const totalCallCount = query.data?.totalCallCount
-  const hasTooFewCalls = totalCallCount !== undefined && totalCallCount < MIN_CALL_COUNT
+  const hasTooFewCalls =
+    totalCallCount !== undefined && totalCallCount < MIN_CALL_COUNT
 
   return (
     <Screen header={<TabHeader title={t("common.tabs.Insights")} />}>
@@ -31,8 +32,15 @@ export function InsightsScreen({ navigation }: TabScreenProps<"Insights">) {
         <EmptyState
           icon={ChartLine}
           title={t("insights.emptyTitle")}
-          message={t(totalCallCount === 0 ? "insights.needsTwoCalls" : "insights.needsOneCall")}
-          action={{ label: t("common.actions.openKeypad"), onPress: () => navigation.navigate("Keypad") }}
+          message={t(
+            totalCallCount === 0
+              ? "insights.needsTwoCalls"
+              : "insights.needsOneCall"
+          )}
+          action={{
+            label: t("common.actions.openKeypad"),
+            onPress: () => navigation.navigate("Keypad"),
+          }}
         />
       ) : (
         <>
@@ -45,8 +53,14 @@ export function InsightsScreen({ navigation }: TabScreenProps<"Insights">) {
           >
             {({ trends, topObjections, periodStart }) => (
               <ScrollContent style={styles.content}>
-                <TrendsView trends={trends} weakestLabel={t("insights.workOn")} />
-                <TopObjections objections={topObjections} periodStart={periodStart} />
+                <TrendsView
+                  trends={trends}
+                  weakestLabel={t("insights.workOn")}
+                />
+                <TopObjections
+                  objections={topObjections}
+                  periodStart={periodStart}
+                />
               </ScrollContent>
             )}
           </QueryView>

@@ -15,7 +15,10 @@ import { limits, useJoinTeamMutation, type JoinInput } from "services/api"
 
 import { styles } from "./styles"
 
-export function JoinTeamScreen({ navigation, route }: StackScreenProps<"JoinTeam">) {
+export function JoinTeamScreen({
+  navigation,
+  route,
+}: StackScreenProps<"JoinTeam">) {
   const { t } = useTranslation()
   const { showToast } = useToast()
   const { email } = useSignedInUser()

@@ -1,4 +1,3 @@
 import { StyleSheet } from "react-native"
 
-
-export const styles = StyleSheet.create({card: { alignItems: "flex-start" }})
+export const styles = StyleSheet.create({ card: { alignItems: "flex-start" } })

@@ -18,11 +18,22 @@ export function MemberTrendScreen({ route }: StackScreenProps<"MemberTrend">) {
   const { t } = useTranslation()
   const { userId, days } = route.params
   const { period, setDays } = usePeriod(days)
-  const query = useGetMemberTrendsQuery({ userId, ...period }, { refetchOnMountOrArgChange: true })
-  const member = useGetTeamQuery().data?.members.find((candidate) => candidate.userId === userId)
+  const query = useGetMemberTrendsQuery(
+    { userId, ...period },
+    { refetchOnMountOrArgChange: true }
+  )
+  const member = useGetTeamQuery().data?.members.find(
+    (candidate) => candidate.userId === userId
+  )
 
   return (
-    <Screen header={<StackHeader title={member?.displayName ?? t("team.benchmarks.member")} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={member?.displayName ?? t("team.benchmarks.member")}
+        />
+      }
+    >
       <View style={styles.chips}>
         <PeriodChips days={period.days} onChange={setDays} />
       </View>

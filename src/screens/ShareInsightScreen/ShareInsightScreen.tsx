@@ -13,12 +13,19 @@ import { Text } from "components/Text/Text"
 import { useToast } from "components/Toast/useToast"
 import { useServerForm } from "hooks/useServerForm"
 import type { StackScreenProps } from "navigation/routes"
-import { limits, useGetTranscriptQuery, useShareInsightMutation } from "services/api"
+import {
+  limits,
+  useGetTranscriptQuery,
+  useShareInsightMutation,
+} from "services/api"
 import { radii } from "styles/theme"
 
 import { ExcerptField } from "./components/ExcerptField"
 
-export function ShareInsightScreen({ navigation, route }: StackScreenProps<"ShareInsight">) {
+export function ShareInsightScreen({
+  navigation,
+  route,
+}: StackScreenProps<"ShareInsight">) {
   const { t } = useTranslation()
   const { showToast } = useToast()
   const { callId } = route.params
@@ -28,7 +35,9 @@ export function ShareInsightScreen({ navigation, route }: StackScreenProps<"Shar
   const form = useServerForm<{ note: string }>({
     defaultValues: { note: "" },
     async onSubmit({ note }) {
-      await shareInsight({ sharedInsightInput: { callId, segmentId, note: note.trim() } }).unwrap()
+      await shareInsight({
+        sharedInsightInput: { callId, segmentId, note: note.trim() },
+      }).unwrap()
       showToast(t("team.share.done"))
     },
   })
@@ -46,7 +55,13 @@ export function ShareInsightScreen({ navigation, route }: StackScreenProps<"Shar
   return (
     <FormScreen
       header={<StackHeader title={t("team.share.title")} />}
-      footer={<Button label={t("team.share.submit")} isLoading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button
+          label={t("team.share.submit")}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
     >
       <Text color="textMuted">{t("team.share.message")}</Text>
       <FormField
@@ -67,7 +82,13 @@ export function ShareInsightScreen({ navigation, route }: StackScreenProps<"Shar
           </Skeleton>
         }
       >
-        {({ segments }) => <ExcerptField segments={segments} segmentId={segmentId} onChange={setSegmentId} />}
+        {({ segments }) => (
+          <ExcerptField
+            segments={segments}
+            segmentId={segmentId}
+            onChange={setSegmentId}
+          />
+        )}
       </QueryView>
       <DiscardGuard hasChanges={!isSuccess && !!form.watch("note").trim()} />
     </FormScreen>

@@ -20,10 +20,15 @@ export function TeamInvitesScreen() {
   const form = useServerForm<{ emails: string }>({
     defaultValues: { emails: "" },
     async onSubmit({ emails }) {
-      const { invites, skipped } = await createInvites({ inviteInput: { emails: splitEmails(emails) } }).unwrap()
-      if (invites.length > 0) showToast(t("team.invites.sent", { count: invites.length }))
+      const { invites, skipped } = await createInvites({
+        inviteInput: { emails: splitEmails(emails) },
+      }).unwrap()
+      if (invites.length > 0)
+        showToast(t("team.invites.sent", { count: invites.length }))
       // A mistyped email stays in the field to be corrected.
-      const mistyped = skipped.filter(({ reason }) => reason === "invalid_email")
+      const mistyped = skipped.filter(
+        ({ reason }) => reason === "invalid_email"
+      )
       form.setValue("emails", mistyped.map(({ email }) => email).join("\n"))
     },
   })
@@ -41,7 +46,13 @@ export function TeamInvitesScreen() {
   return (
     <FormScreen
       header={<StackHeader title={t("team.invites.title")} />}
-      footer={<Button label={t("team.invites.submit")} isLoading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button
+          label={t("team.invites.submit")}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
     >
       <FormField
         control={form.control}

@@ -1,7 +1,10 @@
-/** Splits typed or pasted text into emails. Of `Name <email>` it keeps the email. */
+// Either `"Name" <email>` or `Name <email>`, as mail apps copy a recipient.
+const NAMED_RECIPIENT = /(?<![^\s,;])(?:"[^"]*"\s*|[^,;\n<>@"]*)<([^<>]*)>/g
+
+/** Splits typed or pasted text into emails. */
 export function splitEmails(text: string): string[] {
   return text
-    .replace(/(?:"[^"]*"|[^,;\n<>@"])*<([^<>]*)>/g, " $1 ")
+    .replace(NAMED_RECIPIENT, " $1 ")
     .split(/[\s,;]+/)
     .filter(Boolean)
 }

@@ -1,4 +1,3 @@
 import { StyleSheet } from "react-native"
 
-
-export const styles = StyleSheet.create({skeleton: { paddingHorizontal: 0 }})
+export const styles = StyleSheet.create({ skeleton: { paddingHorizontal: 0 } })

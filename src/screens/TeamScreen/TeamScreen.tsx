@@ -40,13 +40,35 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
 
   // No live update reports the calls of other members.
   const refetchBenchmarks = benchmarks.refetch
-  useFocusEffect(useCallback(() => void refetchBenchmarks(), [refetchBenchmarks]))
-  const refetchAll = () => Promise.all([refetchBenchmarks(), feed.refetch()])
+  useFocusEffect(
+    useCallback(() => void refetchBenchmarks(), [refetchBenchmarks])
+  )
+
+  function refetchAll() {
+    void refetchBenchmarks()
+    return feed.refetch()
+  }
 
   const header = (
     <>
-      <QueryView isCompact query={benchmarks} skeleton={<SkeletonRows rowCount={4} hasAvatar={false} style={styles.skeleton} />}>
-        {(data) => (isLead ? <MemberTable benchmarks={data} days={period.days} /> : <OwnBenchmark benchmarks={data} />)}
+      <QueryView
+        isCompact
+        query={benchmarks}
+        skeleton={
+          <SkeletonRows
+            rowCount={4}
+            hasAvatar={false}
+            style={styles.skeleton}
+          />
+        }
+      >
+        {(data) =>
+          isLead ? (
+            <MemberTable benchmarks={data} days={period.days} />
+          ) : (
+            <OwnBenchmark benchmarks={data} />
+          )
+        }
       </QueryView>
       <FeedHeader feed={feed} isLead={isLead} />
     </>
@@ -81,10 +103,16 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
-          <InsightCard insight={item} onDelete={isLead ? () => setInsightIdToDelete(item.id) : undefined} />
+          <InsightCard
+            insight={item}
+            onDelete={isLead ? () => setInsightIdToDelete(item.id) : undefined}
+          />
         )}
       />
-      <DeleteInsightSheet insightId={insightIdToDelete} onClose={() => setInsightIdToDelete(undefined)} />
+      <DeleteInsightSheet
+        insightId={insightIdToDelete}
+        onClose={() => setInsightIdToDelete(undefined)}
+      />
     </Screen>
   )
 }

@@ -4,7 +4,10 @@ import type { MemberBenchmark, MetricKey } from "services/api"
 export type MemberSort = { key?: MetricKey; isDescending: boolean }
 
 /** Members without the value come last in either direction. */
-export function sortMembers(members: MemberBenchmark[], { key, isDescending }: MemberSort): MemberBenchmark[] {
+export function sortMembers(
+  members: MemberBenchmark[],
+  { key, isDescending }: MemberSort
+): MemberBenchmark[] {
   if (!key) return isDescending ? [...members].reverse() : members
 
   const getRank = ({ values }: MemberBenchmark) => {

@@ -36,7 +36,11 @@ export function TeamSettingsScreen() {
     return (
       <ListRow
         leading={<Avatar name={member.displayName} tone="accent" />}
-        title={isViewer ? t("team.settings.ownName", { name: member.displayName }) : member.displayName}
+        title={
+          isViewer
+            ? t("team.settings.ownName", { name: member.displayName })
+            : member.displayName
+        }
         subtitle={t(`common.roles.${member.role}`)}
         hasChevron={isManageable}
         onPress={isManageable ? () => openMenu(member) : undefined}
@@ -60,13 +64,21 @@ export function TeamSettingsScreen() {
                   {team.name}
                 </Text>
                 {isLead && <LeadRows teamName={team.name} />}
-                <SectionLabel label={t("team.settings.members", { count: team.members.length })} />
+                <SectionLabel
+                  label={t("team.settings.members", {
+                    count: team.members.length,
+                  })}
+                />
               </>
             }
           />
         )}
       </QueryView>
-      <MemberActions member={selectedMember} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      <MemberActions
+        member={selectedMember}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </Screen>
   )
 }

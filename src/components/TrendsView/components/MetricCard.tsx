@@ -14,7 +14,13 @@ import { styles } from "../styles"
 
 const SPARKLINE_HEIGHT = 26
 
-export function MetricCard({ trend, onPress }: { trend: MetricTrend; onPress: () => void }) {
+export function MetricCard({
+  trend,
+  onPress,
+}: {
+  trend: MetricTrend
+  onPress: () => void
+}) {
   const { t } = useTranslation()
   const { key, value, band } = trend.average
 
@@ -36,7 +42,9 @@ export function MetricCard({ trend, onPress }: { trend: MetricTrend; onPress: ()
 function Sparkline({ values }: { values: number[] }) {
   const middle = (Math.max(...values) + Math.min(...values)) / 2
   const range = Math.max(...values) - Math.min(...values) || 1
-  const points = values.map((value, index) => `${index},${(middle - value) / range}`)
+  const points = values.map(
+    (value, index) => `${index},${(middle - value) / range}`
+  )
 
   return (
     <Svg

@@ -23,12 +23,25 @@ const chartTheme: CartesianChartTheme = {
   typography: { fontFamily: fonts.medium, axisLabelSize: 11 },
 }
 
-type TrendChartProps = { trend: MetricTrend; startDate: string; endDate: string }
+type TrendChartProps = {
+  trend: MetricTrend
+  startDate: string
+  endDate: string
+}
 
 /** One entry for each day of the period. A day without calls is null, which the chart draws as a gap. */
-export function listDailyValues({ trend, startDate, endDate }: TrendChartProps) {
-  const valuesByDate = new Map(trend.points.map(({ date, value }) => [date, value]))
-  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) => ({
+export function listDailyValues({
+  trend,
+  startDate,
+  endDate,
+}: TrendChartProps) {
+  const valuesByDate = new Map(
+    trend.points.map(({ date, value }) => [date, value])
+  )
+  return eachDayOfInterval({
+    start: parseISO(startDate),
+    end: parseISO(endDate),
+  }).map((day) => ({
     day: formatDate(day),
     value: valuesByDate.get(lightFormat(day, "yyyy-MM-dd")) ?? null,
   }))
@@ -43,9 +56,11 @@ export function TrendChart(props: TrendChartProps) {
   const dailyValues = listDailyValues(props)
   const callDays = dailyValues.filter(({ value }) => value !== null)
 
-  const shownValues = [...props.trend.points.map(({ value }) => value), targetMin, targetMax].filter(
-    (value) => value !== undefined
-  )
+  const shownValues = [
+    ...props.trend.points.map(({ value }) => value),
+    targetMin,
+    targetMax,
+  ].filter((value) => value !== undefined)
   const lowest = Math.min(...shownValues)
   const highest = Math.max(...shownValues)
   const margin = (highest - lowest || highest) * 0.15
@@ -53,7 +68,10 @@ export function TrendChart(props: TrendChartProps) {
   const axisMax = highest + margin
 
   return (
-    <View style={frameStyle} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={frameStyle}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <LineChart
           data={dailyValues}
@@ -64,10 +82,19 @@ export function TrendChart(props: TrendChartProps) {
           theme={chartTheme}
           legend={false}
           connectNulls={false}
-          dots={{ radius: dailyValues.length > 30 ? 2 : 3, fill: "series", strokeWidth: 0 }}
+          dots={{
+            radius: dailyValues.length > 30 ? 2 : 3,
+            fill: "series",
+            strokeWidth: 0,
+          }}
           yDomain={[axisMin, axisMax]}
           referenceBands={[
-            { y1: targetMin ?? axisMin, y2: targetMax ?? axisMax, color: colors.goodRange, opacity: 0.45 },
+            {
+              y1: targetMin ?? axisMin,
+              y2: targetMax ?? axisMax,
+              color: colors.goodRange,
+              opacity: 0.45,
+            },
           ]}
           showHorizontalGridLines
           labelStrategy="skip"

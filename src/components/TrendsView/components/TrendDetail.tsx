@@ -23,11 +23,19 @@ export function TrendDetail({ label, trend, trends }: TrendDetailProps) {
         <Text variant="small" color="textMuted">
           {label}
         </Text>
-        {change !== undefined && <ChangeTag metricKey={average.key} change={change} />}
+        {change !== undefined && (
+          <ChangeTag metricKey={average.key} change={change} />
+        )}
       </View>
-      <Text variant="display">{formatMetricValue(average.key, average.value)}</Text>
+      <Text variant="display">
+        {formatMetricValue(average.key, average.value)}
+      </Text>
       {points.length > 0 ? (
-        <TrendChart trend={trend} startDate={trends.startDate} endDate={trends.endDate} />
+        <TrendChart
+          trend={trend}
+          startDate={trends.startDate}
+          endDate={trends.endDate}
+        />
       ) : (
         <Text color="textMuted">{t("insights.noValues")}</Text>
       )}
@@ -46,7 +54,13 @@ export function TrendDetail({ label, trend, trends }: TrendDetailProps) {
   )
 }
 
-function ChangeTag({ metricKey, change }: { metricKey: MetricKey; change: number }) {
+function ChangeTag({
+  metricKey,
+  change,
+}: {
+  metricKey: MetricKey
+  change: number
+}) {
   const { t } = useTranslation()
   const value = formatMetricValue(metricKey, Math.abs(change))
   if (value === formatMetricValue(metricKey, 0)) {
@@ -57,7 +71,13 @@ function ChangeTag({ metricKey, change }: { metricKey: MetricKey; change: number
   // A rise is not good in every metric, so only the overall score gets a color.
   const overallTone = isUp ? "good" : "warn"
   return (
-    <View accessible role="img" aria-label={t(isUp ? "insights.changeUp" : "insights.changeDown", { value })}>
+    <View
+      accessible
+      role="img"
+      aria-label={t(isUp ? "insights.changeUp" : "insights.changeDown", {
+        value,
+      })}
+    >
       <Tag
         label={t("insights.change", { value })}
         icon={isUp ? TrendingUp : TrendingDown}

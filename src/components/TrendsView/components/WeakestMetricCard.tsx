@@ -18,10 +18,20 @@ type WeakestMetricCardProps = {
   onPress: () => void
 }
 
-export function WeakestMetricCard({ label, metric, onPress }: WeakestMetricCardProps) {
+export function WeakestMetricCard({
+  label,
+  metric,
+  onPress,
+}: WeakestMetricCardProps) {
   const { t } = useTranslation()
   if (!metric) {
-    return <Notice tone="good" icon={CircleCheck} message={t("insights.allOnTarget")} />
+    return (
+      <Notice
+        tone="good"
+        icon={CircleCheck}
+        message={t("insights.allOnTarget")}
+      />
+    )
   }
 
   return (
@@ -32,7 +42,10 @@ export function WeakestMetricCard({ label, metric, onPress }: WeakestMetricCardP
       <Text variant="heading">{formatAverageLabel(metric.key)}</Text>
       <Text>{t(`insights.tips.${metric.key}`)}</Text>
       <Text variant="caption" color="textMuted">
-        {joinDetails(formatMetricValue(metric.key, metric.value), formatMetricTarget(metric))}
+        {joinDetails(
+          formatMetricValue(metric.key, metric.value),
+          formatMetricTarget(metric)
+        )}
       </Text>
     </Card>
   )

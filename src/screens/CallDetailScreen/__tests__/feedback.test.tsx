@@ -138,7 +138,7 @@ test("a lead shares an insight from one segment", async () => {
 
   expect(getCurrentRoute()).toEqual({
     name: "ShareInsight",
-    params: { callId, segmentStartMs: 341_000 },
+    params: { callId, segmentId: "price-objection" },
   })
 })
 

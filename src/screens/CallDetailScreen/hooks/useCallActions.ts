@@ -12,8 +12,8 @@ export function useCallActions(call: Call) {
     canShareInsight: teamRole === "lead" && call.status === "ready",
     askCoach: (segmentStartMs?: number) =>
       navigation.navigate("CoachThread", { callId: call.id, segmentStartMs }),
-    shareInsight: (segmentStartMs?: number) =>
-      navigation.navigate("ShareInsight", { callId: call.id, segmentStartMs }),
+    shareInsight: (segmentId?: string) =>
+      navigation.navigate("ShareInsight", { callId: call.id, segmentId }),
     practiceObjection: (type: ObjectionType) =>
       navigation.navigate("ObjectionDrill", {
         type,

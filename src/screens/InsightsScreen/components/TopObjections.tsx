@@ -23,7 +23,9 @@ export function TopObjections({ objections, periodStart }: TopObjectionsProps) {
   return (
     <>
       <SectionLabel label={t("insights.topObjections")} />
-      {objections.length === 0 && <Text color="textMuted">{t("insights.noObjections")}</Text>}
+      {objections.length === 0 && (
+        <Text color="textMuted">{t("insights.noObjections")}</Text>
+      )}
       {objections.map(({ type, count }) => {
         const name = t(`common.objectionTypes.${type}`)
         return (
@@ -31,11 +33,23 @@ export function TopObjections({ objections, periodStart }: TopObjectionsProps) {
             <Touchable
               aria-label={t("insights.objectionLabel", { name, count })}
               style={styles.objectionLink}
-              onPress={() => navigation.navigate("ObjectionCalls", { objectionType: type, startedAfter: periodStart })}
+              onPress={() =>
+                navigation.navigate("ObjectionCalls", {
+                  objectionType: type,
+                  startedAfter: periodStart,
+                })
+              }
             >
               <Text style={styles.objectionName}>{name}</Text>
-              <Bar fraction={count / highestCount} style={styles.objectionBar} />
-              <Text variant="bodyStrong" align="right" style={styles.objectionCount}>
+              <Bar
+                fraction={count / highestCount}
+                style={styles.objectionBar}
+              />
+              <Text
+                variant="bodyStrong"
+                align="right"
+                style={styles.objectionCount}
+              >
                 {count}
               </Text>
             </Touchable>
@@ -44,7 +58,9 @@ export function TopObjections({ objections, periodStart }: TopObjectionsProps) {
                 <IconButton
                   icon={Dumbbell}
                   label={t("insights.practice", { name })}
-                  onPress={() => navigation.navigate("ObjectionDrill", { type })}
+                  onPress={() =>
+                    navigation.navigate("ObjectionDrill", { type })
+                  }
                 />
               )}
             </View>

@@ -21,7 +21,11 @@ type ExcerptFieldProps = {
   onChange: (segmentId?: string) => void
 }
 
-export function ExcerptField({ segments, segmentId, onChange }: ExcerptFieldProps) {
+export function ExcerptField({
+  segments,
+  segmentId,
+  onChange,
+}: ExcerptFieldProps) {
   const { t } = useTranslation()
   const listRef = useRef<FlatList<TranscriptSegment>>(null)
   const [isPicking, setIsPicking] = useState(false)
@@ -36,7 +40,10 @@ export function ExcerptField({ segments, segmentId, onChange }: ExcerptFieldProp
     return (
       <Touchable style={styles.segment} onPress={selectSegment}>
         <Text variant="captionStrong" color={isRep ? "accent" : "contactText"}>
-          {joinDetails(t(isRep ? "common.you" : "team.share.contact"), formatTimestamp(item.startMs))}
+          {joinDetails(
+            t(isRep ? "common.you" : "team.share.contact"),
+            formatTimestamp(item.startMs)
+          )}
         </Text>
         <Text>{item.text}</Text>
       </Touchable>
@@ -52,15 +59,38 @@ export function ExcerptField({ segments, segmentId, onChange }: ExcerptFieldProp
           </Text>
           <Quote text={excerpt.text} speaker={excerpt.speaker} />
           <View style={styles.excerptActions}>
-            <Button variant="link" label={t("team.share.changeExcerpt")} onPress={() => setIsPicking(true)} />
-            <Button variant="link" label={t("team.share.removeExcerpt")} onPress={() => onChange(undefined)} />
+            <Button
+              variant="link"
+              label={t("team.share.changeExcerpt")}
+              onPress={() => setIsPicking(true)}
+            />
+            <Button
+              variant="link"
+              label={t("team.share.removeExcerpt")}
+              onPress={() => onChange(undefined)}
+            />
           </View>
         </Card>
       ) : (
-        <Button variant="secondary" icon={QuoteIcon} label={t("team.share.addExcerpt")} onPress={() => setIsPicking(true)} />
+        <Button
+          variant="secondary"
+          icon={QuoteIcon}
+          label={t("team.share.addExcerpt")}
+          onPress={() => setIsPicking(true)}
+        />
       )}
-      <Sheet isOpen={isPicking} title={t("team.share.pickTitle")} listRef={listRef} onClose={() => setIsPicking(false)}>
-        <FlatList ref={listRef} data={segments} renderItem={renderSegment} contentContainerStyle={styles.list} />
+      <Sheet
+        isOpen={isPicking}
+        title={t("team.share.pickTitle")}
+        listRef={listRef}
+        onClose={() => setIsPicking(false)}
+      >
+        <FlatList
+          ref={listRef}
+          data={segments}
+          renderItem={renderSegment}
+          contentContainerStyle={styles.list}
+        />
       </Sheet>
     </>
   )

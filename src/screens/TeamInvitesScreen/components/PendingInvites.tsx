@@ -13,7 +13,12 @@ import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { SkeletonRows } from "components/Skeleton/Skeleton"
 import { Text } from "components/Text/Text"
 import { useToast } from "components/Toast/useToast"
-import { useListInvitesQuery, useResendInviteMutation, useRevokeInviteMutation, type Invite } from "services/api"
+import {
+  useListInvitesQuery,
+  useResendInviteMutation,
+  useRevokeInviteMutation,
+  type Invite,
+} from "services/api"
 import { getErrorText } from "services/api/errors"
 import { formatDate } from "utils/formatDate"
 
@@ -60,7 +65,9 @@ export function PendingInvites() {
               subtitle={
                 item.status === "expired"
                   ? t("team.invites.expired")
-                  : t("team.invites.expires", { date: formatDate(item.expiresAt) })
+                  : t("team.invites.expires", {
+                      date: formatDate(item.expiresAt),
+                    })
               }
               hasChevron
               onPress={() => openActions(item)}
@@ -73,8 +80,18 @@ export function PendingInvites() {
         title={invite?.email ?? ""}
         onClose={closeSheet}
         actions={[
-          { label: t("team.invites.resend"), description: t("team.invites.resendDescription"), icon: Send, onPress: resendSelectedInvite },
-          { label: t("team.invites.revoke"), icon: Ban, isDestructive: true, onPress: () => setOpenSheet("revoke") },
+          {
+            label: t("team.invites.resend"),
+            description: t("team.invites.resendDescription"),
+            icon: Send,
+            onPress: resendSelectedInvite,
+          },
+          {
+            label: t("team.invites.revoke"),
+            icon: Ban,
+            isDestructive: true,
+            onPress: () => setOpenSheet("revoke"),
+          },
         ]}
       />
       <ConfirmRequestSheet
@@ -83,7 +100,9 @@ export function PendingInvites() {
         message={t("team.invites.revokeMessage", { email: invite?.email })}
         confirmLabel={t("team.invites.revoke")}
         successText={t("team.invites.revoked")}
-        sendRequest={async () => invite && revokeInvite({ inviteId: invite.id }).unwrap()}
+        sendRequest={async () =>
+          invite && revokeInvite({ inviteId: invite.id }).unwrap()
+        }
         onClose={closeSheet}
       />
     </View>

@@ -5,7 +5,10 @@ import { useDeleteSharedInsightMutation } from "services/api"
 
 type DeleteInsightSheetProps = { insightId?: string; onClose: () => void }
 
-export function DeleteInsightSheet({ insightId, onClose }: DeleteInsightSheetProps) {
+export function DeleteInsightSheet({
+  insightId,
+  onClose,
+}: DeleteInsightSheetProps) {
   const { t } = useTranslation()
   const [deleteInsight] = useDeleteSharedInsightMutation()
 
@@ -16,7 +19,9 @@ export function DeleteInsightSheet({ insightId, onClose }: DeleteInsightSheetPro
       message={t("team.feed.deleteMessage")}
       confirmLabel={t("common.actions.delete")}
       successText={t("team.feed.deleted")}
-      sendRequest={async () => insightId && deleteInsight({ insightId }).unwrap()}
+      sendRequest={async () =>
+        insightId && deleteInsight({ insightId }).unwrap()
+      }
       onClose={onClose}
     />
   )

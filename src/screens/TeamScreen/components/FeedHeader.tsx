@@ -11,7 +11,9 @@ import type { SharedInsightPage } from "services/api"
 import { radii } from "styles/theme"
 
 type FeedHeaderProps = {
-  feed: ComponentProps<typeof QueryView<{ pages: SharedInsightPage[] }>>["query"]
+  feed: ComponentProps<
+    typeof QueryView<{ pages: SharedInsightPage[] }>
+  >["query"]
   isLead: boolean
 }
 
@@ -41,7 +43,9 @@ export function FeedHeader({ feed, isLead }: FeedHeaderProps) {
             isCompact
             icon={Lightbulb}
             title={t("team.feed.emptyTitle")}
-            message={t(isLead ? "team.feed.emptyForLead" : "team.feed.emptyForRep")}
+            message={t(
+              isLead ? "team.feed.emptyForLead" : "team.feed.emptyForRep"
+            )}
             action={isLead ? openCalls : undefined}
           />
         }

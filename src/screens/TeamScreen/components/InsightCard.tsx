@@ -28,7 +28,14 @@ export function InsightCard({ insight, onDelete }: InsightCardProps) {
           {formatTimeAgo(insight.createdAt)}
         </Text>
         {onDelete && (
-          <IconButton icon={Trash} iconSize={16} color="textMuted" label={t("team.feed.delete")} style={styles.deleteButton} onPress={onDelete} />
+          <IconButton
+            icon={Trash}
+            iconSize={16}
+            color="textMuted"
+            label={t("team.feed.delete")}
+            style={styles.deleteButton}
+            onPress={onDelete}
+          />
         )}
       </View>
       <Text>{insight.note}</Text>

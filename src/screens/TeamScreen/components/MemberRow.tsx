@@ -10,7 +10,11 @@ import type { MemberBenchmark, MetricKey } from "services/api"
 import { styles } from "../styles"
 import { ValueCells } from "./ValueCells"
 
-type MemberRowProps = { member: MemberBenchmark; keys: MetricKey[]; onPress: () => void }
+type MemberRowProps = {
+  member: MemberBenchmark
+  keys: MetricKey[]
+  onPress: () => void
+}
 
 export function MemberRow({ member, keys, onPress }: MemberRowProps) {
   const { t } = useTranslation()

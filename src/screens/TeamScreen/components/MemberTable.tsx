@@ -39,11 +39,16 @@ export function MemberTable({ benchmarks, days }: MemberTableProps) {
   const navigation = useNavigation()
   const groups = useIsCompactLayout() ? COMPACT_COLUMN_GROUPS : COLUMN_GROUPS
   const [groupIndex, setGroupIndex] = useState(0)
-  const [sort, setSort] = useState<MemberSort>({ key: "overall", isDescending: true })
+  const [sort, setSort] = useState<MemberSort>({
+    key: "overall",
+    isDescending: true,
+  })
   const [isExpanded, setIsExpanded] = useState(false)
   const keys = groups[groupIndex % groups.length] ?? []
   const members = sortMembers(benchmarks.members, sort)
-  const shownMembers = isExpanded ? members : members.slice(0, COLLAPSED_ROW_COUNT)
+  const shownMembers = isExpanded
+    ? members
+    : members.slice(0, COLLAPSED_ROW_COUNT)
 
   return (
     <>
@@ -78,11 +83,17 @@ export function MemberTable({ benchmarks, days }: MemberTableProps) {
           key={member.userId}
           member={member}
           keys={keys}
-          onPress={() => navigation.navigate("MemberTrend", { userId: member.userId, days })}
+          onPress={() =>
+            navigation.navigate("MemberTrend", { userId: member.userId, days })
+          }
         />
       ))}
       <View style={styles.tableActions}>
-        <Button variant="link" label={t("team.benchmarks.moreMetrics")} onPress={() => setGroupIndex(groupIndex + 1)} />
+        <Button
+          variant="link"
+          label={t("team.benchmarks.moreMetrics")}
+          onPress={() => setGroupIndex(groupIndex + 1)}
+        />
         {shownMembers.length < members.length && (
           <Button
             variant="link"

@@ -22,7 +22,13 @@ type SortButtonProps = {
 }
 
 /** A column heading. A second press reverses the order. */
-export function SortButton({ metricKey, title, label, sort, onChange }: SortButtonProps) {
+export function SortButton({
+  metricKey,
+  title,
+  label,
+  sort,
+  onChange,
+}: SortButtonProps) {
   const { t } = useTranslation()
   const isActive = sort.key === metricKey
   const color = isActive ? "accent" : "textMuted"
@@ -31,10 +37,27 @@ export function SortButton({ metricKey, title, label, sort, onChange }: SortButt
     <Touchable
       aria-label={t("team.benchmarks.sortBy", { label })}
       style={[styles.cell, styles.headerCell, !metricKey && styles.nameCell]}
-      onPress={() => onChange({ key: metricKey, isDescending: isActive ? !sort.isDescending : !!metricKey })}
+      onPress={() =>
+        onChange({
+          key: metricKey,
+          isDescending: isActive ? !sort.isDescending : !!metricKey,
+        })
+      }
     >
-      {isActive && <Icon glyph={sort.isDescending ? ChevronDown : ChevronUp} size={10} color={color} />}
-      <Text variant="tag" color={color} align="right" maxFontSizeMultiplier={fontScaleLimits.compact} style={styles.cellText}>
+      {isActive && (
+        <Icon
+          glyph={sort.isDescending ? ChevronDown : ChevronUp}
+          size={10}
+          color={color}
+        />
+      )}
+      <Text
+        variant="tag"
+        color={color}
+        align="right"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+        style={styles.cellText}
+      >
         {title}
       </Text>
     </Touchable>

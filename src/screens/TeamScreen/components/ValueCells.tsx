@@ -12,9 +12,19 @@ import { formatMetricValue } from "utils/formatMetric"
 
 import { styles } from "../styles"
 
-const COMPARISON_COLORS = { better: "goodText", similar: "text", worse: "warnText" } as const
+const COMPARISON_COLORS = {
+  better: "goodText",
+  similar: "text",
+  worse: "warnText",
+} as const
 
-export function ValueCells({ keys, values }: { keys: MetricKey[]; values: BenchmarkValue[] }) {
+export function ValueCells({
+  keys,
+  values,
+}: {
+  keys: MetricKey[]
+  values: BenchmarkValue[]
+}) {
   return (
     <View style={styles.values}>
       {keys.map((key) => (
@@ -29,15 +39,29 @@ type ValueCellProps = { metricKey: MetricKey; values: BenchmarkValue[] }
 /** The arrow points up for better than the median, also where a lower value is better. */
 export function ValueCell({ metricKey, values }: ValueCellProps) {
   const { t } = useTranslation()
-  const { value, comparison } = values.find(({ key }) => key === metricKey) ?? {}
+  const { value, comparison } =
+    values.find(({ key }) => key === metricKey) ?? {}
   const text = formatMetricValue(metricKey, value)
   const color = COMPARISON_COLORS[comparison ?? "similar"]
-  const label = t(`team.benchmarks.values.${comparison ?? "plain"}`, { label: formatAverageLabel(metricKey), value: text })
+  const label = t(`team.benchmarks.values.${comparison ?? "plain"}`, {
+    label: formatAverageLabel(metricKey),
+    value: text,
+  })
 
   return (
     <View role="img" aria-label={label} style={styles.cell}>
-      {color !== "text" && <Icon glyph={comparison === "better" ? ArrowUp : ArrowDown} size={12} color={color} />}
-      <Text variant="smallStrong" color={color} maxFontSizeMultiplier={fontScaleLimits.compact}>
+      {color !== "text" && (
+        <Icon
+          glyph={comparison === "better" ? ArrowUp : ArrowDown}
+          size={12}
+          color={color}
+        />
+      )}
+      <Text
+        variant="smallStrong"
+        color={color}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
         {text}
       </Text>
     </View>

@@ -21,10 +21,28 @@ export function LeadRows({ teamName }: { teamName: string }) {
 
   return (
     <>
-      <ListRow icon={UserPlus} title={t("team.invites.title")} hasChevron onPress={() => navigation.navigate("TeamInvites")} />
-      <ListRow icon={Pencil} title={t("team.settings.rename")} onPress={() => setOpenSheet("rename")} />
-      <ListRow icon={Trash} title={t("team.settings.dissolve")} isDestructive onPress={() => setOpenSheet("dissolve")} />
-      <Sheet isOpen={openSheet === "rename"} title={t("team.settings.rename")} onClose={closeSheet}>
+      <ListRow
+        icon={UserPlus}
+        title={t("team.invites.title")}
+        hasChevron
+        onPress={() => navigation.navigate("TeamInvites")}
+      />
+      <ListRow
+        icon={Pencil}
+        title={t("team.settings.rename")}
+        onPress={() => setOpenSheet("rename")}
+      />
+      <ListRow
+        icon={Trash}
+        title={t("team.settings.dissolve")}
+        isDestructive
+        onPress={() => setOpenSheet("dissolve")}
+      />
+      <Sheet
+        isOpen={openSheet === "rename"}
+        title={t("team.settings.rename")}
+        onClose={closeSheet}
+      >
         <RenameForm teamName={teamName} onRenamed={closeSheet} />
       </Sheet>
       <ConfirmRequestSheet

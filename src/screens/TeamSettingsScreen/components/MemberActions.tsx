@@ -7,10 +7,19 @@ import { useTranslation } from "react-i18next"
 import { ActionSheet } from "components/ActionSheet/ActionSheet"
 import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { useToast } from "components/Toast/useToast"
-import { useRemoveMemberMutation, useSetMemberRoleMutation, type Role, type TeamMember } from "services/api"
+import {
+  useRemoveMemberMutation,
+  useSetMemberRoleMutation,
+  type Role,
+  type TeamMember,
+} from "services/api"
 import { getErrorText } from "services/api/errors"
 
-type MemberActionsProps = { member?: TeamMember; isOpen: boolean; onClose: () => void }
+type MemberActionsProps = {
+  member?: TeamMember
+  isOpen: boolean
+  onClose: () => void
+}
 
 export function MemberActions({ member, isOpen, onClose }: MemberActionsProps) {
   const { t } = useTranslation()
@@ -21,7 +30,10 @@ export function MemberActions({ member, isOpen, onClose }: MemberActionsProps) {
 
   async function changeRole(role: Role) {
     if (!member) return
-    const { error } = await setMemberRole({ userId: member.userId, memberRoleInput: { role } })
+    const { error } = await setMemberRole({
+      userId: member.userId,
+      memberRoleInput: { role },
+    })
     if (error) showErrorToast(getErrorText(error))
     else showToast(t("team.settings.roleChanged"))
   }
@@ -34,14 +46,23 @@ export function MemberActions({ member, isOpen, onClose }: MemberActionsProps) {
         onClose={onClose}
         actions={[
           member?.role === "lead"
-            ? { label: t("team.settings.makeRep"), icon: User, onPress: () => changeRole("rep") }
+            ? {
+                label: t("team.settings.makeRep"),
+                icon: User,
+                onPress: () => changeRole("rep"),
+              }
             : {
                 label: t("team.settings.makeLead"),
                 description: t("team.settings.makeLeadDescription"),
                 icon: Crown,
                 onPress: () => changeRole("lead"),
               },
-          { label: t("team.settings.remove"), icon: UserMinus, isDestructive: true, onPress: () => setIsConfirmingRemoval(true) },
+          {
+            label: t("team.settings.remove"),
+            icon: UserMinus,
+            isDestructive: true,
+            onPress: () => setIsConfirmingRemoval(true),
+          },
         ]}
       />
       <ConfirmRequestSheet
@@ -50,7 +71,9 @@ export function MemberActions({ member, isOpen, onClose }: MemberActionsProps) {
         message={t("team.settings.removeMessage")}
         confirmLabel={t("team.settings.remove")}
         successText={t("team.settings.removed")}
-        sendRequest={async () => member && removeMember({ userId: member.userId }).unwrap()}
+        sendRequest={async () =>
+          member && removeMember({ userId: member.userId }).unwrap()
+        }
         onClose={() => setIsConfirmingRemoval(false)}
       />
     </>

@@ -28,9 +28,18 @@ export function RenameForm({ teamName, onRenamed }: RenameFormProps) {
 
   return (
     <View style={styles.form}>
-      <FormField control={form.control} name="name" {...getTeamNameFieldProps()} onSubmitEditing={form.submit} />
+      <FormField
+        control={form.control}
+        name="name"
+        {...getTeamNameFieldProps()}
+        onSubmitEditing={form.submit}
+      />
       {!!form.errorText && <Notice message={form.errorText} />}
-      <Button label={t("common.actions.save")} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label={t("common.actions.save")}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
     </View>
   )
 }

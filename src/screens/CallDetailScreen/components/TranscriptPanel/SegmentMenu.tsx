@@ -64,7 +64,7 @@ export function SegmentMenu({
         canShareInsight && {
           icon: Users,
           label: t("callDetail.actions.shareInsight"),
-          onPress: () => shareInsight(startMs),
+          onPress: () => shareInsight(segment?.id),
         },
         {
           icon: Copy,

@@ -1,0 +1,81 @@
+import { screen } from "@testing-library/react-native"
+
+import { pressControl } from "test/support/formActions"
+import { renderTeamScreen, teamLead } from "test/support/renderTeamScreen"
+import { buildInsights } from "test/support/teamFixtures"
+
+const listMemberNames = () =>
+  screen
+    .getAllByText(/^(Jo Alvarez|Noah Kim|Rae Patel|You)$/)
+    .slice(0, 4)
+    .map((name) => name.props.children)
+
+test("acceptance 10: a rep with two calls shows Not enough calls and opens no call", async () => {
+  const { server } = await renderTeamScreen("Team", {
+    handlers: { "GET /team/members/rae/trends": buildInsights().trends },
+  })
+  expect(screen.getByRole("button", { name: /Rae Patel/ })).toHaveTextContent(
+    /Not enough calls/
+  )
+
+  await pressControl(/Rae Patel/)
+
+  expect(screen.getByText("Coach on this")).toBeOnTheScreen()
+  expect(screen.queryByText("Transcript")).toBeNull()
+  expect(server.getRequests("GET /calls/:callId/transcript")).toEqual([])
+})
+
+test("members are sorted by score, highest first", async () => {
+  await renderTeamScreen("Team")
+
+  expect(listMemberNames()).toEqual([
+    "Jo Alvarez",
+    "You",
+    "Noah Kim",
+    "Rae Patel",
+  ])
+})
+
+test("a reversed sort keeps a member without figures last", async () => {
+  await renderTeamScreen("Team")
+
+  await pressControl("Sort by Overall score")
+
+  expect(listMemberNames()).toEqual([
+    "Noah Kim",
+    "You",
+    "Jo Alvarez",
+    "Rae Patel",
+  ])
+})
+
+test("a value says how it compares with the median", async () => {
+  await renderTeamScreen("Team")
+
+  expect(
+    screen.getByLabelText("Overall score 55, worse than the median")
+  ).toBeOnTheScreen()
+})
+
+test("a rep gets neither the member table nor the lead's controls", async () => {
+  await renderTeamScreen("Team", { user: { ...teamLead, teamRole: "rep" } })
+
+  expect(screen.getByText("Median")).toBeOnTheScreen()
+  expect(screen.queryByText("Noah Kim")).toBeNull()
+  expect(
+    screen.queryByRole("button", { name: /Invite reps|Delete insight/ })
+  ).toBeNull()
+})
+
+test("a deleted insight leaves the feed", async () => {
+  const { server } = await renderTeamScreen("Team")
+  server.setHandlers({
+    "DELETE /team/insights/insight": undefined,
+    "GET /team/insights": { items: [] },
+  })
+
+  await pressControl("Delete insight")
+  await pressControl("Delete")
+
+  expect(screen.getByText("Nothing shared yet")).toBeOnTheScreen()
+})

@@ -1,0 +1,126 @@
+import { createAccount, expect, test } from "test/support/playwright"
+import {
+  clickButton,
+  getField,
+  submitSignIn,
+} from "test/support/playwright/accountSteps"
+import {
+  addMember,
+  createLead,
+  readInviteCode,
+} from "test/support/playwright/teamSteps"
+
+test("acceptance 10: a rep with two calls shows Not enough calls, and the lead has no transcript access", async ({
+  page,
+  app,
+}) => {
+  const lead = await createLead()
+  const rep = await addMember(lead, "Rae Patel")
+  await rep.placeCall()
+  const { call } = await rep.placeCall()
+  await app.launch(lead)
+
+  await page.getByRole("tab", { name: "Team" }).click()
+
+  const row = page.getByRole("button", { name: /Rae Patel/ })
+  await expect(row).toContainText("2 calls")
+  await expect(row).toContainText("Not enough calls")
+  await row.click()
+  await expect(page.getByText("Average overall score")).toBeVisible()
+  await expect(page.getByText("Transcript")).toHaveCount(0)
+  await expect(lead.send(`GET /calls/${call.id}/transcript`)).rejects.toThrow(
+    "404"
+  )
+})
+
+test("a lead creates a team and shares an insight, which a rep reads after joining with the mailed code", async ({
+  page,
+  app,
+}) => {
+  const lead = await createAccount()
+  const rep = await createAccount({ displayName: "Rae Patel" })
+  const { call } = await lead.placeCall()
+  await app.launch(lead)
+
+  await clickButton(page, "Settings")
+  await clickButton(page, "Create a team")
+  await getField(page, "Team name").fill("West Coast")
+  await clickButton(page, "Create team")
+  await getField(page, "Emails").fill(rep.email)
+  await clickButton(page, "Send invites")
+  await expect(page.getByRole("button", { name: rep.email })).toBeVisible()
+
+  await app.openScreen("CallDetail", { callId: call.id })
+  await clickButton(page, "More")
+  await clickButton(page, "Share insight with team")
+  await getField(page, "Note").fill("Ask what the problem costs.")
+  await clickButton(page, "Add an excerpt")
+  await page
+    .getByRole("button", { name: /What does that cost you in a month/ })
+    .click()
+  await clickButton(page, "Share with team")
+  await expect(page.getByText("Shared with your team")).toBeVisible()
+
+  await app.openScreen("Settings")
+  await clickButton(page, "Sign out")
+  await submitSignIn(page, rep.email, rep.password)
+  await clickButton(page, "Settings")
+  await clickButton(page, "Join with a code")
+  await getField(page, "Invite code").fill(await readInviteCode(rep.email))
+  await clickButton(page, "Join team")
+  await expect(page.getByRole("button", { name: "Leave team" })).toBeVisible()
+  await clickButton(page, "Back")
+  await page.getByRole("tab", { name: "Team" }).click()
+
+  await expect(page.getByText("Ask what the problem costs.")).toBeVisible()
+  await expect(
+    page.getByText("“What does that cost you in a month?”")
+  ).toBeVisible()
+})
+
+test("the Team tab disappears when the member is removed", async ({
+  page,
+  app,
+}) => {
+  const lead = await createLead()
+  const rep = await addMember(lead, "Rae Patel")
+  await app.launch(rep)
+  await page.getByRole("tab", { name: "Team" }).click()
+  await expect(page.getByText("Shared insights")).toBeVisible()
+
+  await lead.send(`DELETE /team/members/${rep.user.id}`)
+
+  await expect(page.getByRole("tab", { name: "Team" })).toHaveCount(0)
+})
+
+test("dissolving the team closes its settings", async ({ page, app }) => {
+  await app.launch(await createLead())
+  await page.getByRole("tab", { name: "Team" }).click()
+  await clickButton(page, "Team settings")
+
+  await clickButton(page, "Dissolve team")
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Dissolve team" })
+    .click()
+
+  await expect(page.getByRole("tab", { name: "Calls" })).toBeVisible()
+  await expect(page.getByRole("tab", { name: "Team" })).toHaveCount(0)
+})
+
+test("Insights charts two calls and shows the day's value on touch", async ({
+  page,
+  app,
+}) => {
+  const rep = await createAccount()
+  await rep.placeCall()
+  const { call } = await rep.placeCall()
+  await app.launch(rep)
+  await page.getByRole("tab", { name: "Insights" }).click()
+  const chart = page.getByRole("img", { name: /Overall score by day/ })
+  const { width, height } = (await chart.boundingBox())!
+
+  await chart.click({ position: { x: width - 20, y: height / 2 } })
+
+  await expect(chart).toContainText(`Overall score: ${call.overall}`)
+})

@@ -1,0 +1,108 @@
+import {
+  captureScreen,
+  createAccount,
+  createEmail,
+  expect,
+  test,
+} from "test/support/playwright"
+import { clickButton, getField } from "test/support/playwright/accountSteps"
+import { addMember, createLead } from "test/support/playwright/teamSteps"
+import {
+  buildBenchmarks,
+  buildInsights,
+  buildSharedInsight,
+  buildTeam,
+} from "test/support/teamFixtures"
+
+const longName =
+  "Maximiliana Featherstonehaugh-Cholmondeley de la Santísima Trinidad y Borbón III"
+
+test("Team for a lead", async ({ page, app }) => {
+  const lead = await createLead()
+  await app.stubResponse("GET /team", buildTeam(lead.user.id))
+  await app.stubResponse("GET /team/benchmarks", buildBenchmarks(lead.user.id))
+  await app.stubResponse("GET /team/insights", {
+    items: [buildSharedInsight()],
+  })
+  await app.stubResponse(
+    "GET /team/members/noah/trends",
+    buildInsights().trends
+  )
+  await app.launch(lead)
+  await app.openScreen("Team")
+  await expect(page.getByText("Team median")).toBeVisible()
+  await captureScreen(page, "team-lead")
+
+  await clickButton(page, "More metrics")
+  await captureScreen(page, "team-more-metrics")
+
+  await page.getByRole("button", { name: "Noah Kim" }).click()
+  await captureScreen(page, "team-member-trend")
+})
+
+test("Team for a rep", async ({ page, app }) => {
+  const rep = await addMember(await createLead(), "Rae Patel")
+  await app.launch(rep)
+  await app.openScreen("Team")
+  await expect(page.getByText("Nothing shared yet")).toBeVisible()
+  await captureScreen(page, "team-rep-empty")
+
+  await app.stubResponse("GET /team/benchmarks", buildBenchmarks(rep.user.id))
+  await page.getByRole("radio", { name: "90 days" }).click()
+  await captureScreen(page, "team-rep")
+})
+
+test("Team while loading and failing", async ({ page, app }) => {
+  await app.holdRequests("GET /team/benchmarks")
+  await app.holdRequests("GET /team/insights")
+  await app.launch(await createLead())
+  await app.openScreen("Team")
+  await captureScreen(page, "team-loading")
+
+  await app.failRequests("GET /team/benchmarks")
+  await page.getByRole("radio", { name: "7 days" }).click()
+  await captureScreen(page, "team-error")
+})
+
+test("managing a team with a long name in it", async ({ page, app }) => {
+  const lead = await createLead()
+  await addMember(lead, longName)
+  await lead.send("POST /team/invites", {
+    emails: [createEmail(), createEmail()],
+  })
+  await app.launch(lead)
+  await app.openScreen("Team")
+  await expect(page.getByText("Team median")).toBeVisible()
+  await captureScreen(page, "team-long-text")
+
+  await clickButton(page, "Team settings")
+  await captureScreen(page, "team-settings")
+
+  await clickButton(page, "Invite reps")
+  await captureScreen(page, "team-invites")
+})
+
+test("creating and joining a team", async ({ page, app }) => {
+  await app.launch(await createAccount())
+  await app.openScreen("CreateTeam", { isSkippable: true })
+  await captureScreen(page, "team-create")
+
+  await app.openScreen("JoinTeam")
+  await getField(page, "Invite code").fill("ABCD2345")
+  await clickButton(page, "Join team")
+  await expect(page.getByText("We couldn’t find that code")).toBeVisible()
+  await captureScreen(page, "team-join-refused")
+})
+
+test("sharing an insight", async ({ page, app }) => {
+  const lead = await createLead()
+  const { call } = await lead.placeCall()
+  await app.launch(lead)
+  await app.openScreen("ShareInsight", { callId: call.id })
+  await getField(page, "Note").fill(buildSharedInsight().note)
+  await clickButton(page, "Add an excerpt")
+  await captureScreen(page, "share-insight-excerpts")
+
+  await page.getByRole("button", { name: "Walk me through" }).click()
+  await captureScreen(page, "share-insight")
+})
