@@ -1,6 +1,7 @@
 // Usage: npm run evaluate -- NAME PATH
-import { spawnSync } from "node:child_process"
 import { resolve } from "node:path"
+
+import { runCommand } from "./runCommand"
 
 // npm and `go -C` both change directory. INIT_CWD is the caller's.
 const callerDirectory = process.env.INIT_CWD ?? process.cwd()
@@ -10,12 +11,10 @@ const evaluationArguments = process.argv
     index === 1 ? resolve(callerDirectory, value) : value
   )
 
-const { status, error } = spawnSync(
-  "go",
-  ["-C", "server", "run", "./dev/evaluate", ...evaluationArguments],
-  { stdio: "inherit" }
-)
-if (error) {
-  throw error
-}
-process.exitCode = status ?? 1
+runCommand("go", [
+  "-C",
+  "server",
+  "run",
+  "./dev/evaluate",
+  ...evaluationArguments,
+])
