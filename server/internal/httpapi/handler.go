@@ -11,7 +11,6 @@ import (
 	"ringside/server/internal/contacts"
 	"ringside/server/internal/disc"
 	"ringside/server/internal/insights"
-	"ringside/server/internal/openapi"
 	"ringside/server/internal/privacy"
 	"ringside/server/internal/realtime"
 	"ringside/server/internal/teams"
@@ -19,8 +18,6 @@ import (
 
 // Handler implements openapi.StrictServerInterface.
 type Handler struct {
-	openapi.StrictServerInterface
-
 	Accounts *accounts.Service
 	Analysis *analysis.Service
 	Auth     *auth.Service
