@@ -51,7 +51,7 @@ test("a lead creates a team and shares an insight, which a rep reads after joini
   await expect(page.getByRole("button", { name: rep.email })).toBeVisible()
 
   await app.openScreen("CallDetail", { callId: call.id })
-  await clickButton(page, "More")
+  await clickButton(page, "Call actions")
   await clickButton(page, "Share insight with team")
   await getField(page, "Note").fill("Ask what the problem costs.")
   await clickButton(page, "Add an excerpt")

@@ -58,6 +58,7 @@ export function TeamInvitesScreen() {
         control={form.control}
         name="emails"
         label={t("team.invites.emailsLabel")}
+        placeholder={t("team.invites.emailsPlaceholder")}
         hint={t("team.invites.emailsHint")}
         rules={{ validate: validateEmails }}
         multiline

@@ -12,6 +12,7 @@ import { QueryView } from "components/QueryView/QueryView"
 import { Screen } from "components/Screen/Screen"
 import { SkeletonRows } from "components/Skeleton/Skeleton"
 import { TabHeader } from "components/TabHeader/TabHeader"
+import { useIsCompactLayout } from "hooks/useIsCompactLayout"
 import { usePeriod } from "hooks/usePeriod"
 import { useSignedInUser } from "hooks/useSignedInUser"
 import type { TabScreenProps } from "navigation/routes"
@@ -32,6 +33,8 @@ import { styles } from "./styles"
 export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
   const { t } = useTranslation()
   const isLead = useSignedInUser().teamRole === "lead"
+  // Two buttons would cover the period chips on a narrow phone. Settings has the same link.
+  const hasSettingsButton = !useIsCompactLayout() || !isLead
   const { period, setDays } = usePeriod()
   const team = useGetTeamQuery().data
   const benchmarks = useGetTeamBenchmarksQuery(period)
@@ -80,12 +83,14 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
         <View style={styles.toolbarChips}>
           <PeriodChips days={period.days} onChange={setDays} />
         </View>
-        <IconButton
-          variant="surface"
-          icon={UserCog}
-          label={t("team.settings.title")}
-          onPress={() => navigation.navigate("TeamSettings")}
-        />
+        {hasSettingsButton && (
+          <IconButton
+            variant="surface"
+            icon={UserCog}
+            label={t("team.settings.title")}
+            onPress={() => navigation.navigate("TeamSettings")}
+          />
+        )}
         {isLead && (
           <IconButton
             variant="primary"

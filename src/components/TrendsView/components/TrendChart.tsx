@@ -1,4 +1,6 @@
-import { eachDayOfInterval, lightFormat, parseISO } from "date-fns"
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval"
+import { format } from "date-fns/format"
+import { parseISO } from "date-fns/parseISO"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -7,7 +9,6 @@ import { LineChart, type CartesianChartTheme } from "react-native-chart-kit/v2"
 import type { MetricTrend } from "services/api"
 import { colors, fonts } from "styles/theme"
 import { formatAverageLabel } from "utils/formatAverageLabel"
-import { formatDate } from "utils/formatDate"
 import { formatMetricValue } from "utils/formatMetric"
 
 const CHART_HEIGHT = 180
@@ -42,8 +43,8 @@ export function listDailyValues({
     start: parseISO(startDate),
     end: parseISO(endDate),
   }).map((day) => ({
-    day: formatDate(day),
-    value: valuesByDate.get(lightFormat(day, "yyyy-MM-dd")) ?? null,
+    day: format(day, "MMM d"),
+    value: valuesByDate.get(format(day, "yyyy-MM-dd")) ?? null,
   }))
 }
 
