@@ -11,11 +11,9 @@ import (
 	"net"
 	"os"
 	"os/signal"
-	"sync/atomic"
 	"syscall"
 
 	"github.com/jonboulle/clockwork"
-	"golang.org/x/sync/errgroup"
 
 	"ringside/server/dev/seed"
 	"ringside/server/internal/app"
@@ -58,27 +56,19 @@ func runServer(ctx context.Context, address string, isScratch bool) (err error) 
 	dependencies := services.Dependencies
 	dependencies.DB, dependencies.Redis, dependencies.Clock = stores.db, stores.redis, clockwork.NewRealClock()
 	settings := newSettings(stores.namespace, isScratch, services)
+	services.printSummary()
+	if !isScratch {
+		environment := seed.Environment{DB: stores.db, Redis: stores.redis, ObjectStore: services.ObjectStore, Settings: settings}
+		if err := seed.PopulateOnce(ctx, environment); err != nil {
+			return fmt.Errorf("seed the database: %w", err)
+		}
+		seed.PrintLogins()
+	}
 	instance, err := app.New(dependencies, settings)
 	if err != nil {
 		return err
 	}
-	var isReady atomic.Bool
-	instance.Router = addDevelopmentRoutes(instance.Router, services, &isReady)
-
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return instance.Run(ctx, listener) })
-	group.Go(func() error {
-		services.printSummary()
-		if !isScratch {
-			environment := seed.Environment{Dependencies: dependencies, Settings: settings, BaseURL: services.baseURL}
-			if err := seed.PopulateOnce(ctx, environment); err != nil {
-				return fmt.Errorf("seed the database: %w", err)
-			}
-			seed.PrintLogins()
-		}
-		isReady.Store(true)
-		fmt.Println("The server is ready at", services.baseURL)
-		return nil
-	})
-	return group.Wait()
+	instance.Router = addDevelopmentRoutes(instance.Router, services)
+	fmt.Println("The server is ready at", services.baseURL)
+	return instance.Run(ctx, listener)
 }

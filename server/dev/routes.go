@@ -4,23 +4,16 @@ import (
 	"encoding/json"
 	"net/http"
 	"regexp"
-	"sync/atomic"
 
 	"ringside/server/dev/fake"
 )
 
 var previewOriginPattern = regexp.MustCompile(`^http://(127\.0\.0\.1|localhost)(:\d+)?$`)
 
-// addDevelopmentRoutes returns the API with the routes of the fakes. /healthz
-// fails until isReady, so that a script can wait for the seed.
-func addDevelopmentRoutes(api http.Handler, services *services, isReady *atomic.Bool) *http.ServeMux {
+// addDevelopmentRoutes returns the API with the routes of the fakes.
+func addDevelopmentRoutes(api http.Handler, services *services) *http.ServeMux {
 	routes := http.NewServeMux()
 	routes.Handle("/", api)
-	routes.HandleFunc("GET /healthz", func(writer http.ResponseWriter, _ *http.Request) {
-		if !isReady.Load() {
-			writer.WriteHeader(http.StatusServiceUnavailable)
-		}
-	})
 	if services.fakeMailer != nil {
 		routes.Handle("GET /dev/mails", newMailListHandler(services.fakeMailer))
 	}

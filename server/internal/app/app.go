@@ -42,9 +42,10 @@ type Dependencies struct {
 type App struct {
 	// Router lets an entry point add routes before Run.
 	Router *http.ServeMux
+	// Handler gives an entry point the feature services.
+	Handler *httpapi.Handler
 
-	handler *httpapi.Handler
-	worker  *worker.Worker
+	worker *worker.Worker
 }
 
 // New wires an instance.
@@ -58,7 +59,7 @@ func New(dependencies Dependencies, settings Settings) (*App, error) {
 	router.Handle("/", api)
 	router.HandleFunc("GET /healthz", serveHealth)
 	router.Handle("GET /readyz", readinessHandler{dependencies, handler.Calls})
-	return &App{Router: router, handler: handler, worker: taskWorker}, nil
+	return &App{Router: router, Handler: handler, worker: taskWorker}, nil
 }
 
 // Run serves on listener until ctx ends, and then shuts down in order: it
@@ -71,11 +72,11 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	defer stopWork()
 
 	group.Go(func() error {
-		a.handler.Events.Run(workContext)
+		a.Handler.Events.Run(workContext)
 		return nil
 	})
 	group.Go(func() error {
-		a.handler.Calls.Run(workContext)
+		a.Handler.Calls.Run(workContext)
 		return nil
 	})
 	group.Go(func() error { return a.worker.Run(workContext) })
@@ -88,7 +89,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error {
 		defer stopWork()
 		<-ctx.Done()
-		a.handler.Calls.Drain(workContext)
+		a.Handler.Calls.Drain(workContext)
 		shutdownContext, cancel := context.WithTimeout(workContext, shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownContext)

@@ -51,7 +51,7 @@ func wireServices(dependencies Dependencies, settings Settings) (*httpapi.Handle
 		Contacts: &contacts.Service{DB: db, Clock: clock, Events: events},
 		Disc:     &disc.Service{DB: db, Clock: clock, Jobs: jobClient, Events: events, Analyst: dependencies.Analyst},
 		Insights: &insights.Service{DB: db, Clock: clock},
-		Privacy:  &privacy.Service{DB: db, Clock: clock, Jobs: jobClient, Events: events, Store: dependencies.ObjectStore},
+		Privacy:  &privacy.Service{DB: db, Clock: clock, Jobs: jobClient, Events: events},
 		Teams: &teams.Service{
 			DB: db, Clock: clock, Jobs: jobClient, Events: events, Limiter: limiter, Mailer: dependencies.Mailer,
 		},

@@ -6,7 +6,6 @@ import (
 	"gorm.io/gorm"
 
 	"ringside/server/internal/jobs"
-	"ringside/server/internal/provider"
 	"ringside/server/internal/realtime"
 )
 
@@ -16,5 +15,4 @@ type Service struct {
 	Clock  clockwork.Clock
 	Jobs   *jobs.Client
 	Events *realtime.Hub
-	Store  provider.ObjectStore
 }
