@@ -10,9 +10,9 @@ import (
 
 	"ringside/server/dev/fake"
 	"ringside/server/internal/app"
+	"ringside/server/internal/calls"
 	"ringside/server/internal/config"
 	"ringside/server/internal/media"
-	"ringside/server/internal/phone"
 	"ringside/server/internal/provider/llm"
 	"ringside/server/internal/provider/oidc"
 	"ringside/server/internal/provider/s3"
@@ -38,8 +38,8 @@ type services struct {
 	// fakeMailer and fakeIssuer are nil when the real service is used.
 	fakeMailer *fake.Mailer
 	fakeIssuer *fake.Issuer
-	// trunkRegion is the region of the caller ID, and empty without a real trunk.
-	trunkRegion       string
+	// allowedRegions is nil without a real trunk.
+	allowedRegions    []string
 	closeCallProvider func() error
 	summary           []string
 }
@@ -161,14 +161,17 @@ func (s *services) selectCallProvider(listenIP netip.Addr) error {
 }
 
 func (s *services) connectTrunk() error {
-	settings, err := config.Load[sip.Config]()
+	settings, err := config.Load[struct {
+		Regions calls.RegionConfig
+		Trunk   sip.Config
+	}]()
 	if err != nil {
 		return err
 	}
-	if s.trunkRegion = phone.GetRegion(settings.CallerID); s.trunkRegion == "" {
-		return errors.New("SIP_CALLER_ID must be a number of a known region")
+	if s.allowedRegions, err = settings.Regions.ListAllowedRegions(settings.Trunk.CallerID); err != nil {
+		return err
 	}
-	trunk, err := sip.New(settings, sip.DefaultTiming(), s.ObjectStore)
+	trunk, err := sip.New(settings.Trunk, sip.DefaultTiming(), s.ObjectStore)
 	s.CallProvider = trunk
 	s.closeCallProvider = func() error {
 		ctx, cancel := context.WithTimeout(context.Background(), trunkShutdownTimeout)

@@ -19,11 +19,10 @@ func newSettings(namespace string, isScratch bool, services *services) app.Setti
 	settings.Auth.TokenSecret = []byte("a token secret that only development uses")
 	settings.Auth.SignUpEmailDomains = []string{auth.AnyEmailDomain}
 	settings.Calls.DrainTimeout = 0
-	if services.trunkRegion == "" {
+	settings.Calls.AllowedRegions = services.allowedRegions
+	if services.allowedRegions == nil {
 		settings.Calls.RequiresVerifiedEmail = false
 		settings.Calls.AllowsAnyNumber = true
-	} else {
-		settings.Calls.AllowedRegions = []string{services.trunkRegion}
 	}
 	if isScratch {
 		settings.RetryDelays = []time.Duration{time.Millisecond, time.Millisecond, time.Millisecond}

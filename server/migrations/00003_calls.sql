@@ -21,6 +21,7 @@ CREATE TABLE calls (
     audio_path       text,
     provider_call_id text NOT NULL DEFAULT '',
 
+    time_limit_sec       integer NOT NULL DEFAULT 0,
     notice_requested_at  timestamptz,
     part_count           integer,
     recording_expired_at timestamptz,
@@ -112,7 +113,9 @@ CREATE TABLE transcript_segments (
     speaker  text NOT NULL,
     start_ms integer NOT NULL,
     end_ms   integer NOT NULL,
-    text     text NOT NULL
+    text     text NOT NULL,
+
+    has_open_question boolean NOT NULL DEFAULT false
 );
 
 CREATE INDEX transcript_segments_call_start_index ON transcript_segments (call_id, start_ms);

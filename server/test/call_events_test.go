@@ -107,6 +107,23 @@ func TestMediaThatNeverConnectsFailsTheCall(t *testing.T) {
 	assert.Equal(t, new(openapi.FailureReasonMediaNotConnected), rep.WaitForFinalState(call.ID).Call.FailureReason)
 }
 
+func TestRecoveryPurgesPartsOfCallWhoseAnswerWasNeverStored(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, testserver.UseManualProvider, func(config *testserver.Config) {
+		config.Settings.Calls.LatePartTimeout = 100 * time.Millisecond
+		config.Settings.Calls.LeaseDuration = 2 * time.Second
+	})
+	rep := server.SignUp()
+	call := rep.StartManualCall()
+	call.UploadPart(0)
+
+	rep.HangUp(call.ID)
+
+	server.WaitForPurges()
+	assert.Empty(t, server.ListObjectPaths())
+	assert.Zero(t, server.CountRows("recording_parts"))
+}
+
 func TestHangUpThatProviderNeverConfirmsIsRecovered(t *testing.T) {
 	t.Parallel()
 	rep, call := startAnsweredManualCall(t, func(config *testserver.Config) {

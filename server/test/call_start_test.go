@@ -151,6 +151,30 @@ func TestDailyMinuteLimitRefusesTheNextCall(t *testing.T) {
 	assert.Equal(t, new(3), response.RequireError(openapi.ErrorCodeDailyMinuteLimit).Limit)
 }
 
+func TestTimeLimitIsTheRestOfTheDailyMinutes(t *testing.T) {
+	t.Parallel()
+	rep := testserver.Start(t, func(config *testserver.Config) { config.Settings.Calls.MinutesPerDay = 10 }).SignUp()
+	rep.CompleteDialogue("rep 58000: Hello.")
+
+	actual := rep.GetCall(rep.StartRecordedCall(script.NumberDiscovery)).Call
+
+	assert.Equal(t, 9*time.Minute, actual.TimeLimitAt.Sub(*actual.AnsweredAt))
+}
+
+func TestCallThatRepeatsTheIDOfAnInvalidOfferIsNotPurged(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, func(config *testserver.Config) { config.Settings.Calls.PurgeRepeatDelay = time.Hour })
+	rep := server.SignUp()
+	input := rep.NewStartCallInput(script.NumberDiscovery)
+	invalidInput := input
+	invalidInput.OfferSdp = "not an offer"
+	rep.Post(invalidInput, "/calls").RequireError(openapi.ErrorCodeInvalidInput)
+
+	rep.Post(input, "/calls").RequireSuccess()
+
+	assert.Zero(t, server.CountRows("storage_purges"))
+}
+
 func TestStartCallPastMaxLiveCallsStoresNothing(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t, func(config *testserver.Config) { config.Settings.Calls.MaxLiveCalls = 1 })

@@ -1,14 +1,13 @@
 package main
 
 import (
-	"errors"
 	"fmt"
 	"log/slog"
 	"strings"
 	"time"
 
 	"ringside/server/internal/app"
-	"ringside/server/internal/phone"
+	"ringside/server/internal/calls"
 	"ringside/server/internal/provider/llm"
 	"ringside/server/internal/provider/oidc"
 	"ringside/server/internal/provider/s3"
@@ -29,14 +28,14 @@ type environment struct {
 	MetricsAddress     string     `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
 	LogLevel           slog.Level `env:"LOG_LEVEL"       envDefault:"info"`
 	TrustedProxies     []string   `env:"TRUSTED_PROXIES"`
-	// The zero values of these three keep the defaults.
-	AllowedCallRegions     []string `env:"ALLOWED_CALL_REGIONS"`
-	MaxLiveCalls           uint16   `env:"MAX_LIVE_CALLS"`
-	RecordingRetentionDays uint16   `env:"RECORDING_RETENTION_DAYS"`
+	// The zero values of these two keep the defaults.
+	MaxLiveCalls           uint16 `env:"MAX_LIVE_CALLS"`
+	RecordingRetentionDays uint16 `env:"RECORDING_RETENTION_DAYS"`
 
 	Analyst     llm.Config
 	Identity    oidc.Config
 	Mail        smtp.Config
+	Regions     calls.RegionConfig
 	Storage     s3.Config
 	Transcriber speech.Config
 	Trunk       sip.Config
@@ -47,13 +46,13 @@ func (e environment) buildSettings() (app.Settings, error) {
 	if len(e.TokenSecret) < minTokenSecretBytes {
 		return settings, fmt.Errorf("TOKEN_SECRET must have at least %d bytes", minTokenSecretBytes)
 	}
-	allowedRegions, err := e.getAllowedRegions()
+	allowedRegions, err := e.Regions.ListAllowedRegions(e.Trunk.CallerID)
 	if err != nil {
 		return settings, err
 	}
-	settings.TrustedProxies = normalizeEach(e.TrustedProxies, strings.ToLower)
+	settings.TrustedProxies = normalizeValues(e.TrustedProxies)
 	settings.Auth.TokenSecret = []byte(e.TokenSecret)
-	settings.Auth.SignUpEmailDomains = normalizeEach(e.SignUpEmailDomains, strings.ToLower)
+	settings.Auth.SignUpEmailDomains = normalizeValues(e.SignUpEmailDomains)
 	settings.Calls.AllowedRegions = allowedRegions
 	settings.Calls.RecordingRetention = time.Duration(e.RecordingRetentionDays) * 24 * time.Hour
 	if e.MaxLiveCalls > 0 {
@@ -62,27 +61,10 @@ func (e environment) buildSettings() (app.Settings, error) {
 	return settings, nil
 }
 
-func (e environment) getAllowedRegions() ([]string, error) {
-	if len(e.AllowedCallRegions) == 0 {
-		region := phone.GetRegion(e.Trunk.CallerID)
-		if region == "" {
-			return nil, errors.New("SIP_CALLER_ID has no known country; set ALLOWED_CALL_REGIONS")
-		}
-		return []string{region}, nil
-	}
-	regions := normalizeEach(e.AllowedCallRegions, strings.ToUpper)
-	for _, region := range regions {
-		if !phone.IsKnownRegion(region) {
-			return nil, fmt.Errorf("ALLOWED_CALL_REGIONS holds %q, which is not an ISO 3166-1 country code", region)
-		}
-	}
-	return regions, nil
-}
-
-func normalizeEach(values []string, changeCase func(string) string) []string {
+func normalizeValues(values []string) []string {
 	var normalized []string
 	for _, value := range values {
-		normalized = append(normalized, changeCase(strings.TrimSpace(value)))
+		normalized = append(normalized, strings.ToLower(strings.TrimSpace(value)))
 	}
 	return normalized
 }

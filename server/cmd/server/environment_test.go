@@ -41,7 +41,7 @@ func TestAllowedRegionsDefaultToTheCallerIDCountry(t *testing.T) {
 
 func TestUnknownAllowedRegionIsRefused(t *testing.T) {
 	env := buildEnvironment()
-	env.AllowedCallRegions = []string{"us", " uk"}
+	env.Regions.AllowedRegions = []string{"us", " uk"}
 
 	_, err := env.buildSettings()
 

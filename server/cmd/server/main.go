@@ -47,9 +47,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	slog.SetDefault(slog.New(telemetry.ContextHandler{
-		Handler: slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: env.LogLevel}),
-	}))
+	setUpLogging(env.LogLevel)
 
 	dependencies, err := openDependencies(ctx, env)
 	if err != nil {

@@ -15,7 +15,7 @@ import (
 	"ringside/server/internal/provider"
 )
 
-const uploadTimeout = 2 * time.Second
+const uploadTimeout = 5 * time.Second
 
 // deliverNextPart reports a part as lost when its one upload fails.
 func (c *scriptedCall) deliverNextPart() {

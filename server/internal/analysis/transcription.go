@@ -9,6 +9,7 @@ import (
 	"ringside/server/internal/lifecycle"
 	"ringside/server/internal/model"
 	"ringside/server/internal/provider"
+	"ringside/server/internal/scoring"
 )
 
 const (
@@ -76,7 +77,9 @@ func buildSegmentRows(call model.Call, part model.RecordingPart, segments []mode
 		segment.Text = cleanText(segment.Text, maxSegmentLength)
 		isKnownSpeaker := segment.Speaker == model.SpeakerRep || segment.Speaker == model.SpeakerContact
 		if isKnownSpeaker && segment.Text != "" && segment.StartMs < segment.EndMs {
-			rows = append(rows, model.TranscriptSegment{CallID: call.ID, OwnerID: call.OwnerID, Segment: segment})
+			rows = append(rows, model.TranscriptSegment{
+				CallID: call.ID, OwnerID: call.OwnerID, Segment: segment, HasOpenQuestion: scoring.HasOpenQuestion(segment),
+			})
 		}
 	}
 	return rows

@@ -20,8 +20,10 @@ import (
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	idleTimeout       = 2 * time.Minute
-	shutdownTimeout   = 35 * time.Second
+	// readTimeout lets a slow phone upload the largest contact import.
+	readTimeout     = 5 * time.Minute
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 35 * time.Second
 )
 
 // Dependencies holds what an entry point constructs.
@@ -65,7 +67,9 @@ func New(dependencies Dependencies, settings Settings) (*App, error) {
 // Run serves on listener until ctx ends, and then shuts down in order: it
 // refuses new calls, lets the live ones finish, and stops the API and the worker.
 func (a *App) Run(ctx context.Context, listener net.Listener) error {
-	server := &http.Server{Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
+	server := &http.Server{
+		Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout, ReadTimeout: readTimeout, IdleTimeout: idleTimeout,
+	}
 	group, ctx := errgroup.WithContext(ctx)
 	// Background work outlives ctx until the last request has been served.
 	workContext, stopWork := context.WithCancel(context.WithoutCancel(ctx))
@@ -92,7 +96,11 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 		a.Handler.Calls.Drain(workContext)
 		shutdownContext, cancel := context.WithTimeout(workContext, shutdownTimeout)
 		defer cancel()
-		return server.Shutdown(shutdownContext)
+		if server.Shutdown(shutdownContext) != nil {
+			// A paused player keeps its audio request open for any length of time.
+			return server.Close()
+		}
+		return nil
 	})
 	return group.Wait()
 }

@@ -52,6 +52,10 @@ func (s *Service) releaseLease(ctx context.Context, ownerID, callID uuid.UUID) e
 	if err != nil {
 		return err
 	}
+	return s.deleteLease(ctx, callID)
+}
+
+func (s *Service) deleteLease(ctx context.Context, callID uuid.UUID) error {
 	return selectLease(s.DB.WithContext(ctx), callID).Delete(&callLease{}).Error
 }
 

@@ -58,14 +58,6 @@ func (s *Service) FindActiveCall(ctx context.Context, userID uuid.UUID) (*model.
 	return &call, nil
 }
 
-// GetTimeLimit returns when the server will end call, or nil unless it is live.
-func (s *Service) GetTimeLimit(call model.Call) *time.Time {
-	if call.State != model.StateLive || call.AnsweredAt == nil {
-		return nil
-	}
-	return new(call.AnsweredAt.Add(s.Settings.TimeLimit))
-}
-
 func (s *Service) findCall(ctx context.Context, userID, callID uuid.UUID) (model.Call, error) {
 	return takeCall(s.DB.WithContext(ctx), userID, callID)
 }

@@ -123,7 +123,7 @@ func (s *Service) enforceTimeLimit(live *liveCall) {
 	case <-live.done:
 		return
 	}
-	timer := s.Clock.NewTimer(s.Settings.TimeLimit)
+	timer := s.Clock.NewTimer(live.timeLimit)
 	defer timer.Stop()
 	select {
 	case <-timer.Chan():

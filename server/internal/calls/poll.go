@@ -58,7 +58,7 @@ func (s *Service) followCall(ctx context.Context, live *liveCall, call model.Cal
 		s.followEndedCall(live, call)
 		return nil
 	}
-	if limit := s.GetTimeLimit(call); limit != nil && s.Clock.Now().After(*limit) {
+	if limit := call.GetTimeLimitAt(); limit != nil && s.Clock.Now().After(*limit) {
 		s.hangUpProviderCall(live, model.EndTimeLimit)
 	}
 	// The report of the notice may be among the events that an outage has delayed.

@@ -59,17 +59,20 @@ func (s *Service) recoverCall(ctx context.Context, lease callLease) error {
 	unreported := s.findUploadedParts(ctx, provider.BuildCallPrefix(lease.OwnerID, lease.CallID), next)
 
 	err = s.changeCall(ctx, lease.OwnerID, lease.CallID, func(change *lifecycle.Change) error {
+		end := provider.CallEvent{Type: provider.EventEnded, End: provider.CallEnd{Reason: model.EndConnectionLost}}
+		if !change.Call.HasRecording() {
+			applyEvent(change.Call, timedEvent{end, lease.RenewedAt})
+			// A database outage can have hidden the answer of a call that was recorded.
+			return purgeRecording(change)
+		}
 		for _, part := range unreported {
 			if err := storePart(change, part); err != nil {
 				return err
 			}
 		}
-		end := provider.CallEnd{Reason: model.EndConnectionLost}
-		if change.Call.HasRecording() {
-			// The part that was in progress counts, and becomes a gap.
-			end.PartCount = next.Index + len(unreported) + 1
-		}
-		applyEvent(change.Call, timedEvent{provider.CallEvent{Type: provider.EventEnded, End: end}, lease.RenewedAt})
+		// The part that was in progress counts, and becomes a gap.
+		end.End.PartCount = next.Index + len(unreported) + 1
+		applyEvent(change.Call, timedEvent{end, lease.RenewedAt})
 		return nil
 	})
 	if err != nil && !errors.Is(err, gorm.ErrRecordNotFound) {

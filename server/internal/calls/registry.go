@@ -22,9 +22,10 @@ const eventBufferSize = 1024
 // liveCall is a call that this instance carries, from the dial until its last
 // event is stored.
 type liveCall struct {
-	id      uuid.UUID
-	ownerID uuid.UUID
-	events  chan timedEvent
+	id        uuid.UUID
+	ownerID   uuid.UUID
+	timeLimit time.Duration
+	events    chan timedEvent
 	// ctx ends when the call is abandoned, which leaves it to orphan recovery.
 	ctx     context.Context
 	abandon context.CancelFunc
@@ -71,8 +72,8 @@ func (r *liveCallRegistry) addCall(call model.Call, maxCallCount int) (*liveCall
 		return nil, newLimitError(apperror.CapacityReached, maxCallCount, "live calls")
 	}
 	live := &liveCall{
-		id: call.ID, ownerID: call.OwnerID, events: make(chan timedEvent, eventBufferSize),
-		answered: make(chan struct{}), done: make(chan struct{}),
+		id: call.ID, ownerID: call.OwnerID, timeLimit: time.Duration(call.TimeLimitSec) * time.Second,
+		events: make(chan timedEvent, eventBufferSize), answered: make(chan struct{}), done: make(chan struct{}),
 	}
 	live.ctx, live.abandon = context.WithCancel(telemetry.AddLogAttribute(context.Background(), "call_id", call.ID.String()))
 	if r.calls == nil {

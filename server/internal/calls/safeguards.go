@@ -30,10 +30,7 @@ func (s *Service) checkSafeguards(tx *gorm.DB, user model.User, call model.Call)
 	if err := checkContactOwner(tx, user.ID, call.ContactID); err != nil {
 		return err
 	}
-	if err := checkNoActiveCall(tx, user.ID); err != nil {
-		return err
-	}
-	return s.checkDailyLimits(tx, call)
+	return checkNoActiveCall(tx, user.ID)
 }
 
 func (s *Service) isNumberAllowed(phoneE164 string) bool {
@@ -69,17 +66,20 @@ func checkNoActiveCall(tx *gorm.DB, userID uuid.UUID) error {
 	return result.Error
 }
 
-func (s *Service) checkDailyLimits(tx *gorm.DB, call model.Call) error {
+// computeTimeLimitSec returns Settings.TimeLimit, or the rest of the owner's
+// daily minutes if that is less. It fails once a daily limit is reached.
+func (s *Service) computeTimeLimitSec(tx *gorm.DB, call model.Call) (int, error) {
 	usage, err := lifecycle.GetUsage(tx, call)
+	remainingSec := s.Settings.MinutesPerDay*60 - usage.DurationSec
 	switch {
 	case err != nil:
-		return err
+		return 0, err
 	case usage.CallCount >= s.Settings.CallsPerDay:
-		return newLimitError(apperror.DailyCallLimit, s.Settings.CallsPerDay, "calls a day")
-	case usage.DurationSec >= s.Settings.MinutesPerDay*60:
-		return newLimitError(apperror.DailyMinuteLimit, s.Settings.MinutesPerDay, "minutes a day")
+		return 0, newLimitError(apperror.DailyCallLimit, s.Settings.CallsPerDay, "calls a day")
+	case remainingSec <= 0:
+		return 0, newLimitError(apperror.DailyMinuteLimit, s.Settings.MinutesPerDay, "minutes a day")
 	default:
-		return nil
+		return min(roundToSeconds(s.Settings.TimeLimit), remainingSec), nil
 	}
 }
 

@@ -83,6 +83,9 @@ func (s *Service) createCall(ctx context.Context, userID uuid.UUID, input StartI
 		if err := s.checkSafeguards(tx, user, call); err != nil {
 			return err
 		}
+		if call.TimeLimitSec, err = s.computeTimeLimitSec(tx, call); err != nil {
+			return err
+		}
 		if err := s.insertCall(tx, call); err != nil {
 			return err
 		}
@@ -142,11 +145,12 @@ func (s *Service) dialNumber(ctx context.Context, live *liveCall, input StartInp
 // and keeps nothing of a request with an invalid offer.
 func (s *Service) closeUndialledCall(ctx context.Context, live *liveCall, dialError error) error {
 	if errors.Is(dialError, provider.ErrInvalidOffer) {
+		// No purge is recorded, because the client may repeat the ID with a valid offer.
 		if err := s.DB.WithContext(ctx).Delete(&model.Call{}, "id = ?", live.id).Error; err != nil {
 			return err
 		}
 		s.Events.Publish(realtime.Event{Type: realtime.CallDeleted, CallID: &live.id}, live.ownerID)
-		return errors.Join(errInvalidOffer, s.releaseLease(ctx, live.ownerID, live.id))
+		return errors.Join(errInvalidOffer, s.deleteLease(ctx, live.id))
 	}
 	slog.WarnContext(ctx, "dial failed", "error", dialError)
 	end := provider.CallEvent{Type: provider.EventEnded, End: provider.CallEnd{Failure: model.FailureProviderUnreachable}}

@@ -8,14 +8,12 @@ import (
 
 	"ringside/server/internal/lifecycle"
 	"ringside/server/internal/model"
-	"ringside/server/internal/scoring"
 )
 
 // TaggedSegment is a segment with what the transcript marks in it.
 type TaggedSegment struct {
 	model.TranscriptSegment
-	HasOpenQuestion bool
-	ObjectionType   *model.ObjectionType
+	ObjectionType *model.ObjectionType
 }
 
 // Gap is a stretch of the recording that was lost.
@@ -42,7 +40,8 @@ func (s *Service) GetTranscript(ctx context.Context, userID, callID uuid.UUID) (
 		if parts, err = lifecycle.ListParts(tx, callID); err != nil {
 			return err
 		}
-		return lifecycle.SelectSegments(tx, callID).Select("id, speaker, start_ms, end_ms, text").Find(&segments).Error
+		return lifecycle.SelectSegments(tx, callID).
+			Select("id, speaker, start_ms, end_ms, text, has_open_question").Find(&segments).Error
 	}, snapshotOptions)
 	return Transcript{Segments: tagSegments(segments, call.Objections), Gaps: findGaps(parts)}, err
 }
@@ -55,9 +54,7 @@ func tagSegments(segments []model.TranscriptSegment, objections []model.Objectio
 	tagged := make([]TaggedSegment, len(segments))
 	for index, segment := range segments {
 		tagged[index].TranscriptSegment = segment
-		if segment.Speaker == model.SpeakerRep {
-			tagged[index].HasOpenQuestion = scoring.CountQuestions(segment.Text).Open > 0
-		} else {
+		if segment.Speaker == model.SpeakerContact {
 			tagged[index].ObjectionType = objectionTypesByStartMs[segment.StartMs]
 		}
 	}

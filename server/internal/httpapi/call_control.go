@@ -30,7 +30,7 @@ func (h *Handler) GetActiveCall(
 	if call == nil {
 		return openapi.GetActiveCall200JSONResponse{}, err
 	}
-	return openapi.GetActiveCall200JSONResponse{Call: new(h.convertCall(*call))}, nil
+	return openapi.GetActiveCall200JSONResponse{Call: new(convertCall(*call))}, nil
 }
 
 // HangUpCall ends a call.

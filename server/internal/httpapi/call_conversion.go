@@ -10,7 +10,7 @@ import (
 )
 
 // convertCall requires the call's Contact, Scorecard and Objections to be loaded.
-func (h *Handler) convertCall(call model.Call) openapi.Call {
+func convertCall(call model.Call) openapi.Call {
 	converted := openapi.Call{
 		ID:             call.ID,
 		ContactID:      call.ContactID,
@@ -25,7 +25,7 @@ func (h *Handler) convertCall(call model.Call) openapi.Call {
 		RingingAt:      call.RingingAt,
 		AnsweredAt:     call.AnsweredAt,
 		EndedAt:        call.EndedAt,
-		TimeLimitAt:    h.Calls.GetTimeLimit(call),
+		TimeLimitAt:    call.GetTimeLimitAt(),
 		DurationSec:    call.DurationSec,
 		EndReason:      convertEnum[openapi.EndReason](call.EndReason),
 		FailureReason:  convertEnum[openapi.FailureReason](call.FailureReason),
@@ -47,9 +47,9 @@ func (h *Handler) convertCall(call model.Call) openapi.Call {
 	return converted
 }
 
-func (h *Handler) convertCallDetail(detail calls.Detail) openapi.CallDetail {
+func convertCallDetail(detail calls.Detail) openapi.CallDetail {
 	converted := openapi.CallDetail{
-		Call:             h.convertCall(detail.Call),
+		Call:             convertCall(detail.Call),
 		Metrics:          convertSlice(detail.Metrics, convertMetric),
 		AverageOverall:   detail.AverageOverall,
 		AudioStatus:      openapi.AudioStatus(detail.AudioStatus),

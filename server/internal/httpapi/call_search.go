@@ -20,11 +20,11 @@ func (h *Handler) SearchCalls(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.SearchCalls200JSONResponse{Items: convertSlice(results, h.convertSearchResult)}, nil
+	return openapi.SearchCalls200JSONResponse{Items: convertSlice(results, convertSearchResult)}, nil
 }
 
-func (h *Handler) convertSearchResult(result calls.SearchResult) openapi.CallSearchResult {
-	converted := openapi.CallSearchResult{Call: h.convertCall(result.Call)}
+func convertSearchResult(result calls.SearchResult) openapi.CallSearchResult {
+	converted := openapi.CallSearchResult{Call: convertCall(result.Call)}
 	if segment := result.Segment; segment != nil {
 		converted.Segment = &openapi.SegmentExcerpt{
 			Speaker: openapi.Speaker(segment.Speaker), StartMs: segment.StartMs, Text: segment.Text,

@@ -21,7 +21,7 @@ func (h *Handler) ListCalls(
 		ObjectionType: convertEnum[model.ObjectionType](parameters.ObjectionType),
 		StartedAfter:  parameters.StartedAfter,
 	}, newPageRequest(parameters.Cursor, parameters.Limit))
-	return openapi.ListCalls200JSONResponse{Items: convertSlice(page.Items, h.convertCall), NextCursor: page.NextCursor}, err
+	return openapi.ListCalls200JSONResponse{Items: convertSlice(page.Items, convertCall), NextCursor: page.NextCursor}, err
 }
 
 // GetCall returns a call with its analysis.
@@ -32,7 +32,7 @@ func (h *Handler) GetCall(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetCall200JSONResponse(h.convertCallDetail(detail)), nil
+	return openapi.GetCall200JSONResponse(convertCallDetail(detail)), nil
 }
 
 // GetTranscript returns a call's transcript.
@@ -102,5 +102,5 @@ func (h *Handler) RetryAnalysis(
 
 func (h *Handler) loadCall(ctx context.Context, callID uuid.UUID) (openapi.Call, error) {
 	call, err := h.Calls.GetCall(ctx, getUserID(ctx), callID)
-	return h.convertCall(call), err
+	return convertCall(call), err
 }

@@ -11,6 +11,7 @@ import (
 
 	"ringside/server/internal/jobs"
 	"ringside/server/internal/model"
+	"ringside/server/internal/telemetry"
 )
 
 const commitTimeout = 30 * time.Second
@@ -44,6 +45,7 @@ type attempt struct {
 // RunTask counts an attempt, makes it, and stores its result or schedules the
 // retry. It does nothing for a duplicate or outdated payload.
 func (m *Manager) RunTask(ctx context.Context, payload jobs.Payload, handler Handler) error {
+	ctx = telemetry.AddLogAttribute(ctx, "call_id", payload.SubjectID.String())
 	current := attempt{Handler: handler, manager: m, payload: payload, id: uuid.New()}
 	claim := current.selectTask(m.DB.WithContext(ctx)).
 		Where("attempt_id IS NULL AND attempt_count = ?", payload.Attempt-1).

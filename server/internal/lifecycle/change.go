@@ -5,6 +5,7 @@ package lifecycle
 
 import (
 	"context"
+	"log/slog"
 	"reflect"
 	"time"
 
@@ -81,6 +82,10 @@ func saveCall(tx *gorm.DB, previous model.Call, call *model.Call) error {
 }
 
 func (m *Manager) announceChange(ctx context.Context, previous, call model.Call) {
+	if call.State != previous.State {
+		slog.InfoContext(ctx, "call state changed",
+			"state", call.State, "end_reason", call.EndReason, "failure_reason", call.FailureReason)
+	}
 	event := realtime.Event{Type: realtime.CallUpdated, CallID: &call.ID, ContactID: call.ContactID}
 	m.Events.Publish(event, call.OwnerID)
 	if call.State == model.StateReady && previous.State != model.StateReady {

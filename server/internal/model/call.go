@@ -107,6 +107,8 @@ type Call struct {
 	Outcome        *Outcome
 	AudioPath      *string
 	ProviderCallID string
+	// TimeLimitSec is how long after the answer the server ends the call.
+	TimeLimitSec int
 	// NoticeRequestedAt is set from the moment that the call owes a notice: the
 	// answer or, on a call with an extension, the rep's request.
 	NoticeRequestedAt *time.Time

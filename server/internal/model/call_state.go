@@ -1,6 +1,9 @@
 package model
 
-import "slices"
+import (
+	"slices"
+	"time"
+)
 
 var callTransitions = map[CallState][]CallState{
 	StateDialing:      {StateLive, StateEnded, StateFailed},
@@ -33,6 +36,14 @@ func (c *Call) MarkFailed(reason FailureReason) bool {
 // IsActive reports whether the call is dialing or live.
 func (c *Call) IsActive() bool {
 	return c.State == StateDialing || c.State == StateLive
+}
+
+// GetTimeLimitAt returns when the server will end the call, or nil unless it is live.
+func (c *Call) GetTimeLimitAt() *time.Time {
+	if c.State != StateLive || c.AnsweredAt == nil {
+		return nil
+	}
+	return new(c.AnsweredAt.Add(time.Duration(c.TimeLimitSec) * time.Second))
 }
 
 // HasFailedWith reports whether the call has failed for reason.

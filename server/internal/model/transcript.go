@@ -26,6 +26,8 @@ type TranscriptSegment struct {
 	// OwnerID repeats the call's owner so that search needs no join.
 	OwnerID uuid.UUID
 	Segment
+	// HasOpenQuestion is true only for a segment of the rep.
+	HasOpenQuestion bool
 }
 
 // RecordingPart is one stretch of a call's recording, timed from its start.

@@ -4,6 +4,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"ringside/server/internal/model"
 )
 
 // Questions counts the questions of a text by kind.
@@ -53,6 +55,11 @@ func CountQuestions(text string) Questions {
 		questions.Closed += found.Closed
 	}
 	return questions
+}
+
+// HasOpenQuestion reports whether the rep asks an open question in segment.
+func HasOpenQuestion(segment model.Segment) bool {
+	return segment.Speaker == model.SpeakerRep && CountQuestions(segment.Text).Open > 0
 }
 
 func countSentenceQuestions(sentence string) Questions {

@@ -2,7 +2,6 @@ package faults
 
 import (
 	"context"
-	"fmt"
 	"testing"
 	"time"
 
@@ -19,33 +18,46 @@ import (
 
 var failures = []fake.Failure{fake.FailureRefuse, fake.FailureError, fake.FailureTimeout}
 
-// shortenTimeouts lets four hanging attempts pass in a few seconds.
-func shortenTimeouts(config *testserver.Config) {
-	config.Settings.Analysis.TranscriptionTimeout = time.Second
-	config.Settings.Analysis.AnalysisTimeout = time.Second
+// hangTimeout lets four hanging attempts pass in a few seconds.
+const hangTimeout = 2 * time.Second
+
+// assertFailsUntilRetry places a call while service fails in the given way.
+func assertFailsUntilRetry(
+	t *testing.T, server *testserver.Server, service *fake.Behavior, failure fake.Failure, expected openapi.FailureReason,
+) {
+	t.Helper()
+	service.SetFailure(failure)
+	rep := server.SignUp()
+	failed := rep.CompleteCall(script.NumberDiscovery).Call
+	require.Equal(t, &expected, failed.FailureReason)
+
+	service.SetFailure(fake.FailureNone)
+	rep.Post(nil, "/calls/%s/retry-analysis", failed.ID).RequireSuccess()
+
+	assertAnalysedInFull(t, rep, failed.ID)
 }
 
-func TestFailingSpeechOrModelServerFailsTheCallUntilRetry(t *testing.T) {
+func TestFailingSpeechServerFailsTheCallUntilRetry(t *testing.T) {
 	t.Parallel()
-	for expected, getBehavior := range map[openapi.FailureReason]func(*testserver.Server) *fake.Behavior{
-		openapi.FailureReasonTranscriptionFailed: func(server *testserver.Server) *fake.Behavior { return &server.FakeTranscriber.Behavior },
-		openapi.FailureReasonAnalysisFailed:      func(server *testserver.Server) *fake.Behavior { return &server.FakeAnalyst.Behavior },
-	} {
-		for _, failure := range failures {
-			t.Run(fmt.Sprintf("%s after %s", expected, failure), func(t *testing.T) {
-				t.Parallel()
-				server := testserver.Start(t, shortenTimeouts)
-				getBehavior(server).SetFailure(failure)
-				rep := server.SignUp()
-				failed := rep.CompleteCall(script.NumberDiscovery).Call
-				require.Equal(t, &expected, failed.FailureReason)
+	for _, failure := range failures {
+		t.Run(string(failure), func(t *testing.T) {
+			t.Parallel()
+			server := testserver.Start(t, func(config *testserver.Config) { config.Settings.Analysis.TranscriptionTimeout = hangTimeout })
 
-				getBehavior(server).SetFailure(fake.FailureNone)
-				rep.Post(nil, "/calls/%s/retry-analysis", failed.ID).RequireSuccess()
+			assertFailsUntilRetry(t, server, &server.FakeTranscriber.Behavior, failure, openapi.FailureReasonTranscriptionFailed)
+		})
+	}
+}
 
-				assertAnalysedInFull(t, rep, failed.ID)
-			})
-		}
+func TestFailingModelServerFailsTheCallUntilRetry(t *testing.T) {
+	t.Parallel()
+	for _, failure := range failures {
+		t.Run(string(failure), func(t *testing.T) {
+			t.Parallel()
+			server := testserver.Start(t, func(config *testserver.Config) { config.Settings.Analysis.AnalysisTimeout = hangTimeout })
+
+			assertFailsUntilRetry(t, server, &server.FakeAnalyst.Behavior, failure, openapi.FailureReasonAnalysisFailed)
+		})
 	}
 }
 
