@@ -5,11 +5,11 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/nyaruka/phonenumbers"
 	"gorm.io/gorm"
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
+	"ringside/server/internal/phone"
 	"ringside/server/internal/realtime"
 )
 
@@ -53,7 +53,7 @@ func (s *Service) buildColumns(update ProfileUpdate) (map[string]any, error) {
 		columns["display_name"] = displayName
 	}
 	if update.Region != nil {
-		if !phonenumbers.GetSupportedRegions()[*update.Region] {
+		if !phone.IsKnownRegion(*update.Region) {
 			return nil, apperror.NewInvalidInput("region", "has no numbering plan")
 		}
 		columns["region"] = *update.Region

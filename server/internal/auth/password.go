@@ -2,11 +2,13 @@ package auth
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
@@ -14,6 +16,10 @@ import (
 
 // maxPasswordBytes is all that bcrypt reads.
 const maxPasswordBytes = 72
+
+var errWrongPassword = &apperror.Error{
+	Code: apperror.WrongPassword, Field: "currentPassword", Message: "currentPassword is incorrect",
+}
 
 // ChangePassword sets newPassword and revokes every sign-in but the principal's.
 // It returns WrongPassword unless currentPassword matches.
@@ -28,20 +34,34 @@ func (s *Service) ChangePassword(
 		return err
 	}
 	if !s.matchesPassword(user.PasswordHash, currentPassword) {
-		return &apperror.Error{Code: apperror.WrongPassword, Field: "currentPassword", Message: "currentPassword is incorrect"}
+		return errWrongPassword
 	}
 	passwordHash, err := s.hashPassword("newPassword", newPassword)
 	if err != nil {
 		return err
 	}
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := lockUnchangedUser(tx, user); err != nil {
+			return err
+		}
 		return replacePassword(tx, &user, passwordHash, principal.SessionID)
 	})
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return errWrongPassword
+	}
 	if err != nil {
 		return fmt.Errorf("replace password: %w", err)
 	}
 	s.publishUserUpdate(user.ID)
 	return nil
+}
+
+// lockUnchangedUser returns gorm.ErrRecordNotFound if user has been disabled or
+// given another password since it was read, so that a request in flight cannot
+// outlive a revocation.
+func lockUnchangedUser(tx *gorm.DB, user model.User) error {
+	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
+		Take(&model.User{}, "id = ? AND password_hash = ? AND NOT is_disabled", user.ID, user.PasswordHash).Error
 }
 
 // replacePassword stores passwordHash and revokes every sign-in but keptSessionID.

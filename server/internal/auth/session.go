@@ -27,19 +27,17 @@ type SignInResult struct {
 
 // startSession signs user in, replacing the device's earlier sign-in. It returns
 // InvalidCredentials if the user was disabled or changed the password after
-// being read, so that a sign-in in flight cannot outlive a revocation.
+// being read.
 func (s *Service) startSession(ctx context.Context, user model.User, device Device) (SignInResult, error) {
 	now := s.Clock.Now()
 	session := model.AuthSession{
 		UserID: user.ID, InstallationID: device.InstallationID, DeviceName: device.Name, CreatedAt: now, LastUsedAt: now,
 	}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
-			Take(&model.User{}, "id = ? AND password_hash = ? AND NOT is_disabled", user.ID, user.PasswordHash).Error
-		if err != nil {
+		if err := lockUnchangedUser(tx, user); err != nil {
 			return err
 		}
-		err = tx.Delete(&model.AuthSession{}, "user_id = ? AND installation_id = ?", user.ID, device.InstallationID).Error
+		err := tx.Delete(&model.AuthSession{}, "user_id = ? AND installation_id = ?", user.ID, device.InstallationID).Error
 		if err != nil {
 			return err
 		}

@@ -57,19 +57,14 @@ func (s *Service) ListInvites(ctx context.Context, userID uuid.UUID) ([]model.In
 func (s *Service) CreateInvites(
 	ctx context.Context, userID uuid.UUID, emails []string,
 ) (invites []model.Invite, skipped []SkippedEmail, err error) {
-	db := s.DB.WithContext(ctx)
-	teamID, err := getMembership(db, userID, model.RoleLead)
-	if err != nil {
-		return nil, nil, err
-	}
-	newEmails, skipped, err := s.partitionEmails(db, teamID, emails)
-	if err != nil || len(newEmails) == 0 {
-		return nil, skipped, err
-	}
-	if err := s.Limiter.CountInvites(ctx, userID, len(newEmails)); err != nil {
-		return nil, nil, err
-	}
-	err = s.changeTeam(ctx, userID, model.RoleLead, func(tx *gorm.DB, teamID uuid.UUID) error {
+	err = s.changeTeam(ctx, userID, model.RoleLead, func(tx *gorm.DB, teamID uuid.UUID) (err error) {
+		var newEmails []string
+		if newEmails, skipped, err = s.partitionEmails(tx, teamID, emails); err != nil || len(newEmails) == 0 {
+			return err
+		}
+		if err := s.Limiter.CountInvites(ctx, userID, len(newEmails)); err != nil {
+			return err
+		}
 		if err := selectUnredeemedInvites(tx, teamID).Delete(&model.Invite{}, "email IN ?", newEmails).Error; err != nil {
 			return err
 		}
@@ -91,12 +86,12 @@ func (s *Service) CreateInvites(
 
 // ResendInvite mails an invite's code again and renews it for seven days.
 func (s *Service) ResendInvite(ctx context.Context, userID, inviteID uuid.UUID) (model.Invite, error) {
-	if err := s.Limiter.CountInvites(ctx, userID, 1); err != nil {
-		return model.Invite{}, err
-	}
 	var invite model.Invite
 	err := s.changeTeam(ctx, userID, model.RoleLead, func(tx *gorm.DB, teamID uuid.UUID) error {
 		if err := selectUnredeemedInvites(tx, teamID).Take(&invite, "id = ?", inviteID).Error; err != nil {
+			return err
+		}
+		if err := s.Limiter.CountInvites(ctx, userID, 1); err != nil {
 			return err
 		}
 		now := s.Clock.Now()
