@@ -32,7 +32,7 @@ var members = []member{
 	},
 	{
 		name: "Maya Chen", email: repEmail, methodology: model.MethodologySpin, areaCode: "510",
-		isTestLogin: true, composedCallCount: 38, initialSkill: 0.1, finalSkill: 0.7,
+		isTestLogin: true, composedCallCount: 38, initialSkill: 0.05, finalSkill: 0.55,
 	},
 	{
 		name: "Tomás Herrera", email: "tomas@example.com", methodology: model.MethodologyChallenger, areaCode: "619",

@@ -46,6 +46,10 @@ func TestSeedAfterInterruptedRun(t *testing.T) {
 		assert.Positive(t, *actual.Change)
 	})
 
+	t.Run("the rep has a metric to work on", func(t *testing.T) {
+		assert.NotNil(t, testserver.Decode[openapi.Insights](rep.Get("/insights?days=30&timeZone=UTC")).Trends.WeakestMetric)
+	})
+
 	t.Run("the rep has met all four objection types", func(t *testing.T) {
 		assert.Len(t, testserver.Decode[openapi.Insights](rep.Get("/insights?days=90&timeZone=UTC")).TopObjections, 4)
 	})
