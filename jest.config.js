@@ -15,7 +15,11 @@ const transformedPackages = [
   "uuid",
 ]
 
-module.exports = {
+// Babel inlines this into index.js. No test connects to it.
+process.env.API_URL = "https://ringside.invalid"
+
+const iosProject = {
+  displayName: "ios",
   preset: "@react-native/jest-preset",
   resolver: "react-native-reanimated/jest/resolver",
   roots: ["<rootDir>/src", "<rootDir>/test"],
@@ -29,6 +33,18 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setupJest.ts"],
   fakeTimers: { enableGlobally: true },
+}
+
+// Resolves the `.android` files of React Native and the libraries.
+const androidProject = {
+  ...iosProject,
+  displayName: "android",
+  haste: { defaultPlatform: "android", platforms: ["android", "native"] },
+  testMatch: ["<rootDir>/test/entryPoint.test.tsx"],
+}
+
+module.exports = {
+  projects: [iosProject, androidProject],
   // The first test of a file pays for loading React Native's lazy modules.
   testTimeout: 60_000,
 }

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter } from "react-native"
+import { DeviceEventEmitter, Platform } from "react-native"
 import InCallManager from "react-native-incall-manager"
 import type { Subscribe } from "./subscription"
 
@@ -9,11 +9,13 @@ export type CallAudio = {
   setSpeakerOn(isSpeakerOn: boolean): void
   startRingback(): void
   stopRingback(): void
-  /** Reports true while another app, such as a cellular call, has the audio. */
+  /** Reports true while a cellular or other call has the audio. */
   subscribeToInterruptions: Subscribe<boolean>
 }
 
-const focusLossEvents = ["AUDIOFOCUS_LOSS", "AUDIOFOCUS_LOSS_TRANSIENT"]
+// A cellular call takes the focus transiently. A permanent loss, as to a music
+// app, is never followed by a gain, and would mute the rest of the call.
+const interruptionEvent = "AUDIOFOCUS_LOSS_TRANSIENT"
 
 export const nativeCallAudio: CallAudio = {
   startSession: () => InCallManager.start({ media: "audio", auto: true }),
@@ -23,8 +25,21 @@ export const nativeCallAudio: CallAudio = {
     // when a Bluetooth or wired headset is connected.
     // @ts-expect-error The library documents null, but its types omit it.
     InCallManager.setForceSpeakerphoneOn(isSpeakerOn ? true : null)
+
+    // Android's side already ties the proximity sensor to the earpiece.
+    if (Platform.OS !== "ios") {
+      return
+    }
+    if (isSpeakerOn) {
+      InCallManager.stopProximitySensor()
+    } else {
+      InCallManager.startProximitySensor()
+    }
   },
-  startRingback: () => InCallManager.startRingback("_DTMF_"),
+  // On iOS "_DTMF_" plays a ringtone. "_BUNDLE_" plays the app's own
+  // ios/Ringside/incallmanager_ringback.mp3.
+  startRingback: () =>
+    InCallManager.startRingback(Platform.OS === "ios" ? "_BUNDLE_" : "_DTMF_"),
   stopRingback: () => InCallManager.stopRingback(),
   // Only Android sends this event. On iOS the system silences the app, and
   // WebRTC resumes its audio unit when the interruption ends.
@@ -32,7 +47,7 @@ export const nativeCallAudio: CallAudio = {
     const subscription = DeviceEventEmitter.addListener(
       "onAudioFocusChange",
       ({ eventText }: { eventText: string }) =>
-        listener(focusLossEvents.includes(eventText))
+        listener(eventText === interruptionEvent)
     )
     return () => subscription.remove()
   },

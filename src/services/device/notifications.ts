@@ -4,6 +4,7 @@ import notifee, {
   type Event,
   type Notification,
 } from "@notifee/react-native"
+import { androidNotificationDefaults } from "./androidNotificationDefaults"
 import type { Subscribe } from "./subscription"
 
 export type FeedbackNotification = {
@@ -69,7 +70,7 @@ export function createNativeNotifications(
         title,
         body,
         data: { callId },
-        android: { channelId, pressAction: { id: "default" } },
+        android: { ...androidNotificationDefaults, channelId },
       })
     },
     subscribeToTaps(listener) {

@@ -6,6 +6,7 @@ import notifee, {
   type Event,
 } from "@notifee/react-native"
 import { Platform } from "react-native"
+import { androidNotificationDefaults } from "./androidNotificationDefaults"
 import type { Subscribe } from "./subscription"
 
 export type OngoingCallNotification = {
@@ -29,49 +30,68 @@ export type OngoingCall = {
 const notificationId = "ongoing-call"
 const hangUpActionId = "hang-up"
 
+async function displayServiceNotification({
+  title,
+  body,
+  hangUpLabel,
+  channelName,
+}: OngoingCallNotification) {
+  const channelId = await notifee.createChannel({
+    id: notificationId,
+    name: channelName,
+    importance: AndroidImportance.LOW,
+  })
+  await notifee.displayNotification({
+    id: notificationId,
+    title,
+    body,
+    android: {
+      ...androidNotificationDefaults,
+      channelId,
+      category: AndroidCategory.CALL,
+      ongoing: true,
+      autoCancel: false,
+      asForegroundService: true,
+      foregroundServiceTypes: [
+        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
+      ],
+      actions: [{ title: hangUpLabel, pressAction: { id: hangUpActionId } }],
+    },
+  })
+}
+
 export function createNativeOngoingCall(
   subscribeToEvents: Subscribe<Event>
 ): OngoingCall {
-  const isAndroid = Platform.OS === "android"
-  if (isAndroid) {
-    // The task stays pending until stopForegroundService ends it.
-    notifee.registerForegroundService(() => new Promise(() => {}))
+  if (Platform.OS !== "android") {
+    return {
+      showNotification: async () => {},
+      stopService: async () => {},
+      subscribeToHangUp: () => () => {},
+    }
+  }
+
+  // While this task is pending, JavaScript timers also run in the background.
+  let finishTask: (() => void) | undefined
+  notifee.registerForegroundService(
+    () => new Promise((resolve) => (finishTask = resolve))
+  )
+
+  // A stop that overtook a start would leave the service running.
+  let lastOperation = Promise.resolve()
+  function enqueueOperation(operation: () => Promise<void>) {
+    lastOperation = lastOperation.then(operation, operation)
+    return lastOperation
   }
 
   return {
-    async showNotification({ title, body, hangUpLabel, channelName }) {
-      if (!isAndroid) {
-        return
-      }
-      const channelId = await notifee.createChannel({
-        id: notificationId,
-        name: channelName,
-        importance: AndroidImportance.LOW,
-      })
-      await notifee.displayNotification({
-        id: notificationId,
-        title,
-        body,
-        android: {
-          channelId,
-          category: AndroidCategory.CALL,
-          ongoing: true,
-          asForegroundService: true,
-          foregroundServiceTypes: [
-            AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
-          ],
-          pressAction: { id: "default" },
-          actions: [
-            { title: hangUpLabel, pressAction: { id: hangUpActionId } },
-          ],
-        },
-      })
-    },
-    async stopService() {
-      if (isAndroid) {
+    showNotification: (notification) =>
+      enqueueOperation(() => displayServiceNotification(notification)),
+    stopService: () =>
+      enqueueOperation(async () => {
         await notifee.stopForegroundService()
-      }
-    },
+        finishTask?.()
+      }),
     subscribeToHangUp: (listener) =>
       subscribeToEvents(({ type, detail }) => {
         if (
