@@ -19,6 +19,7 @@ func newSettings(namespace string, isScratch bool, services *services) app.Setti
 	settings.Auth.TokenSecret = []byte("a token secret that only development uses")
 	settings.Auth.SignUpEmailDomains = []string{auth.AnyEmailDomain}
 	settings.Calls.DrainTimeout = 0
+	settings.Worker.ShutdownTimeout = 2 * time.Second
 	settings.Calls.AllowedRegions = services.allowedRegions
 	if services.allowedRegions == nil {
 		settings.Calls.RequiresVerifiedEmail = false

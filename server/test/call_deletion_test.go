@@ -85,3 +85,16 @@ func TestPartUploadedAfterDeletionIsPurged(t *testing.T) {
 	rep.Server.WaitForPurges()
 	assert.Empty(t, rep.Server.ListObjectPaths())
 }
+
+func TestDeletingSharedCallUpdatesTheTeamFeed(t *testing.T) {
+	t.Parallel()
+	lead := testserver.Start(t).SignUpLead()
+	member := lead.AddTeamMember()
+	call, _ := shareNewCall(lead, "Ask first.")
+	events := member.OpenEventStream()
+
+	lead.Delete("/calls/%s", call.ID).RequireSuccess()
+
+	events.WaitForEvent(openapi.EventTypeTeamUpdated)
+	assert.Empty(t, testserver.Decode[openapi.SharedInsightPage](member.Get("/team/insights")).Items)
+}

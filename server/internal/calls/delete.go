@@ -19,7 +19,11 @@ import (
 func (s *Service) DeleteCall(ctx context.Context, userID, callID uuid.UUID) error {
 	var call model.Call
 	var purgeTask jobs.Task
+	var insightReaderIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if insightReaderIDs, err = listInsightReaderIDs(tx, userID, callID); err != nil {
+			return err
+		}
 		deletion := tx.Clauses(clause.Returning{}).Delete(&call, "id = ? AND owner_id = ?", callID, userID)
 		if deletion.Error != nil {
 			return deletion.Error
@@ -43,7 +47,18 @@ func (s *Service) DeleteCall(ctx context.Context, userID, callID uuid.UUID) erro
 	s.Jobs.Enqueue(ctx, purgeTask)
 	s.Lifecycle.EnqueueProfileUpdate(ctx, call)
 	s.Events.Publish(realtime.Event{Type: realtime.CallDeleted, CallID: &callID, ContactID: call.ContactID}, userID)
+	if len(insightReaderIDs) > 0 {
+		s.Events.Publish(realtime.Event{Type: realtime.TeamUpdated}, insightReaderIDs...)
+	}
 	return nil
+}
+
+// listInsightReaderIDs returns the users whose team feed holds an insight from the call.
+func listInsightReaderIDs(tx *gorm.DB, authorID, callID uuid.UUID) (userIDs []uuid.UUID, err error) {
+	err = tx.Model(&model.User{}).
+		Where("team_id IN (SELECT team_id FROM shared_insights WHERE call_id = ? AND author_id = ?)", callID, authorID).
+		Pluck("id", &userIDs).Error
+	return userIDs, err
 }
 
 // DeleteUserCalls removes all of a user's calls and purges all of the user's

@@ -59,6 +59,7 @@ type CallEventType string
 
 // The call event types.
 const (
+	// EventRinging is left out when the trunk sends early media.
 	EventRinging        CallEventType = "ringing"
 	EventAnswered       CallEventType = "answered"
 	EventNoticeStarted  CallEventType = "notice_started"
@@ -100,6 +101,7 @@ type RecordedPart struct {
 
 // CallEnd is the final report on a call.
 type CallEnd struct {
+	// Reason is empty when Failure is set.
 	Reason model.EndReason
 	// Failure is set when the call could not be placed.
 	Failure model.FailureReason

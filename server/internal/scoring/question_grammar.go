@@ -20,6 +20,9 @@ const (
 	// indirectQuestion asks without inverting the word order.
 	indirectQuestion = `((i'm|i am|i was) (just )?(wondering|curious)|(let me|can i|may i) (just )?ask( you)?)`
 	request          = `((walk|take|talk) (me|us) through|tell (me|us) (about|more|a little|a bit|` + whWord + `)|help me understand)`
+	// reportingClause introduces someone's words: "she asked", "I was like,".
+	reportingClause = `said|says|asked|asks|(i|they|we) (say|thought)|` +
+		`(told|tell|telling|ask) (him|her|them|myself)|(was|were|be|i'm|'re|'s) (kind of )?(like|going|thinking|asking|saying),`
 )
 
 // The rules match lower-case words separated by single spaces, from the word at
@@ -38,7 +41,7 @@ var (
 		`(are|do|did|have|can|could|would|were) (you|y'all)`,
 		`(is|are) there any\w*`,
 		indirectQuestion+` (if|whether)`,
-		`i don't know if (you've|you're|you (have|know))`,
+		`(i don't know|i'm not sure) (if|whether) (you've|you're|you (have|know))`,
 	)
 
 	// These are questions only at the start of a clause: compare "how is it
@@ -48,6 +51,7 @@ var (
 		whWord+`('s|'re|'d)`,
 		whPhrase,
 		`(what|which|how) \S+( of)?( \S+)? `+auxiliary+` (`+pronoun+`|your)`,
+		`how \w+('s| `+beVerb+`) the`,
 		`(what|who) (\w+ed|\w+s|made|brought|got|kept|led|went|took)`,
 		`what if|how come|how so|why not`,
 		`((can|could|would) you )?(please )?(describe|explain)`,
@@ -64,16 +68,23 @@ var (
 	// follows it ("what we do is"), or a second verb does ("what happens is").
 	embeddedClauseRule = compileRule(
 		whWord+` (`+person+`|it|the|a|this|my|our|people)`,
-		`what('s| is| was)? \S+ (is|was) (that|`+person+`|it|the|when)`,
-		`what('s| is) (more|called|interesting|great|nice)`,
-		`who knows`,
+		`what('s| is| was)? \S+( about \S+)? (is|was) (that|`+person+`|it|the|when)`,
 	)
 	// relativeClauseRule matches a comment on the previous words: "which is a pity".
 	relativeClauseRule = compileRule(`which (` + auxiliary + `|means|makes)`)
-	// phaticRule matches a whole sentence that only acknowledges the other speaker.
-	phaticRule = regexp.MustCompile(`^(really|huh|no|no kidding|is that (right|so)|sorry|pardon( me)?|excuse me|hello|what i mean|how about that)$`)
-	// quotationRule matches reported speech, whose questions are not the speaker's.
-	quotationRule = regexp.MustCompile(`\b((i|he|she|they|we) (\w+ )?(said|says?|asked|thought|goes)|(said|says|asked)[,:]|(was|were|i'm|it's|'re|'s) (kind of )?(like|going|thinking|asking|saying),).*`)
+	// phaticRule matches a whole sentence that only acknowledges the other speaker,
+	// or asks for a repetition.
+	phaticRule = regexp.MustCompile(`^(really|huh|no|no kidding|is that (right|so)|what i mean|how about that|` +
+		`tell me about it|what|what's that|(i'm )?sorry|pardon( me)?|excuse me|hello)$`)
+	// surpriseRule matches a whole sentence that echoes the other speaker: "Oh, you do?".
+	surpriseRule = regexp.MustCompile(`^oh (` + auxiliary + ` ` + pronoun + `|` + pronoun + ` ` + auxiliary + `)( really)?$`)
+	// rhetoricalRule matches openings that need a question mark to expect an answer.
+	rhetoricalRule = regexp.MustCompile(`\b(how (can|could) (you|they)|why (not|\w+n't))\b`)
+	// quotationRule matches a question that someone is reported to have asked.
+	quotationRule = regexp.MustCompile(`\b(` + reportingClause + `)[,:]? (\w+, )*(` + whWord + `|` + auxiliary + `)\b.*`)
+	// recapRule matches the words before a reporting verb that quotes nobody:
+	// "as I said", "you asked", "that said".
+	recapRule = regexp.MustCompile(`\b(you|that|that being|(as|like)( \w+)?) $`)
 	// tagRule matches the end of a statement that asks for agreement.
 	tagRule = regexp.MustCompile(`\S \S+ (huh|(isn't|aren't|doesn't|don't|didn't|wouldn't) (it|you|they|we|he|she|there))$`)
 	// addressRule matches a sentence that speaks to the listener.

@@ -63,8 +63,7 @@ func HasOpenQuestion(segment model.Segment) bool {
 }
 
 func countSentenceQuestions(sentence string) Questions {
-	sentence = asidePattern.ReplaceAllString(sentence, "$1")
-	sentence = quotationRule.ReplaceAllString(sentence, "")
+	sentence = removeQuotation(asidePattern.ReplaceAllString(sentence, "$1"))
 	hasQuestionMark := strings.Contains(sentence, "?")
 	words := parseSentence(sentence, hasQuestionMark)
 	firstIndex := slices.IndexFunc(words, func(word word) bool { return !leadIns[word.text] })
@@ -73,15 +72,15 @@ func countSentenceQuestions(sentence string) Questions {
 	}
 	content := joinWords(words[firstIndex:])
 	isAbandoned := strings.HasSuffix(sentence, ",") && len(words)-firstIndex <= minClauseWordCount
-	if isAbandoned || phaticRule.MatchString(content) {
+	if isAbandoned || phaticRule.MatchString(content) || surpriseRule.MatchString(joinWords(words)) {
 		return Questions{}
 	}
 	questions := countByWordOrder(words)
-	// In a sentence that is punctuated as a statement, question order is mostly
-	// rhetorical, unless the sentence addresses the listener.
-	isRhetorical := !hasQuestionMark && strings.ContainsAny(sentence, ".,") && !addressRule.MatchString(content)
+	isPunctuatedAsStatement := !hasQuestionMark && strings.ContainsAny(sentence, ".,")
 	switch {
-	case questions.Total() > 0 && !isRhetorical:
+	case isPunctuatedAsStatement && questions.Open > 0 && isRhetorical(content):
+		return Questions{}
+	case questions.Total() > 0:
 		return questions
 	case hasQuestionMark && fragmentRule.MatchString(content) && !embeddedClauseRule.MatchString(content):
 		return Questions{Open: 1}
@@ -90,6 +89,20 @@ func countSentenceQuestions(sentence string) Questions {
 	default:
 		return Questions{}
 	}
+}
+
+// removeQuotation cuts sentence before a question that is not the speaker's own.
+func removeQuotation(sentence string) string {
+	match := quotationRule.FindStringIndex(sentence)
+	if match == nil || recapRule.MatchString(sentence[:match[0]]) {
+		return sentence
+	}
+	return sentence[:match[0]]
+}
+
+// isRhetorical reports whether a wh-question without a question mark expects no answer.
+func isRhetorical(content string) bool {
+	return rhetoricalRule.MatchString(content) || !addressRule.MatchString(content)
 }
 
 // parseSentence drops hesitations and restarts, and marks each word that only

@@ -65,3 +65,28 @@ func TestCountQuestionsIgnoresStatement(t *testing.T) {
 func TestCountQuestionsSeparatesQuestionsWithoutPunctuation(t *testing.T) {
 	assertQuestions(t, scoring.Questions{Open: 1, Closed: 1}, "how do you plan routes today do you use a tool")
 }
+
+func TestCountQuestionsFindsQuestionAfterRecap(t *testing.T) {
+	assertQuestions(t, scoring.Questions{Closed: 1},
+		"As I said, do you have time on Monday?",
+		"I thought we could meet on Thursday, does that work?",
+		"We said Thursday, right?",
+		"You asked what it costs, is there a budget?",
+	)
+	assertQuestions(t, scoring.Questions{Open: 1}, "That said, what would you change?")
+}
+
+func TestCountQuestionsIgnoresReaction(t *testing.T) {
+	assertQuestions(t, scoring.Questions{}, "Oh, you do?", "Oh, did they?", "I'm sorry?", "What?", "Tell me about it.")
+}
+
+func TestCountQuestionsIgnoresRhetoricalQuestionWithoutQuestionMark(t *testing.T) {
+	assertQuestions(t, scoring.Questions{}, "How can you plan like that.", "So why not start small.")
+}
+
+func FuzzCountQuestions(f *testing.F) {
+	f.Add("So, uh, how do you, how do you plan? She said, why? Isn't it, huh")
+	f.Fuzz(func(t *testing.T, text string) {
+		assert.LessOrEqual(t, scoring.CountQuestions(text).Total(), len(text))
+	})
+}

@@ -31,6 +31,9 @@ type Settings struct {
 	SweepInterval time.Duration
 	// PollInterval is how often an idle queue is checked.
 	PollInterval time.Duration
+	// ShutdownTimeout is how long a shutdown lets running tasks go on before it
+	// cancels them.
+	ShutdownTimeout time.Duration
 }
 
 // DefaultSettings returns the production values.
@@ -42,8 +45,9 @@ func DefaultSettings() Settings {
 			jobs.QueueBackgroundModel: 4,
 			jobs.QueueDefault:         8,
 		},
-		SweepInterval: 10 * time.Second,
-		PollInterval:  50 * time.Millisecond,
+		SweepInterval:   10 * time.Second,
+		PollInterval:    50 * time.Millisecond,
+		ShutdownTimeout: 30 * time.Second,
 	}
 }
 
@@ -62,6 +66,8 @@ type Worker struct {
 
 	tasks  *asynq.ServeMux
 	sweeps map[string]func(context.Context) error
+	// runningTasks is read-locked by each running task.
+	runningTasks sync.RWMutex
 }
 
 // Run works until ctx ends, and then waits for the running tasks.
@@ -74,6 +80,7 @@ func (w *Worker) Run(ctx context.Context) error {
 	w.registerTeamTasks()
 
 	var group sync.WaitGroup
+	defer w.waitForTasks()
 	defer group.Wait()
 	for _, queue := range jobs.Queues {
 		server := w.newQueueServer(queue)
@@ -91,12 +98,20 @@ func (w *Worker) Run(ctx context.Context) error {
 	return nil
 }
 
+// waitForTasks lets the tasks that asynq canceled schedule their retries, for
+// which asynq does not wait.
+func (w *Worker) waitForTasks() {
+	w.runningTasks.Lock()
+	defer w.runningTasks.Unlock()
+}
+
 func (w *Worker) newQueueServer(queue jobs.Queue) *asynq.Server {
 	return asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
 		Concurrency:              w.Settings.Concurrency[queue],
 		Queues:                   map[string]int{w.Jobs.GetQueueName(queue): 1},
 		TaskCheckInterval:        w.Settings.PollInterval,
 		DelayedTaskCheckInterval: 4 * w.Settings.PollInterval,
+		ShutdownTimeout:          w.Settings.ShutdownTimeout,
 		Logger:                   queueLogger{},
 		LogLevel:                 asynq.WarnLevel,
 		RetryDelayFunc: func(retryCount int, _ error, _ *asynq.Task) time.Duration {
@@ -109,6 +124,8 @@ func (w *Worker) newQueueServer(queue jobs.Queue) *asynq.Server {
 // registerTask sets the handler of a task type.
 func (w *Worker) registerTask(taskType jobs.Type, handle func(context.Context, jobs.Payload) error) {
 	w.tasks.HandleFunc(taskType.Name, func(ctx context.Context, task *asynq.Task) error {
+		w.runningTasks.RLock()
+		defer w.runningTasks.RUnlock()
 		var payload jobs.Payload
 		if err := json.Unmarshal(task.Payload(), &payload); err != nil {
 			return fmt.Errorf("decode payload: %w: %w", err, asynq.RevokeTask)

@@ -129,3 +129,16 @@ func TestSIGTERMRefusesNewCallsAndLetsLiveOnesFinish(t *testing.T) {
 	server.RunInstance()
 	assertAnalysedInFull(t, rep, callID)
 }
+
+func TestSIGTERMSchedulesTheRetryOfACanceledTask(t *testing.T) {
+	t.Parallel()
+	server, process := startServerProcess(t, processConfig{AnalystFailure: fake.FailureTimeout})
+	rep := server.SignUp()
+	rep.HangUp(startLiveCall(rep))
+	waitForRunningTask(t, server, "analyse_call")
+
+	require.NoError(t, process.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, process.Wait())
+
+	assert.Equal(t, 1, server.CountRows("call_tasks WHERE type = 'analyse_call' AND attempt_id IS NULL"))
+}

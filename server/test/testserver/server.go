@@ -104,6 +104,7 @@ func NewSettings(namespace string) app.Settings {
 	settings.RetryDelays = []time.Duration{time.Millisecond, time.Millisecond, time.Millisecond}
 	settings.Worker.PollInterval = 20 * time.Millisecond
 	settings.Worker.SweepInterval = 200 * time.Millisecond
+	settings.Worker.ShutdownTimeout = time.Second
 	settings.Auth = NewAuthSettings()
 	settings.Calls.RequiresVerifiedEmail = false
 	settings.Calls.AllowsAnyNumber = true
