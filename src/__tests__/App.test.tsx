@@ -1,5 +1,8 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, render, screen } from "@testing-library/react-native"
 
+import { App } from "App"
+import { createFakeServer } from "test/support/fakeServer"
+import { createFakeServices } from "test/support/fakeServices"
 import { buildUser } from "test/support/fixtures"
 import {
   advanceTime,
@@ -31,4 +34,19 @@ test("App opens the call of a tapped notification", async () => {
 
   const expected = { name: "CallDetail", params: { callId: "call-1" } }
   expect(getCurrentRoute()).toEqual(expected)
+})
+
+test("App offers Retry after a keystore failure, and then starts", async () => {
+  const { transport } = createFakeServer()
+  const { services } = createFakeServices(transport, new Map())
+  jest
+    .spyOn(services.keystore, "readSecret")
+    .mockRejectedValueOnce(new Error("the keystore is locked"))
+  render(<App services={services} />)
+  await advanceTime()
+
+  fireEvent.press(screen.getByRole("button", { name: "Retry" }))
+  await advanceTime()
+
+  expect(getCurrentRoute().name).toBe("SignIn")
 })

@@ -1,11 +1,17 @@
 import { useEffect, useState } from "react"
+import { selectClockOffsetMs } from "store/connection"
+import { useAppSelector } from "store/hooks"
 
-/** Returns the time in milliseconds, and renders again every second. */
+/**
+ * Returns the time in milliseconds, and renders again every second. It is the
+ * server's time, because the phone's clock can be set wrong.
+ */
 export function useCurrentTime(): number {
-  const [timeMs, setTimeMs] = useState(Date.now)
+  const clockOffsetMs = useAppSelector(selectClockOffsetMs)
+  const [phoneTimeMs, setPhoneTimeMs] = useState(Date.now)
   useEffect(() => {
-    const timer = setInterval(() => setTimeMs(Date.now()), 1000)
+    const timer = setInterval(() => setPhoneTimeMs(Date.now()), 1000)
     return () => clearInterval(timer)
   }, [])
-  return timeMs
+  return phoneTimeMs + clockOffsetMs
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react"
 import { api, useGetUserQuery } from "services/api"
+import { refetchOptions } from "services/api/requestOptions"
 import { useServices } from "services/device/ServicesContext"
 import { openEventStream } from "services/events/eventStream"
 import { selectAccessToken } from "store/auth"
@@ -17,10 +18,7 @@ import { useAppSelector, useAppStore } from "store/hooks"
  */
 async function fetchAccessToken(store: AppStore) {
   const { isSuccess } = await store.dispatch(
-    api.endpoints.getUser.initiate(undefined, {
-      forceRefetch: true,
-      subscribe: false,
-    })
+    api.endpoints.getUser.initiate(undefined, refetchOptions)
   )
   return isSuccess ? selectAccessToken(store.getState()) : undefined
 }

@@ -33,12 +33,14 @@ export const activeCallSlice = createSlice({
   initialState,
   reducers: {
     callRequested: () => ({ isStarting: true, session: null }),
-    callStarted: (_, { payload: call }: PayloadAction<Call>) => ({
+    callStarted: (
+      _,
+      { payload }: PayloadAction<Pick<CallSession, "call" | "isMuted">>
+    ) => ({
       isStarting: false,
       session: {
-        call,
+        ...payload,
         mediaState: "connecting" as const,
-        isMuted: false,
         isSpeakerOn: false,
         isInterrupted: false,
       },
@@ -66,6 +68,7 @@ export const activeCallSlice = createSlice({
     }),
   selectors: {
     selectCallSession: (state) => state.session,
+    selectTalkTime: (state) => state.session?.talkTime,
     selectActiveCallId: (state) => state.session?.call.id,
     selectIsCallStarting: (state) => state.isStarting,
   },
@@ -79,5 +82,9 @@ export const {
   callClosed,
 } = activeCallSlice.actions
 
-export const { selectCallSession, selectActiveCallId, selectIsCallStarting } =
-  activeCallSlice.selectors
+export const {
+  selectCallSession,
+  selectTalkTime,
+  selectActiveCallId,
+  selectIsCallStarting,
+} = activeCallSlice.selectors

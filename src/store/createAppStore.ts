@@ -15,9 +15,14 @@ import type { Services } from "services/device/services"
 import { createResponseCache } from "services/offline/responseCache"
 import { activeCallSlice } from "./activeCall"
 import { authSlice } from "./auth"
-import { connectionSlice, networkChanged } from "./connection"
+import {
+  clockOffsetMeasured,
+  connectionSlice,
+  networkChanged,
+} from "./connection"
 import { appLaunched, deviceSlice, microphoneChecked } from "./device"
 import { listenToAccount } from "./listeners/account"
+import { listenToCallPages } from "./listeners/callPages"
 import { listenToDeletions } from "./listeners/deletions"
 import { listenToEvents } from "./listeners/events"
 import { listenToSyncQueue } from "./listeners/syncQueue"
@@ -46,6 +51,7 @@ function createListeners(dependencies: Dependencies) {
   const listeners = createListenerMiddleware({ extra: dependencies })
   const startListening = listeners.startListening as StartListening
   listenToAccount(startListening)
+  listenToCallPages(startListening)
   listenToDeletions(startListening)
   listenToEvents(startListening)
   listenToSyncQueue(startListening)
@@ -57,7 +63,9 @@ export async function createAppStore(services: Services) {
   const encryptionKey = await loadEncryptionKey(services)
   const openStorage = (id: string) =>
     services.storage.openStorage(id, encryptionKey)
-  const httpClient = createHttpClient(services)
+  const httpClient = createHttpClient(services, (range) => {
+    store.dispatch(clockOffsetMeasured(range))
+  })
   const dependencies: Dependencies = {
     services,
     httpClient,
@@ -84,11 +92,13 @@ export async function createAppStore(services: Services) {
       microphoneChecked(await services.microphone.checkPermission())
     )
 
+  await checkMicrophone()
+
+  // Nothing below rejects, so a failed launch leaves no subscription behind.
   services.network.subscribeToState((state) =>
     store.dispatch(networkChanged(state))
   )
   services.appLifecycle.subscribeToResume(checkMicrophone)
   store.dispatch(appLaunched({ newId: services.ids.createId() }))
-  await checkMicrophone()
   return store
 }

@@ -1,13 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { MicrophoneStatus } from "services/device/microphone"
-import { callClosed, callStarted } from "./activeCall"
+import { callClosed, callControlsChanged, callStarted } from "./activeCall"
 
 type DeviceState = {
   /** Random, and generated on the first launch. */
   installationId: string
   microphoneStatus: MicrophoneStatus
   /** Outlives the process, so that the next launch can return to the call. */
-  unfinishedCallId?: string
+  unfinishedCall?: { id: string; isMuted: boolean }
 }
 
 const initialState: DeviceState = {
@@ -32,14 +32,19 @@ export const deviceSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(callStarted, (state, { payload: call }) => {
-        state.unfinishedCallId = call.id
+      .addCase(callStarted, (state, { payload: { call, isMuted } }) => {
+        state.unfinishedCall = { id: call.id, isMuted }
+      })
+      .addCase(callControlsChanged, ({ unfinishedCall }, { payload }) => {
+        if (unfinishedCall && payload.isMuted !== undefined) {
+          unfinishedCall.isMuted = payload.isMuted
+        }
       })
       .addCase(callClosed, (state) => {
-        state.unfinishedCallId = undefined
+        state.unfinishedCall = undefined
       }),
   selectors: {
-    selectUnfinishedCallId: (state) => state.unfinishedCallId,
+    selectUnfinishedCall: (state) => state.unfinishedCall,
     selectInstallationId: (state) => state.installationId,
     selectMicrophoneStatus: (state) => state.microphoneStatus,
   },
@@ -50,5 +55,5 @@ export const { appLaunched, microphoneChecked } = deviceSlice.actions
 export const {
   selectInstallationId,
   selectMicrophoneStatus,
-  selectUnfinishedCallId,
+  selectUnfinishedCall,
 } = deviceSlice.selectors

@@ -10,6 +10,7 @@ export type FakeRequest = {
   params: Record<string, unknown>
   body: unknown
   accessToken?: string
+  timeoutMs?: number
 }
 
 /** A JSON body, undefined for no content, `refuse(…)` or `dropResponse()`. */
@@ -22,7 +23,9 @@ export type Handlers = Record<string, Handler>
 export type FakeServer = ReturnType<typeof createFakeServer>
 
 class Failure {
-  constructor(readonly response?: { status: number; data: ErrorBody }) {}
+  constructor(
+    readonly response?: { status: number; data: ErrorBody | string }
+  ) {}
 }
 
 export function refuse(
@@ -32,6 +35,10 @@ export function refuse(
 ) {
   return new Failure({ status, data: { code, message: code, ...details } })
 }
+
+/** The response of a proxy that cannot reach the server. */
+export const failAtProxy = () =>
+  new Failure({ status: 502, data: "Bad Gateway" })
 
 /** The request fails as it does when the network loses the response. */
 export const dropResponse = () => new Failure()
@@ -49,6 +56,7 @@ export function createFakeServer() {
   const routes: [string, Handler][] = []
   const requests: FakeRequest[] = []
   const sockets = new Set<SocketOptions>()
+  let clockOffsetMs = 0
 
   function getReply(request: FakeRequest) {
     const match = routes.find(([route]) => matchesRoute(route, request))
@@ -63,6 +71,7 @@ export function createFakeServer() {
       params: JSON.parse(JSON.stringify(config.params ?? {})),
       body:
         typeof config.data === "string" ? JSON.parse(config.data) : config.data,
+      timeoutMs: config.timeout,
       accessToken: config.headers
         .get("Authorization")
         ?.toString()
@@ -70,7 +79,8 @@ export function createFakeServer() {
     }
     requests.push(request)
     const reply = await getReply(request)
-    const envelope = { config, headers: {}, statusText: "" }
+    const date = new Date(Date.now() + clockOffsetMs).toUTCString()
+    const envelope = { config, headers: { date }, statusText: "" }
     if (reply instanceof Failure) {
       const response = reply.response && { ...envelope, ...reply.response }
       throw new AxiosError("Request failed", undefined, config, null, response)
@@ -92,6 +102,10 @@ export function createFakeServer() {
     /** Adds handlers, which take precedence over the earlier ones. */
     setHandlers(handlers: Handlers) {
       routes.unshift(...Object.entries(handlers))
+    },
+    /** Sets the server's clock ahead of the phone's. */
+    setClockOffset(offsetMs: number) {
+      clockOffsetMs = offsetMs
     },
     getRequests: (route: string) =>
       requests.filter((request) => matchesRoute(route, request)),

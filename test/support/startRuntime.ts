@@ -50,6 +50,3 @@ export async function startRuntime({
 /** Runs the fake timers and the promises that they release. For tests without views. */
 export const runTimers = (durationMs = 100) =>
   jest.advanceTimersByTimeAsync(durationMs)
-
-/** Sends a query to the server, whether or not its result is in memory. */
-export const refetchOptions = { forceRefetch: true, subscribe: false }

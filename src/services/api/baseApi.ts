@@ -7,6 +7,7 @@ export const tagTypes = [
   "Brief",
   "Call",
   "CallList",
+  "CallPages",
   "CoachThread",
   "CoachThreadList",
   "Contact",
@@ -15,6 +16,7 @@ export const tagTypes = [
   "Insights",
   "SharedInsight",
   "Team",
+  "Transcript",
   "User",
 ] as const
 
@@ -22,4 +24,10 @@ export type TagType = (typeof tagTypes)[number]
 export type Tag = TagType | { type: TagType; id: string | undefined }
 
 /** The API without endpoints. The generated file injects them. */
-export const baseApi = createApi({ baseQuery, tagTypes, endpoints: () => ({}) })
+export const baseApi = createApi({
+  baseQuery,
+  tagTypes,
+  // By default one slow request, such as a Coach question, delays every update.
+  invalidationBehavior: "immediately",
+  endpoints: () => ({}),
+})

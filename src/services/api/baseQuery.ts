@@ -17,10 +17,13 @@ const publicEndpoints = [
   "resetPassword",
 ]
 
-// The server waits 30 s for the model, and its refusal must arrive first.
 const endpointTimeoutsMs: Record<string, number> = {
+  // The server waits 30 s for the model, and its refusal must arrive first.
   askCoach: 40_000,
   gradeResponse: 40_000,
+  // A request on a dead network must leave time for another before the server
+  // hangs up, 20 s after losing the media.
+  restartMedia: 5_000,
   uploadContactFile: 120_000,
 }
 

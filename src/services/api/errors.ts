@@ -11,9 +11,12 @@ export type ApiError = Omit<ErrorBody, "code" | "message"> & {
 }
 
 /** Narrows a value from a catch clause, a hook or a response body. */
-export function toApiError(error: unknown): ApiError {
+export function toApiError(
+  error: unknown,
+  defaultCode: ApiError["code"] = "internal"
+): ApiError {
   const hasCode = typeof error === "object" && error !== null && "code" in error
-  return hasCode ? (error as ApiError) : { code: "internal" }
+  return hasCode ? (error as ApiError) : { code: defaultCode }
 }
 
 export function isNetworkError({ code }: ApiError): boolean {

@@ -1,5 +1,5 @@
 import type { InfiniteData } from "@reduxjs/toolkit/query"
-import { baseApi, type TagType } from "./baseApi"
+import type { Tag, TagType } from "./baseApi"
 import type {
   BlockedNumber,
   Call,
@@ -9,19 +9,19 @@ import type {
   ListContactsApiArg,
   SharedInsight,
 } from "./endpoints.generated"
+import { taggedApi } from "./tags"
 
 export type Page<Item> = { items: Item[]; nextCursor?: string }
 type Filters<Argument> = Omit<Argument, "cursor">
 
 const firstPageCursor = ""
 
-export const {
-  useCallPagesInfiniteQuery,
-  useContactPagesInfiniteQuery,
-  useBlockedNumberPagesInfiniteQuery,
-  useCoachThreadPagesInfiniteQuery,
-  useSharedInsightPagesInfiniteQuery,
-} = baseApi.injectEndpoints({
+/** Returns the tag of the one list that `filters` select. */
+export function getPagesTag(type: TagType, filters: unknown): Tag {
+  return { type, id: JSON.stringify(filters) }
+}
+
+export const api = taggedApi.injectEndpoints({
   endpoints(build) {
     function buildPages<Item, Argument extends object | void = void>(
       url: string,
@@ -36,14 +36,14 @@ export const {
           url,
           params: { ...queryArg, cursor: pageParam || undefined },
         }),
-        providesTags: [tag],
+        providesTags: (_data, _error, filters) => [getPagesTag(tag, filters)],
       })
     }
 
     return {
       callPages: buildPages<Call, Filters<ListCallsApiArg>>(
         "/calls",
-        "CallList"
+        "CallPages"
       ),
       contactPages: buildPages<Contact, Filters<ListContactsApiArg>>(
         "/contacts",
@@ -64,6 +64,14 @@ export const {
     }
   },
 })
+
+export const {
+  useCallPagesInfiniteQuery,
+  useContactPagesInfiniteQuery,
+  useBlockedNumberPagesInfiniteQuery,
+  useCoachThreadPagesInfiniteQuery,
+  useSharedInsightPagesInfiniteQuery,
+} = api
 
 export function flattenPages<Item>(
   data: InfiniteData<Page<Item>, string> | undefined

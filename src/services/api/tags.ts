@@ -1,7 +1,10 @@
 import type { Tag } from "./baseApi"
 import { generatedApi } from "./endpoints.generated"
 
-/** The data that is computed from a user's calls. */
+/**
+ * The data that is computed from a user's calls. The paged lists are absent,
+ * because store/listeners/callPages.ts refetches only their changed page.
+ */
 export const callSummaryTags: Tag[] = [
   "CallList",
   "Brief",
@@ -13,6 +16,7 @@ export const callSummaryTags: Tag[] = [
 
 export const callDeletionTags: Tag[] = [
   ...callSummaryTags,
+  "CallPages",
   "CoachThread",
   "CoachThreadList",
   "SharedInsight",
@@ -26,11 +30,16 @@ export const contactTags: Tag[] = [
   "CoachThread",
   "Call",
   "CallList",
+  "CallPages",
 ]
 
 export const teamTags: Tag[] = ["Team", "SharedInsight", "User"]
 
 export const getCallTag = (id?: string): Tag => ({ type: "Call", id })
+export const getTranscriptTag = (id?: string): Tag => ({
+  type: "Transcript",
+  id,
+})
 
 type CallArgument = { callId: string }
 type ContactArgument = { contactId: string }
@@ -53,9 +62,6 @@ export function invalidateOnSuccess<Argument>(
   }
 }
 
-const providesCall = provideTags(({ callId }: CallArgument) => [
-  getCallTag(callId),
-])
 const changesCall = invalidateOnSuccess(({ callId }: CallArgument) => [
   getCallTag(callId),
   ...callSummaryTags,
@@ -87,6 +93,7 @@ export const taggedApi = generatedApi.enhanceEndpoints({
       "ContactList",
       "Call",
       "CallList",
+      "CallPages",
     ]),
     listBlockedNumbers: { providesTags: ["BlockedNumber"] },
     blockNumber: changesContacts,
@@ -99,8 +106,10 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     listCalls: { providesTags: ["CallList"] },
     searchCalls: { providesTags: ["CallList"] },
     listRecentObjections: { providesTags: ["CallList"] },
-    getCall: providesCall,
-    getTranscript: providesCall,
+    getCall: provideTags(({ callId }: CallArgument) => [getCallTag(callId)]),
+    getTranscript: provideTags(({ callId }: CallArgument) => [
+      getTranscriptTag(callId),
+    ]),
     startCall: invalidateOnSuccess(() => callSummaryTags),
     hangUpCall: changesCall,
     setCallOutcome: changesCall,

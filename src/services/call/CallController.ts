@@ -14,7 +14,7 @@ import {
 } from "store/activeCall"
 import { sessionExpired, signedOut } from "store/auth"
 import type { AppStore } from "store/createAppStore"
-import { selectUnfinishedCallId } from "store/device"
+import { selectUnfinishedCall } from "store/device"
 import { createCallRequests } from "./callRequests"
 import { openMediaLink, type MediaLink } from "./mediaLink"
 import { watchCall } from "./watchCall"
@@ -59,7 +59,7 @@ export class CallController {
       return undefined
     }
     const id = this.services.ids.createId()
-    return this.connect(id, async (mediaLink) =>
+    return this.connect({ id, isMuted: false }, async (mediaLink) =>
       this.requests.startCall({
         id,
         phoneE164,
@@ -75,19 +75,19 @@ export class CallController {
    * call that another phone placed is left alone.
    */
   async resumeCall() {
-    const callId = selectUnfinishedCallId(this.store.getState())
-    if (!callId || this.isBusy) {
+    const unfinishedCall = selectUnfinishedCall(this.store.getState())
+    if (!unfinishedCall || this.isBusy) {
       return
     }
     const call = await this.requests.fetchActiveCall()
     if (this.isBusy) {
       return
     }
-    if (call?.id !== callId) {
+    if (call?.id !== unfinishedCall.id) {
       this.releaseCall()
       return
     }
-    await this.connect(call.id, async (mediaLink) => {
+    await this.connect(unfinishedCall, async (mediaLink) => {
       const offerSdp = await mediaLink.createOffer()
       return {
         call,
@@ -132,14 +132,14 @@ export class CallController {
       this.store.dispatch(callUpdated(call))
     } else {
       this.store.dispatch(
-        api.util.invalidateTags([getCallTag(callId), "CallList"])
+        api.util.invalidateTags([getCallTag(callId), "CallPages"])
       )
       this.releaseCall()
     }
   }
 
   private async connect(
-    callId: string,
+    { id: callId, isMuted }: { id: string; isMuted: boolean },
     negotiate: (link: MediaLink) => Promise<{ call: Call; answerSdp?: string }>
   ): Promise<Call> {
     const { dispatch } = this.store
@@ -157,7 +157,7 @@ export class CallController {
         this.releaseCall()
         return call
       }
-      dispatch(callStarted(call))
+      dispatch(callStarted({ call, isMuted }))
       this.stopWatching = watchCall({
         store: this.store,
         services: this.services,

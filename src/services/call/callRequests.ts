@@ -4,10 +4,10 @@ import {
   isNetworkError,
   toApiError,
 } from "services/api/errors"
+import { refetchOptions, untrackedOptions } from "services/api/requestOptions"
 import type { AppDispatch } from "store/createAppStore"
 
 const { endpoints } = api
-const refetchOptions = { forceRefetch: true, subscribe: false }
 const hangUpAttemptCount = 10
 const hangUpRetryDelayMs = 2_000
 
@@ -20,7 +20,9 @@ export function createCallRequests(dispatch: AppDispatch) {
     /** Repeats a request that got no response: the ID makes it idempotent. */
     async startCall(startCallInput: StartCallInput) {
       const send = () =>
-        dispatch(endpoints.startCall.initiate({ startCallInput })).unwrap()
+        dispatch(
+          endpoints.startCall.initiate({ startCallInput }, untrackedOptions)
+        ).unwrap()
       try {
         return await send()
       } catch (error) {
@@ -42,14 +44,20 @@ export function createCallRequests(dispatch: AppDispatch) {
 
     async restartMedia(callId: string, offerSdp: string) {
       const { answerSdp } = await dispatch(
-        endpoints.restartMedia.initiate({ callId, mediaOffer: { offerSdp } })
+        endpoints.restartMedia.initiate(
+          { callId, mediaOffer: { offerSdp } },
+          untrackedOptions
+        )
       ).unwrap()
       return answerSdp
     },
 
     sendDigits: (callId: string, digits: string) =>
       dispatch(
-        endpoints.sendDigits.initiate({ callId, digitsInput: { digits } })
+        endpoints.sendDigits.initiate(
+          { callId, digitsInput: { digits } },
+          untrackedOptions
+        )
       ).unwrap(),
 
     /**
@@ -59,7 +67,7 @@ export function createCallRequests(dispatch: AppDispatch) {
     async hangUpCall(callId: string) {
       for (let attempt = 1; attempt <= hangUpAttemptCount; attempt++) {
         const { error } = await dispatch(
-          endpoints.hangUpCall.initiate({ callId })
+          endpoints.hangUpCall.initiate({ callId }, untrackedOptions)
         )
         if (!error || !isTransientError(toApiError(error))) {
           return

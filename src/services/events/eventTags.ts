@@ -5,6 +5,7 @@ import {
   callSummaryTags,
   contactTags,
   getCallTag,
+  getTranscriptTag,
   teamTags,
 } from "services/api/tags"
 
@@ -17,7 +18,8 @@ export function getStaleTags({ type, callId, contactId }: Event): Tag[] {
     case "call_updated":
       return [getCallTag(callId), "CallList", "Brief", "Insights"]
     case "call_ready":
-      return [getCallTag(callId), ...callSummaryTags]
+      // The analysis tags the objections in the transcript.
+      return [getCallTag(callId), getTranscriptTag(callId), ...callSummaryTags]
     case "call_deleted":
       return [getCallTag(callId), ...callDeletionTags]
     case "contacts_updated":

@@ -1,5 +1,6 @@
 import { api } from "services/api"
 import { isTransientError, toApiError } from "services/api/errors"
+import { refetchOptions, untrackedOptions } from "services/api/requestOptions"
 import type { AppDispatch } from "store/createAppStore"
 import {
   changeRejected,
@@ -17,7 +18,7 @@ const { createContact, updateFollowUp, getCall } = api.endpoints
 
 async function sendContact(dispatch: AppDispatch, change: ContactChange) {
   await dispatch(
-    createContact.initiate({ newContact: change.contact })
+    createContact.initiate({ newContact: change.contact }, untrackedOptions)
   ).unwrap()
   dispatch(changeRemoved(change.id))
 }
@@ -27,7 +28,7 @@ async function fetchServerText(dispatch: AppDispatch, callId: string) {
   // A request in flight can predate the edit, and would be joined.
   await dispatch(api.util.getRunningQueryThunk("getCall", { callId }))
   const { analysis } = await dispatch(
-    getCall.initiate({ callId }, { forceRefetch: true, subscribe: false })
+    getCall.initiate({ callId }, refetchOptions)
   ).unwrap()
   return analysis ? getFollowUpText(analysis) : ""
 }
@@ -36,7 +37,10 @@ async function sendFollowUp(dispatch: AppDispatch, change: FollowUpChange) {
   const { id, text, baseText, unconfirmedTexts } = change
   dispatch(followUpAttempted({ id, text }))
   const { error } = await dispatch(
-    updateFollowUp.initiate({ callId: id, followUpInput: { text, baseText } })
+    updateFollowUp.initiate(
+      { callId: id, followUpInput: { text, baseText } },
+      untrackedOptions
+    )
   )
   if (error && toApiError(error).code !== "follow_up_conflict") {
     throw error
@@ -44,8 +48,9 @@ async function sendFollowUp(dispatch: AppDispatch, change: FollowUpChange) {
 
   const serverText = await fetchServerText(dispatch, id)
   const isOwnText = [text, ...unconfirmedTexts].includes(serverText)
-  if (error && serverText === baseText) {
-    // The cache answered the refetch, so the other text is still unknown.
+  if (serverText === baseText && serverText !== text) {
+    // The cache answered the refetch. Without the queued edit, the call would
+    // show its earlier text.
     throw { code: "offline" }
   }
   if (!error || isOwnText) {

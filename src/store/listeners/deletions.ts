@@ -17,7 +17,8 @@ function forgetCall(dispatch: AppDispatch, cache: ResponseCache, id: string) {
 
 /** Removes deleted resources from the offline cache and the sync queue. */
 export function listenToDeletions(startListening: StartListening) {
-  const { deleteCall, deleteContact, deleteCoachThread } = api.endpoints
+  const { deleteCall, deleteContact, deleteCoachThread, getCall } =
+    api.endpoints
 
   startListening({
     matcher: deleteCall.matchFulfilled,
@@ -30,6 +31,16 @@ export function listenToDeletions(startListening: StartListening) {
     effect({ payload: { type, callId } }, { dispatch, extra }) {
       if (type === "call_deleted" && callId) {
         forgetCall(dispatch, extra.responseCache, callId)
+      }
+    },
+  })
+
+  // The call was deleted elsewhere while this phone had no connection.
+  startListening({
+    matcher: getCall.matchRejected,
+    effect({ payload, meta }, { dispatch, extra }) {
+      if (payload?.code === "not_found") {
+        forgetCall(dispatch, extra.responseCache, meta.arg.originalArgs.callId)
       }
     },
   })

@@ -2,6 +2,7 @@ import { i18n } from "locales"
 import { api } from "services/api"
 import { getStaleTags } from "services/events/eventTags"
 import { selectActiveCallId } from "../activeCall"
+import { selectUser } from "../auth"
 import { eventReceived } from "../connection"
 import type { StartListening } from "../createAppStore"
 
@@ -28,6 +29,10 @@ export function listenToEvents(startListening: StartListening) {
       // A notification would sound in the rep's ear during the next call.
       if (selectActiveCallId(getState())) {
         await condition((_, state) => !selectActiveCallId(state))
+      }
+      // Signing out also ends the call.
+      if (!selectUser(getState())) {
+        return
       }
       // The lock screen shows this text, so it names no contact.
       await extra.services.notifications.showFeedbackNotification({

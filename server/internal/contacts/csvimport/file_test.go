@@ -112,6 +112,15 @@ func TestParseFileDecodesAccentAtEndOfLongFile(t *testing.T) {
 	}
 }
 
+// Statistical detectors take English prose with few accents for ISO-8859-1.
+func TestParseFileDecodesSingleUTF8AccentAfterEnglishNotes(t *testing.T) {
+	rows := strings.Repeat("Dana,4155550132,Met at the conference and is interested in the pilot\n", 30)
+
+	file := parseText(t, "Name,Phone,Notes\n"+rows+"José,2125550188,\n")
+
+	assert.Equal(t, "José", file.Rows[30].Name)
+}
+
 func TestParseFileNumbersRowsAsSpreadsheetDoes(t *testing.T) {
 	file := parseText(t, "Title\n\nName,Phone,Notes\nDana,4155550132,\"two\nlines\"\n\nOmar,4155550133,\n")
 

@@ -178,6 +178,28 @@ describe("media recovery", () => {
     })
   })
 
+  test("a restart request times out in time for another attempt", async () => {
+    const { server, connection } = await startCall()
+
+    connection.setState("disconnected")
+    await runTimers()
+
+    expect(server.getRequests(mediaRoute)).toMatchObject([{ timeoutMs: 5000 }])
+  })
+
+  test("resumeCall keeps a muted call muted", async () => {
+    const { disk, handlers, callController } = await startCall()
+    callController.setMuted(true)
+    await runTimers()
+    const restarted = await startRuntime({ disk, handlers, user: null })
+
+    await restarted.callController.resumeCall()
+
+    expect(restarted.device.connections[0]?.setMuted.mock.calls).toEqual([
+      [true],
+    ])
+  })
+
   test("resumeCall leaves the call of another phone alone", async () => {
     const { callController, fakeCall, server } = await prepareCall()
     fakeCall.isActive = true
@@ -233,5 +255,17 @@ describe("device audio", () => {
     await runTimers()
 
     expect(showFeedbackNotification).toHaveBeenCalledTimes(1)
+  })
+
+  test("a waiting feedback notification is dropped on sign-out", async () => {
+    const { store, services } = await startCall()
+    store.dispatch(eventReceived({ type: "call_ready", callId: "earlier" }))
+
+    store.dispatch(signedOut())
+    await runTimers()
+
+    expect(
+      services.notifications.showFeedbackNotification
+    ).not.toHaveBeenCalled()
   })
 })

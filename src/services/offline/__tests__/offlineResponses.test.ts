@@ -1,10 +1,10 @@
 import { api } from "services/api"
+import { refetchOptions } from "services/api/requestOptions"
 import { sessionExpired, signedOut } from "store/auth"
 import { eventReceived, selectIsServerReachable } from "store/connection"
-import { dropResponse, refuse } from "test/support/fakeServer"
+import { dropResponse, failAtProxy, refuse } from "test/support/fakeServer"
 import { buildCall, buildCallDetail, buildContact } from "test/support/fixtures"
 import {
-  refetchOptions,
   runTimers,
   startRuntime,
   type TestRuntime,
@@ -102,6 +102,17 @@ test("the cache answers when the server does not, and marks it unreachable", asy
 
   expect(isSuccess).toBe(true)
   expect(selectIsServerReachable(store.getState())).toBe(false)
+})
+
+test("the cache answers when a proxy cannot reach the server", async () => {
+  const runtime = await startWithLoadedData()
+  runtime.server.setHandlers({ "GET /calls/:callId": failAtProxy() })
+
+  const { isSuccess } = await runtime.store.dispatch(
+    getCall.initiate({ callId }, refetchOptions)
+  )
+
+  expect(isSuccess).toBe(true)
 })
 
 test("a deleted call leaves the cached list", async () => {

@@ -1,4 +1,4 @@
-import type { FollowUpInput, NewContact } from "services/api"
+import { api, type FollowUpInput, type NewContact } from "services/api"
 import { sessionExpired, signedIn, signedOut } from "store/auth"
 import {
   contactQueued,
@@ -118,6 +118,33 @@ test("an edit after a lost response does not conflict with its own earlier text"
   await runTimers(retryDelayMs)
 
   expect(stored.text).toBe("Second")
+  expect(getChanges()).toEqual([])
+})
+
+test("a stored edit stays queued while the cached call shows the earlier text", async () => {
+  const { store, server, reconnect, getChanges } = await startSync()
+  await reconnect()
+  await store.dispatch(api.endpoints.getCall.initiate({ callId }))
+  server.setHandlers({ "GET /calls/:callId": dropResponse() })
+
+  store.dispatch(editTo("Edited"))
+  await runTimers()
+
+  expect(getChanges()).toMatchObject([{ status: "pending", text: "Edited" }])
+})
+
+test("a rejected edit leaves the queue once its call is found deleted", async () => {
+  const { store, server, reconnect, getChanges } = await startSync()
+  server.setHandlers({
+    "PUT /calls/:callId/follow-up": refuse(404, "not_found"),
+    "GET /calls/:callId": refuse(404, "not_found"),
+  })
+  store.dispatch(editTo("Edited"))
+  await reconnect()
+  expect(getChanges()).toMatchObject([{ status: "rejected" }])
+
+  await store.dispatch(api.endpoints.getCall.initiate({ callId }))
+
   expect(getChanges()).toEqual([])
 })
 
