@@ -14,6 +14,7 @@ export default defineConfig({
   globalSetup: "./test/support/playwright/globalSetup.ts",
   projects: [
     { name: "flows", testDir: "test/flows" },
+    { name: "benchmark", testDir: "test/benchmark" },
     {
       name: "screenshots",
       testDir: "test/screenshots",
@@ -23,6 +24,10 @@ export default defineConfig({
     },
   ],
   fullyParallel: true,
+  // Each worker runs a browser, beside the server, PostgreSQL and Redis.
+  workers: "50%",
+  // A flow that passes on a second attempt has found a race.
+  retries: 0,
   forbidOnly: true,
   reporter: "list",
   timeout: 120_000,

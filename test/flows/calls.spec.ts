@@ -1,12 +1,13 @@
-import { subHours } from "date-fns"
-
-import { buildCall, buildContact } from "test/support/fixtures"
 import {
   createAccount,
   expect,
   scriptNumbers,
   test,
 } from "test/support/playwright"
+import {
+  scrollToLastCall,
+  stubCallList,
+} from "test/support/playwright/callList"
 
 test("acceptance 1: a new account has no calls and a Keypad button", async ({
   app,
@@ -82,34 +83,10 @@ test("scrolling pages through 5,000 calls with fewer than 60 rows mounted", asyn
   app,
   page,
 }) => {
-  const calls = Array.from({ length: 5000 }, (_, index) =>
-    buildCall({
-      contact: buildContact({ name: `Prospect ${index}` }),
-      startedAt: subHours(Date.now(), index).toISOString(),
-    })
-  )
-  await app.interceptRequests("GET /calls", (route) => {
-    const start = Number(
-      new URL(route.request().url()).searchParams.get("cursor")
-    )
-    const end = start + 1000
-    return route.fulfill({
-      json: {
-        items: calls.slice(start, end),
-        nextCursor: end < calls.length ? String(end) : undefined,
-      },
-      headers: { "Access-Control-Allow-Origin": "*" },
-    })
-  })
+  await stubCallList(app, 5000, 1000)
   await app.launch(await createAccount())
-  await page.getByText("Prospect 1", { exact: true }).hover()
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 100_000)
-    await expect(page.getByText("Prospect 4999")).toBeInViewport({
-      timeout: 500,
-    })
-  }).toPass({ intervals: [100] })
+  await scrollToLastCall(page, 5000)
 
   expect(await page.getByText(/^Prospect/).count()).toBeLessThan(60)
 })

@@ -1,0 +1,62 @@
+import { act, fireEvent, screen } from "@testing-library/react-native"
+import { Profiler, type ReactNode } from "react"
+
+import * as textModule from "components/Text/Text"
+import { navigationRef } from "navigation/navigationRef"
+import { buildReadyDetail, buildTranscript } from "test/support/callFixtures"
+import { createFakeCall } from "test/support/fakeCall"
+import { advanceTime, renderApp, renderScreen } from "test/support/renderScreen"
+
+const { Text } = textModule
+
+/** The children of each Text that has rendered, anywhere in the app. */
+let renderedTexts: ReactNode[] = []
+
+beforeAll(() => {
+  jest.spyOn(textModule, "Text").mockImplementation((props) => (
+    <Profiler id="Text" onRender={() => renderedTexts.push(props.children)}>
+      <Text {...props} />
+    </Profiler>
+  ))
+})
+
+async function renderActiveCall() {
+  const { fakeCall, handlers } = createFakeCall()
+  const { callController, server } = await renderApp({ handlers })
+  await act(() => callController.startCall({ phoneE164: "+14155550132" }))
+  act(() => navigationRef.navigate("ActiveCall"))
+  await advanceTime(3000)
+  return { server, callId: fakeCall.call.id }
+}
+
+test("three timer ticks and a poll of the call render only the timer", async () => {
+  await renderActiveCall()
+  renderedTexts = []
+
+  await advanceTime(1000)
+  await advanceTime(1000)
+  await advanceTime(1000)
+
+  expect(renderedTexts).toEqual(["00:04", "00:05", "00:06"])
+})
+
+test("a player tick inside one segment renders only the seek bar", async () => {
+  const detail = buildReadyDetail()
+  const { device } = await renderScreen("CallDetail", {
+    params: { callId: detail.call.id, startMs: 341_000 },
+    handlers: {
+      "GET /calls/:callId": detail,
+      "GET /calls/:callId/transcript": buildTranscript(),
+      "GET /calls/:callId/audio-address": { path: "/audio" },
+    },
+  })
+  await advanceTime()
+  fireEvent.press(screen.getByRole("button", { name: "Play recording" }))
+  await advanceTime()
+  act(() => device.player.props?.onLoad())
+  renderedTexts = []
+
+  act(() => device.player.props?.onProgress(343_000))
+
+  expect(renderedTexts).toEqual(["5:43", "12:36"])
+})
