@@ -20,7 +20,10 @@ export default defineConfig({
       testDir: "test/screenshots",
       // A scenario captures and scans several states.
       timeout: 300_000,
-      use: { deviceScaleFactor: 2 },
+      use: {
+        deviceScaleFactor: 2,
+        contextOptions: { reducedMotion: "reduce" },
+      },
     },
   ],
   fullyParallel: true,

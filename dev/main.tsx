@@ -3,6 +3,8 @@ import { createRoot } from "react-dom/client"
 import { App } from "App"
 import { navigationRef } from "navigation/navigationRef"
 import { createPreviewServices } from "./createPreviewServices"
+import { setFontScale } from "./setFontScale"
+import { waitUntilIdle } from "./waitUntilIdle"
 
 // Phones get the fonts from their native projects, by PostScript name.
 const fontUrls = import.meta.glob<string>("../src/assets/fonts/*.ttf", {
@@ -18,8 +20,8 @@ async function loadFont([path, url]: [string, string]) {
 
 await Promise.all(Object.entries(fontUrls).map(loadFont))
 
-// The Playwright flows open screens through this.
-Object.assign(window, { navigationRef })
+// The Playwright flows open and capture screens through these.
+Object.assign(window, { navigationRef, setFontScale, waitUntilIdle })
 
 createRoot(document.getElementById("root")!).render(
   <App services={createPreviewServices(import.meta.env.API_URL)} />

@@ -160,7 +160,9 @@ test("Call Detail without feedback", async ({ app, page }) => {
   }
   for (const [name, detail] of Object.entries(details)) {
     await openDetail(app, detail)
-    await captureScreen(page, `call-${name}`)
+    await captureScreen(page, `call-${name}`, {
+      isLoading: name === "processing",
+    })
   }
 })
 
@@ -169,7 +171,7 @@ test("Call Detail without data", async ({ app, page }) => {
   await captureScreen(page, "call-deleted")
   await app.holdRequests("GET /calls/:callId")
   await app.openScreen("CallDetail", { callId: createId() })
-  await captureScreen(page, "call-loading")
+  await captureScreen(page, "call-loading", { isLoading: true })
   await app.failRequests("GET /calls/:callId")
   await app.openScreen("CallDetail", { callId: createId() })
   await captureScreen(page, "call-error")

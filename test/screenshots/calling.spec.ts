@@ -95,7 +95,7 @@ test("Keypad search", async ({ page, app }) => {
   await searchField.fill("")
   await app.holdRequests("GET /contacts")
   await searchField.fill("ben")
-  await captureScreen(page, "keypad-search-loading")
+  await captureScreen(page, "keypad-search-loading", { isLoading: true })
 })
 
 test("Keypad sheets", async ({ page, app }) => {

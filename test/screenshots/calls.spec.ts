@@ -48,7 +48,7 @@ test("Calls without data", async ({ app, page }) => {
 
   await app.holdRequests("GET /calls")
   await app.launch(account)
-  await captureScreen(page, "calls-loading")
+  await captureScreen(page, "calls-loading", { isLoading: true })
 
   await app.failRequests("GET /calls")
   await app.launch(account)

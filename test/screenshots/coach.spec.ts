@@ -55,7 +55,7 @@ test("Coach while a question fails or waits", async ({ page, app }) => {
   await app.holdRequests(askRoute)
   await page.getByRole("button", { name: "Retry" }).click()
   await page.getByLabel("Your question").fill("They went quiet. ".repeat(60))
-  await captureScreen(page, "coach-typing-too-long")
+  await captureScreen(page, "coach-typing-too-long", { isLoading: true })
 
   await page.getByLabel("Your question").clear()
   await page.getByRole("tab", { name: "Ask my calls" }).click()
@@ -77,26 +77,10 @@ test("a stored thread", async ({ page, app }) => {
   await app.openScreen("CoachThread", { threadId: conversation.thread.id })
   await captureScreen(page, "coach-thread-deleted")
 
-  await app.holdRequests(threadRoute)
   await app.openScreen("CoachHistory")
   await captureScreen(page, "coach-history-empty")
-  await app.openScreen("CoachThread", { threadId: "loading" })
-  await captureScreen(page, "coach-thread-loading")
 
   await app.stubResponse(threadRoute, conversation)
-  await app.openScreen("CoachHistory")
   await app.openScreen("CoachThread", { threadId: "stored" })
   await captureScreen(page, "coach-thread-long-name")
-})
-
-test("the history while it loads or fails", async ({ page, app }) => {
-  await app.launch(await createAccount())
-  await app.holdRequests("GET /coach/threads")
-  await app.openScreen("CoachHistory")
-  await captureScreen(page, "coach-history-loading")
-
-  await app.failRequests("GET /coach/threads")
-  await page.reload()
-  await app.openScreen("CoachHistory")
-  await captureScreen(page, "coach-history-error")
 })

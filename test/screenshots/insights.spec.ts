@@ -33,7 +33,7 @@ test("Insights while loading and failing", async ({ page, app }) => {
   await app.holdRequests("GET /insights")
   await app.launch(await createAccount())
   await app.openScreen("Insights")
-  await captureScreen(page, "insights-loading")
+  await captureScreen(page, "insights-loading", { isLoading: true })
 
   await app.failRequests("GET /insights")
   await page.getByRole("radio", { name: "7 days" }).click()

@@ -62,9 +62,13 @@ for (const [state, stubRequests] of Object.entries(stubsByState)) {
     await app.launch(account)
     await Promise.all(stubRequests(app))
     await app.openScreen("ContactDetail", { contactId })
-    await captureScreen(page, `profile-${state}`)
+    await captureScreen(page, `profile-${state}`, {
+      isLoading: state !== "error",
+    })
 
     await page.getByRole("button", { name: /^Before you call/ }).click()
-    await captureScreen(page, `brief-${state}`)
+    await captureScreen(page, `brief-${state}`, {
+      isLoading: state !== "error",
+    })
   })
 }

@@ -57,11 +57,11 @@ test("Team while loading and failing", async ({ page, app }) => {
   await app.holdRequests("GET /team/insights")
   await app.launch(await createLead())
   await app.openScreen("Team")
-  await captureScreen(page, "team-loading")
+  await captureScreen(page, "team-loading", { isLoading: true })
 
   await app.failRequests("GET /team/benchmarks")
   await page.getByRole("radio", { name: "7 days" }).click()
-  await captureScreen(page, "team-error")
+  await captureScreen(page, "team-error", { isLoading: true })
 })
 
 test("managing a team with a long name in it", async ({ page, app }) => {
