@@ -1,5 +1,6 @@
-import type { ListRenderItem } from "@shopify/flash-list"
-import { useCallback, useMemo, useState } from "react"
+import { useScrollToTop } from "@react-navigation/native"
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list"
+import { useCallback, useMemo, useRef, useState } from "react"
 
 import { DeleteCallSheet } from "components/DeleteCallSheet/DeleteCallSheet"
 import { PagedList, type PagedQuery } from "components/PagedList/PagedList"
@@ -19,6 +20,8 @@ type CallListProps = {
 /** Pages of calls under day headers, with swipe to delete. */
 export function CallList({ pages, query }: CallListProps) {
   const [callToDelete, setCallToDelete] = useState<Call>()
+  const listRef = useRef<FlashListRef<CallListItem>>(null)
+  useScrollToTop(listRef)
   const items = useMemo(() => groupCallsByDay(flattenPages(pages)), [pages])
 
   const renderItem = useCallback<ListRenderItem<CallListItem>>(
@@ -34,6 +37,7 @@ export function CallList({ pages, query }: CallListProps) {
   return (
     <>
       <PagedList
+        ref={listRef}
         query={query}
         data={items}
         keyExtractor={(item) => item.key}

@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { View } from "react-native"
 
-import { Icon } from "components/Icon/Icon"
+import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 import { Touchable, type TouchableProps } from "components/Touchable/Touchable"
 
@@ -9,6 +9,7 @@ import { styles } from "./styles"
 
 type ChipProps = Omit<TouchableProps, "children" | "disabled"> & {
   label: string
+  icon?: IconGlyph
   /** Makes the chip a radio button, unless it opens a menu. */
   isSelected?: boolean
   hasMenu?: boolean
@@ -17,6 +18,7 @@ type ChipProps = Omit<TouchableProps, "children" | "disabled"> & {
 
 export function Chip({
   label,
+  icon,
   isSelected,
   hasMenu = false,
   isDisabled,
@@ -35,6 +37,7 @@ export function Chip({
       {...props}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon glyph={icon} size={16} color="accent" />}
         <Text
           variant={isSelected ? "smallStrong" : "small"}
           color={color}

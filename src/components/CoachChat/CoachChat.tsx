@@ -1,16 +1,17 @@
-import { useRef, type ReactNode } from "react"
-import { ScrollView, View } from "react-native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { useEffect, useRef, useState, type ReactNode } from "react"
+import { View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 
 import { Chip } from "components/Chip/Chip"
 import { ChipRow } from "components/ChipRow/ChipRow"
 import { useIsOnline } from "hooks/useIsOnline"
-import { spacing } from "styles/theme"
 
 import { Composer } from "./components/Composer"
 import { StarterQuestions, type ChatTopic } from "./components/StarterQuestions"
 import { TurnView } from "./components/TurnView"
 import { styles } from "./styles"
+import type { Turn } from "./turns"
 import type { CoachChatState } from "./useCoachChat"
 
 type CoachChatProps = {
@@ -21,6 +22,8 @@ type CoachChatProps = {
   header?: ReactNode
   /** Follows the sample questions of an empty conversation. */
   emptyFooter?: ReactNode
+  /** Precedes the suggested questions once the conversation has begun. */
+  leadingChip?: ReactNode
 }
 
 /** A conversation with Coach: its messages, suggested questions and the composer. */
@@ -29,18 +32,23 @@ export function CoachChat({
   topic,
   header,
   emptyFooter,
+  leadingChip,
 }: CoachChatProps) {
   const isOnline = useIsOnline()
-  const scrollRef = useRef<ScrollView>(null)
-  const lastTurnOffset = useRef(0)
+  const listRef = useRef<FlashListRef<Turn>>(null)
+  const [isLaidOut, setIsLaidOut] = useState(false)
   const lastTurn = chat.turns.at(-1)
   const suggestions = lastTurn?.answer?.suggestedQuestions ?? []
 
+  const hasChips =
+    !!lastTurn && (suggestions.length > 0 || !!leadingChip) && chat.draft === ""
+
   // The start of the turn, not the end of the list, so that a long answer is read from its top.
-  function scrollToLastTurn() {
-    const y = lastTurn ? Math.max(lastTurnOffset.current - spacing.md, 0) : 0
-    scrollRef.current?.scrollTo({ y })
-  }
+  const lastIndex = chat.turns.length - 1
+  useEffect(() => {
+    if (!isLaidOut || lastIndex < 0) return
+    void listRef.current?.scrollToIndex({ index: lastIndex })
+  }, [isLaidOut, lastIndex, lastTurn?.answer?.id, lastTurn?.error])
 
   return (
     <KeyboardAvoidingView
@@ -48,42 +56,42 @@ export function CoachChat({
       behavior="padding"
       style={styles.chat}
     >
-      <ScrollView
-        ref={scrollRef}
+      <FlashList
+        ref={listRef}
+        data={chat.turns}
+        keyExtractor={(turn) => turn.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onContentSizeChange={scrollToLastTurn}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onLoad={() => setIsLaidOut(true)}
         contentContainerStyle={styles.messages}
-      >
-        {header}
-        {!lastTurn && (
-          <StarterQuestions
-            topic={topic}
-            isDisabled={!isOnline}
-            onSelect={chat.sendQuestion}
-          >
-            {emptyFooter}
-          </StarterQuestions>
-        )}
-        {chat.turns.map((turn) => (
-          <View
-            key={turn.id}
-            onLayout={({ nativeEvent }) => {
-              if (turn !== lastTurn) return
-              lastTurnOffset.current = nativeEvent.layout.y
-              scrollToLastTurn()
-            }}
-          >
+        ListHeaderComponent={
+          header ? <View style={styles.item}>{header}</View> : null
+        }
+        ListEmptyComponent={
+          <View style={[styles.item, styles.starters]}>
+            <StarterQuestions
+              topic={topic}
+              isDisabled={!isOnline}
+              onSelect={chat.sendQuestion}
+            >
+              {emptyFooter}
+            </StarterQuestions>
+          </View>
+        }
+        renderItem={({ item: turn }) => (
+          <View style={styles.item}>
             <TurnView
               turn={turn}
               onRetry={() => chat.sendQuestion(turn.text, turn.id)}
               onEdit={chat.editFailedQuestion}
             />
           </View>
-        ))}
-      </ScrollView>
-      {suggestions.length > 0 && chat.draft === "" && (
+        )}
+      />
+      {hasChips && (
         <ChipRow>
+          {leadingChip}
           {suggestions.map((question) => (
             <Chip
               key={question}

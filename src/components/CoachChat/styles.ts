@@ -4,9 +4,7 @@ import { spacing } from "styles/theme"
 
 export const styles = StyleSheet.create({
   chat: { flex: 1 },
-  messages: {
-    gap: spacing.lg,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.gutter,
-  },
+  messages: { paddingHorizontal: spacing.gutter },
+  item: { paddingVertical: 10 },
+  starters: { gap: spacing.lg },
 })

@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next"
 
-import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
-import { useToast } from "components/Toast/useToast"
+import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { useRegion } from "hooks/useRegion"
 import { useDeleteCallMutation, type Call } from "services/api"
-import { getErrorText } from "services/api/errors"
 import { formatPhoneNumber } from "utils/formatPhoneNumber"
 
 type DeleteCallSheetProps = {
@@ -22,36 +20,20 @@ export function DeleteCallSheet({
 }: DeleteCallSheetProps) {
   const { t } = useTranslation()
   const region = useRegion()
-  const { showToast } = useToast()
-  const [deleteCall, { isLoading, isSuccess, error, reset }] =
-    useDeleteCallMutation()
-
-  async function confirmDeletion() {
-    if (!call) return
-    const result = await deleteCall({ callId: call.id })
-    if (result.error) return
-    showToast(t("calls.delete.done"))
-    onClose()
-  }
-
-  function finishDeletion() {
-    if (isSuccess) onDeleted?.()
-    reset()
-  }
+  const [deleteCall] = useDeleteCallMutation()
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       isOpen={!!call}
       title={t("calls.delete.title")}
       message={t("calls.delete.message", {
         name: call && (call.contact?.name ?? formatPhoneNumber(call, region)),
       })}
       confirmLabel={t("calls.delete.action")}
-      isLoading={isLoading}
-      errorText={error && getErrorText(error)}
-      onConfirm={confirmDeletion}
+      successText={t("calls.delete.done")}
+      sendRequest={async () => call && deleteCall({ callId: call.id }).unwrap()}
       onClose={onClose}
-      onClosed={finishDeletion}
+      onCompleted={onDeleted}
     />
   )
 }

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native"
 import { Button } from "components/Button/Button"
 import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
+import { useIsShortScreen } from "hooks/useIsShortScreen"
 import { colors, tones, type Tone } from "styles/theme"
 
 import { styles } from "./styles"
@@ -31,15 +32,23 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps) {
   const { text, tint } = tones[tone]
+  const hasSmallIllustration = useIsShortScreen() || isCompact
   const tintStyle = { backgroundColor: colors[tint] }
   const content = (
     <>
       <View
-        style={[styles.illustration, isCompact && styles.compactIllustration]}
+        style={[
+          styles.illustration,
+          hasSmallIllustration && styles.compactIllustration,
+        ]}
       >
         <View style={[styles.halo, tintStyle]} />
         <View style={[styles.circle, tintStyle]}>
-          <Icon glyph={icon} size={isCompact ? 24 : 40} color={text} />
+          <Icon
+            glyph={icon}
+            size={hasSmallIllustration ? 24 : 40}
+            color={text}
+          />
         </View>
       </View>
       <Text

@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  filling: { flexGrow: 1, paddingBottom: 48 },
+  filling: { flexGrow: 1 },
   illustration: {
     alignItems: "center",
     justifyContent: "center",

@@ -4,6 +4,7 @@ import { View, type StyleProp, type ViewStyle } from "react-native"
 
 import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { colors, tones, type Tone } from "styles/theme"
 
 import { styles } from "./styles"
@@ -26,6 +27,7 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { text, tint } = tones[tone]
+  useAnnouncement(tone === "poor" && message)
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }, style]}>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "components/Text/Text"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import type { Call } from "services/api"
 import { getRecordingStatus } from "services/call/recordingStatus"
 import { fontScaleLimits } from "styles/theme"
@@ -17,6 +18,7 @@ export function RecordingIndicator({
 }: RecordingIndicatorProps) {
   const { t } = useTranslation()
   const status = getRecordingStatus(call)
+  useAnnouncement(t(`activeCall.recording.${status}`))
 
   return (
     <View style={styles.pill}>
@@ -28,7 +30,6 @@ export function RecordingIndicator({
         ]}
       />
       <Text
-        aria-live="polite"
         variant="captionStrong"
         color="textInverse"
         maxFontSizeMultiplier={fontScaleLimits.compact}

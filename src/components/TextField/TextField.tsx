@@ -6,6 +6,7 @@ import { TextInput, View, type TextInputProps } from "react-native"
 
 import { IconButton } from "components/IconButton/IconButton"
 import { Text } from "components/Text/Text"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { colors, fontScaleLimits } from "styles/theme"
 
 import { styles } from "./styles"
@@ -33,6 +34,7 @@ export function TextField({
   const { t } = useTranslation()
   const [isFocused, setIsFocused] = useState(false)
   const [isRevealed, setIsRevealed] = useState(false)
+  useAnnouncement(errorText)
 
   return (
     <View>

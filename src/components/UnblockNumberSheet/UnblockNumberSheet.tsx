@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next"
 
-import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
-import { useToast } from "components/Toast/useToast"
+import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { useRegion } from "hooks/useRegion"
 import { useUnblockNumberMutation } from "services/api"
-import { getErrorText } from "services/api/errors"
 import { formatPhoneNumber } from "utils/formatPhoneNumber"
 
 type UnblockNumberSheetProps = {
@@ -20,20 +18,10 @@ export function UnblockNumberSheet({
 }: UnblockNumberSheetProps) {
   const { t } = useTranslation()
   const region = useRegion()
-  const { showToast } = useToast()
-  const [unblockNumber, { isLoading, error, reset }] =
-    useUnblockNumberMutation()
-
-  async function confirmUnblock() {
-    if (!phoneE164) return
-    const result = await unblockNumber({ phoneE164 })
-    if (result.error) return
-    showToast(t("contacts.blocked.allowed"))
-    onClose()
-  }
+  const [unblockNumber] = useUnblockNumberMutation()
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       isOpen={!!phoneE164}
       title={t("contacts.blocked.allowTitle")}
       message={t("contacts.blocked.allowMessage", {
@@ -41,11 +29,11 @@ export function UnblockNumberSheet({
       })}
       confirmLabel={t("contacts.blocked.allow")}
       isDestructive={false}
-      isLoading={isLoading}
-      errorText={error && getErrorText(error)}
-      onConfirm={confirmUnblock}
+      successText={t("contacts.blocked.allowed")}
+      sendRequest={async () =>
+        phoneE164 && unblockNumber({ phoneE164 }).unwrap()
+      }
       onClose={onClose}
-      onClosed={reset}
     />
   )
 }

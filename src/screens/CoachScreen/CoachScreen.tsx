@@ -1,8 +1,10 @@
 import History from "lucide-react-native/icons/history"
 import SquarePen from "lucide-react-native/icons/square-pen"
+import Target from "lucide-react-native/icons/target"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { Chip } from "components/Chip/Chip"
 import { CoachChat } from "components/CoachChat/CoachChat"
 import { useCoachChat } from "components/CoachChat/useCoachChat"
 import { IconButton } from "components/IconButton/IconButton"
@@ -26,6 +28,7 @@ export function CoachScreen({ navigation }: TabScreenProps<"Coach">) {
     memory: useCoachChat({ mode: "memory" }),
   }
   const chat = chats[mode]
+  const openDrill = () => navigation.navigate("ObjectionDrill")
 
   const actions = (
     <>
@@ -62,9 +65,14 @@ export function CoachScreen({ navigation }: TabScreenProps<"Coach">) {
         key={mode}
         chat={chat}
         topic={mode}
-        emptyFooter={
+        emptyFooter={mode === "coach" && <DrillCard onPress={openDrill} />}
+        leadingChip={
           mode === "coach" && (
-            <DrillCard onPress={() => navigation.navigate("ObjectionDrill")} />
+            <Chip
+              icon={Target}
+              label={t("coach.drill.title")}
+              onPress={openDrill}
+            />
           )
         }
       />

@@ -1,19 +1,17 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
+import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { QueryView } from "components/QueryView/QueryView"
 import { Screen, ScrollContent } from "components/Screen/Screen"
 import { SkeletonRows } from "components/Skeleton/Skeleton"
 import { StackHeader } from "components/StackHeader/StackHeader"
 import { Text } from "components/Text/Text"
-import { useToast } from "components/Toast/useToast"
 import {
   useListAuthSessionsQuery,
   useRevokeAuthSessionMutation,
   type AuthSession,
 } from "services/api"
-import { getErrorText } from "services/api/errors"
 
 import { DeviceRow } from "./components/DeviceRow"
 import { styles } from "./styles"
@@ -24,19 +22,11 @@ function sortCurrentFirst(sessions: AuthSession[]) {
 
 export function DevicesScreen() {
   const { t } = useTranslation()
-  const { showToast } = useToast()
   const query = useListAuthSessionsQuery(undefined, {
     refetchOnMountOrArgChange: true,
   })
-  const [revokeSession, revocation] = useRevokeAuthSessionMutation()
+  const [revokeSession] = useRevokeAuthSessionMutation()
   const [selectedSession, setSelectedSession] = useState<AuthSession>()
-
-  async function confirmSignOut() {
-    if (!selectedSession) return
-    if ((await revokeSession({ sessionId: selectedSession.id })).error) return
-    setSelectedSession(undefined)
-    showToast(t("settings.devices.signedOut"))
-  }
 
   return (
     <Screen header={<StackHeader title={t("settings.devices.title")} />}>
@@ -56,18 +46,19 @@ export function DevicesScreen() {
           </ScrollContent>
         )}
       </QueryView>
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={!!selectedSession}
         title={t("settings.devices.confirmTitle")}
         message={t("settings.devices.confirmMessage", {
           name: selectedSession?.deviceName,
         })}
         confirmLabel={t("settings.devices.confirm")}
-        isLoading={revocation.isLoading}
-        errorText={revocation.error && getErrorText(revocation.error)}
-        onConfirm={confirmSignOut}
+        successText={t("settings.devices.signedOut")}
+        sendRequest={async () =>
+          selectedSession &&
+          revokeSession({ sessionId: selectedSession.id }).unwrap()
+        }
         onClose={() => setSelectedSession(undefined)}
-        onClosed={revocation.reset}
       />
     </Screen>
   )

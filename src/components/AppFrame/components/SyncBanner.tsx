@@ -7,6 +7,7 @@ import { View } from "react-native"
 import { Button } from "components/Button/Button"
 import { Icon } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { useIsOnline } from "hooks/useIsOnline"
 import { selectIsServerReachable } from "store/connection"
 import { useAppSelector } from "store/hooks"
@@ -49,6 +50,7 @@ export function SyncBanner({ status, topInset }: SyncBannerProps) {
   const navigation = useNavigation()
   const { message, failedChange } = status
   const { text, tint } = tones[failedChange ? "warn" : "neutral"]
+  useAnnouncement(message)
 
   function openChange({ kind, id }: QueuedChange) {
     if (kind === "contact") {
@@ -68,7 +70,6 @@ export function SyncBanner({ status, topInset }: SyncBannerProps) {
         />
         <Text
           role="status"
-          aria-live="polite"
           variant="captionStrong"
           color={text}
           maxFontSizeMultiplier={fontScaleLimits.compact}

@@ -5,6 +5,7 @@ import { TextInput, useWindowDimensions, View } from "react-native"
 
 import { IconButton } from "components/IconButton/IconButton"
 import { Text } from "components/Text/Text"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { limits } from "services/api"
 import { colors, fontScaleLimits, typography } from "styles/theme"
 
@@ -46,6 +47,7 @@ export function Composer({
   const statusText = isTooLong
     ? t("coach.composer.tooLong", { limit })
     : offlineText
+  useAnnouncement(isTooLong && statusText)
   const oneLineHeight =
     typography.body.lineHeight * Math.min(fontScale, fontScaleLimits.content) +
     2 * INPUT_PADDING
@@ -54,12 +56,7 @@ export function Composer({
     <View style={styles.composer}>
       {(hasCounter || !isOnline) && (
         <View style={styles.status}>
-          <Text
-            aria-live="polite"
-            variant="caption"
-            color={statusColor}
-            style={styles.filling}
-          >
+          <Text variant="caption" color={statusColor} style={styles.filling}>
             {statusText}
           </Text>
           {hasCounter && (

@@ -9,13 +9,13 @@ import { CallButton } from "components/CallButton/CallButton"
 import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
+import { useIsShortScreen } from "hooks/useIsShortScreen"
 import { useCallController } from "services/call/CallControllerContext"
 import { useServices } from "services/device/ServicesContext"
 import type { CallSession } from "store/activeCall"
 import { fontScaleLimits, sizes } from "styles/theme"
 
 import { styles } from "../styles"
-import { useIsShortScreen } from "../useIsShortScreen"
 
 const compactButtonSize = 58
 

@@ -4,10 +4,10 @@ import { Avatar } from "components/Avatar/Avatar"
 import { CallStatusText } from "components/CallStatusText/CallStatusText"
 import { Text } from "components/Text/Text"
 import { useCallName } from "hooks/useCallName"
+import { useIsShortScreen } from "hooks/useIsShortScreen"
 import type { CallSession } from "store/activeCall"
 
 import { styles } from "../styles"
-import { useIsShortScreen } from "../useIsShortScreen"
 
 const avatarSize = 96
 const maxShortNameLength = 20

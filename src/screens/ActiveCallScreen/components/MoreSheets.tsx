@@ -8,9 +8,8 @@ import { useTranslation } from "react-i18next"
 
 import { ActionSheet } from "components/ActionSheet/ActionSheet"
 import { BriefSheet } from "components/BriefSheet/BriefSheet"
-import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
+import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { useDiscardRecordingMutation, type Call } from "services/api"
-import { getErrorText } from "services/api/errors"
 import { useCallController } from "services/call/CallControllerContext"
 
 import { usePlayNotice } from "../usePlayNotice"
@@ -23,19 +22,16 @@ export function MoreSheets({ call, ...menu }: MoreSheetsProps) {
   const navigation = useNavigation()
   const callController = useCallController()
   const { playNotice } = usePlayNotice(call.id)
-  const [sendDiscard, discard] = useDiscardRecordingMutation()
+  const [sendDiscard] = useDiscardRecordingMutation()
   const [openSheet, setOpenSheet] = useState<"brief" | "discard">()
   const closeSheet = () => setOpenSheet(undefined)
   const contactId = call.contact?.id
   const isRecording = call.recordingState === "recording"
 
-  async function discardRecording() {
-    const { error } = await sendDiscard({ callId: call.id })
-    await callController.refreshCall()
-    if (!error) {
-      closeSheet()
-    }
-  }
+  const discardRecording = () =>
+    sendDiscard({ callId: call.id })
+      .unwrap()
+      .finally(() => callController.refreshCall())
 
   const getTexts = (
     name: "brief" | "objections" | "replayNotice" | "discard"
@@ -82,17 +78,15 @@ export function MoreSheets({ call, ...menu }: MoreSheetsProps) {
           onClose={closeSheet}
         />
       )}
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={openSheet === "discard"}
         onClose={closeSheet}
-        onClosed={discard.reset}
+
         title={t("activeCall.discard.title")}
         message={t("activeCall.discard.message")}
         confirmLabel={t("activeCall.discard.confirm")}
         cancelLabel={t("activeCall.discard.cancel")}
-        isLoading={discard.isLoading}
-        errorText={discard.error && getErrorText(discard.error)}
-        onConfirm={discardRecording}
+        sendRequest={discardRecording}
       />
     </>
   )

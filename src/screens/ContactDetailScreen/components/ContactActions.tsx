@@ -8,7 +8,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { ActionSheet } from "components/ActionSheet/ActionSheet"
-import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
+import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { IconButton } from "components/IconButton/IconButton"
 import { useToast } from "components/Toast/useToast"
 import { UnblockNumberSheet } from "components/UnblockNumberSheet/UnblockNumberSheet"
@@ -26,7 +26,7 @@ export function ContactActions({ contact }: { contact: Contact }) {
   const { showToast, showErrorToast } = useToast()
   const [openSheet, setOpenSheet] = useState<"menu" | "unblock" | "delete">()
   const [blockNumber] = useBlockNumberMutation()
-  const [deleteContact, deletion] = useDeleteContactMutation()
+  const [deleteContact] = useDeleteContactMutation()
   const { id: contactId, name, phoneE164 } = contact
   const closeSheet = () => setOpenSheet(undefined)
 
@@ -34,13 +34,6 @@ export function ContactActions({ contact }: { contact: Contact }) {
     const { error } = await blockNumber({ blockedNumber: { phoneE164 } })
     if (error) showErrorToast(getErrorText(error))
     else showToast(t("contacts.blocked.added"))
-  }
-
-  async function confirmDeletion() {
-    const { error } = await deleteContact({ contactId })
-    if (error) return
-    showToast(t("contacts.detail.deleted"))
-    closeSheet()
   }
 
   return (
@@ -83,18 +76,15 @@ export function ContactActions({ contact }: { contact: Contact }) {
         phoneE164={openSheet === "unblock" ? phoneE164 : undefined}
         onClose={closeSheet}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={openSheet === "delete"}
         title={t("contacts.detail.deleteTitle")}
         message={t("contacts.detail.deleteMessage", { name })}
         confirmLabel={t("contacts.detail.delete")}
-        isLoading={deletion.isLoading}
-        errorText={deletion.error && getErrorText(deletion.error)}
-        onConfirm={confirmDeletion}
+        successText={t("contacts.detail.deleted")}
+        sendRequest={() => deleteContact({ contactId }).unwrap()}
         onClose={closeSheet}
-        onClosed={() =>
-          deletion.isSuccess ? navigation.goBack() : deletion.reset()
-        }
+        onCompleted={() => navigation.goBack()}
       />
     </>
   )

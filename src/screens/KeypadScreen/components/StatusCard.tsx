@@ -5,6 +5,7 @@ import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Tag } from "components/Tag/Tag"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { colors, fontScaleLimits, tones, type Tone } from "styles/theme"
 
 import { styles } from "../styles"
@@ -29,6 +30,7 @@ export function StatusCard({
   action,
 }: StatusCardProps) {
   const toneColors = tone && tones[tone]
+  useAnnouncement(tone === "poor" && `${title}. ${message}`)
 
   return (
     <View

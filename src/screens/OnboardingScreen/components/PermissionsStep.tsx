@@ -29,6 +29,7 @@ export function PermissionsStep({ navigation, route }: StepProps) {
   const { field: consent } = useController({ control, name: "acceptsConsent" })
   const microphone = useMicrophonePermission()
   const [updateUser, { isLoading, error }] = useUpdateUserMutation()
+  const isMicrophoneGranted = microphone.status === "granted"
 
   return (
     <FormScreen
@@ -36,9 +37,15 @@ export function PermissionsStep({ navigation, route }: StepProps) {
       footer={
         <>
           {!!error && <Notice message={getErrorText(error)} />}
+          {/* On a small phone the checkbox is below the fold. */}
+          {isMicrophoneGranted && !consent.value && (
+            <Text variant="caption" color="textMuted" align="center">
+              {t("onboarding.permissions.consentHint")}
+            </Text>
+          )}
           <Button
             label={t("onboarding.permissions.finish")}
-            isDisabled={microphone.status !== "granted" || !consent.value}
+            isDisabled={!isMicrophoneGranted || !consent.value}
             isLoading={isLoading}
             onPress={() => updateUser({ userUpdate: getValues() })}
           />

@@ -5,7 +5,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
+import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { ListRow } from "components/ListRow/ListRow"
 import { Spinner } from "components/Spinner/Spinner"
 import { useToast } from "components/Toast/useToast"
@@ -19,11 +19,11 @@ import { useAppDispatch } from "store/hooks"
 
 export function DataRows() {
   const { t } = useTranslation()
-  const { showToast, showErrorToast } = useToast()
+  const { showErrorToast } = useToast()
   const navigation = useNavigation()
   const dispatch = useAppDispatch()
   const [shareExport, exportRequest] = useShareDataExportMutation()
-  const [deleteUserData, deletion] = useDeleteUserDataMutation()
+  const [deleteUserData] = useDeleteUserDataMutation()
   const [isConfirming, setIsConfirming] = useState(false)
 
   async function exportData() {
@@ -31,10 +31,9 @@ export function DataRows() {
     if (error) showErrorToast(getErrorText(error))
   }
 
-  async function confirmDeletion() {
-    if ((await deleteUserData()).error) return
+  async function deleteAccount() {
+    await deleteUserData().unwrap()
     dispatch(signedOut())
-    showToast(t("settings.data.deleted"))
   }
 
   return (
@@ -60,16 +59,14 @@ export function DataRows() {
         hasDivider={false}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title={t("settings.data.deleteTitle")}
         message={t("settings.data.deleteMessage")}
         confirmLabel={t("settings.data.deleteConfirm")}
-        isLoading={deletion.isLoading}
-        errorText={deletion.error && getErrorText(deletion.error)}
-        onConfirm={confirmDeletion}
+        successText={t("settings.data.deleted")}
+        sendRequest={deleteAccount}
         onClose={() => setIsConfirming(false)}
-        onClosed={deletion.reset}
       />
     </>
   )

@@ -5,26 +5,17 @@ import Users from "lucide-react-native/icons/users"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { ConfirmSheet } from "components/ConfirmSheet/ConfirmSheet"
+import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
 import { ListRow } from "components/ListRow/ListRow"
-import { useToast } from "components/Toast/useToast"
 import { useSignedInUser } from "hooks/useSignedInUser"
 import { useLeaveTeamMutation } from "services/api"
-import { getErrorText } from "services/api/errors"
 
 export function TeamRows() {
   const { t } = useTranslation()
-  const { showToast } = useToast()
   const navigation = useNavigation()
   const { teamRole } = useSignedInUser()
-  const [leaveTeam, { isLoading, error, reset }] = useLeaveTeamMutation()
+  const [leaveTeam] = useLeaveTeamMutation()
   const [isConfirming, setIsConfirming] = useState(false)
-
-  async function confirmLeaving() {
-    if ((await leaveTeam()).error) return
-    setIsConfirming(false)
-    showToast(t("settings.team.left"))
-  }
 
   return (
     <>
@@ -59,16 +50,14 @@ export function TeamRows() {
           />
         </>
       )}
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title={t("settings.team.leaveTitle")}
         message={t("settings.team.leaveMessage")}
         confirmLabel={t("settings.team.leave")}
-        isLoading={isLoading}
-        errorText={error && getErrorText(error)}
-        onConfirm={confirmLeaving}
+        successText={t("settings.team.left")}
+        sendRequest={() => leaveTeam().unwrap()}
         onClose={() => setIsConfirming(false)}
-        onClosed={reset}
       />
     </>
   )
