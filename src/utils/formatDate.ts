@@ -1,10 +1,8 @@
-import {
-  differenceInMinutes,
-  format,
-  isThisYear,
-  isToday,
-  isYesterday,
-} from "date-fns"
+import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import { format } from "date-fns/format"
+import { isThisYear } from "date-fns/isThisYear"
+import { isToday } from "date-fns/isToday"
+import { isYesterday } from "date-fns/isYesterday"
 
 import { i18n } from "locales"
 

@@ -179,3 +179,15 @@ test("Call Detail without data", async ({ app, page }) => {
   await app.openScreen("CallDetail", { callId: createId() })
   await captureScreen(page, "call-offline")
 })
+
+test("Call Detail without a transcript", async ({ app, page }) => {
+  await app.failRequests("GET /calls/:callId/transcript")
+  await openDetail(app, buildReadyDetail())
+  await openPanel(page, "Transcript")
+  await captureScreen(page, "call-transcript-error")
+
+  await app.holdRequests("GET /calls/:callId/transcript")
+  await openDetail(app, buildReadyDetail())
+  await openPanel(page, "Transcript")
+  await captureScreen(page, "call-transcript-loading", { isLoading: true })
+})

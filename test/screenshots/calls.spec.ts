@@ -98,4 +98,11 @@ test("Calls with filters and search", async ({ app, page }) => {
     startedAfter: subHours(Date.now(), 720).toISOString(),
   })
   await captureScreen(page, "objection-calls")
+
+  await app.stubResponse("GET /calls", { items: [] })
+  await app.openScreen("ObjectionCalls", {
+    objectionType: "timing",
+    startedAfter: subHours(Date.now(), 720).toISOString(),
+  })
+  await captureScreen(page, "objection-calls-empty")
 })

@@ -1,4 +1,8 @@
-import { buildCitation, buildConversation } from "test/support/coachFixtures"
+import {
+  buildCitation,
+  buildConversation,
+  buildThread,
+} from "test/support/coachFixtures"
 import {
   captureScreen,
   createAccount,
@@ -22,6 +26,9 @@ test("Coach with calls", async ({ page, app }) => {
   await app.openScreen("Coach")
   await captureScreen(page, "coach-empty")
 
+  await page.getByText("What could I improve on my last call?").click()
+  await captureScreen(page, "coach-answer")
+
   await page.getByRole("tab", { name: "Ask my calls" }).click()
   await captureScreen(page, "coach-memory-empty")
   await page.getByLabel("Your question").fill("What budget did Dana give?")
@@ -35,7 +42,9 @@ test("Coach with calls", async ({ page, app }) => {
   })
   await captureScreen(page, "coach-thread-segment")
   await page.getByText("What could I have said instead?").click()
-  await expect(page.getByText("What should I ask next?")).toBeVisible()
+  await expect(
+    page.getByText("What should I ask next?").filter({ visible: true })
+  ).toBeVisible()
   await captureScreen(page, "coach-thread-answer")
 
   await app.openScreen("CoachHistory")
@@ -83,4 +92,20 @@ test("a stored thread", async ({ page, app }) => {
   await app.stubResponse(threadRoute, conversation)
   await app.openScreen("CoachThread", { threadId: "stored" })
   await captureScreen(page, "coach-thread-long-name")
+})
+
+test("a long thread opens at its last question", async ({ page, app }) => {
+  const messages = Array.from(
+    { length: 40 },
+    (_, index) =>
+      buildConversation(
+        { citations: [buildCitation()] },
+        buildThread({ title: `Question ${index + 1}` })
+      ).messages
+  ).flat()
+  await app.stubResponse(threadRoute, { thread: buildThread(), messages })
+  await app.launch(await createAccount())
+  await app.openScreen("CoachThread", { threadId: "stored" })
+  await expect(page.getByText("Question 40")).toBeInViewport()
+  await captureScreen(page, "coach-thread-long")
 })

@@ -62,6 +62,17 @@ test("Team while loading and failing", async ({ page, app }) => {
   await app.failRequests("GET /team/benchmarks")
   await page.getByRole("radio", { name: "7 days" }).click()
   await captureScreen(page, "team-error", { isLoading: true })
+
+  await app.setOffline(true)
+  await clickButton(page, "Retry")
+  await captureScreen(page, "team-offline", { isLoading: true })
+})
+
+test("Team without reps", async ({ page, app }) => {
+  await app.launch(await createLead())
+  await app.openScreen("Team")
+  await expect(page.getByText("Invite your reps")).toBeVisible()
+  await captureScreen(page, "team-lead-empty")
 })
 
 test("managing a team with a long name in it", async ({ page, app }) => {
@@ -77,6 +88,10 @@ test("managing a team with a long name in it", async ({ page, app }) => {
 
   await clickButton(page, "Team settings")
   await captureScreen(page, "team-settings")
+
+  await page.getByRole("button", { name: /^Maximiliana/ }).click()
+  await captureScreen(page, "team-member-menu")
+  await page.keyboard.press("Escape")
 
   await clickButton(page, "Invite reps")
   await captureScreen(page, "team-invites")

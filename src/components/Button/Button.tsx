@@ -2,7 +2,7 @@ import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Spinner } from "components/Spinner/Spinner"
 import { Text } from "components/Text/Text"
 import { Touchable, type TouchableProps } from "components/Touchable/Touchable"
-import type { ColorName } from "styles/theme"
+import { fontScaleLimits, type ColorName } from "styles/theme"
 
 import { styles } from "./styles"
 
@@ -21,6 +21,8 @@ type ButtonProps = Omit<TouchableProps, "children" | "disabled"> & {
   icon?: IconGlyph
   isLoading?: boolean
   isDisabled?: boolean
+  /** Limits text scaling, for a button in a bar that cannot grow. */
+  isInBar?: boolean
 }
 
 export function Button({
@@ -30,6 +32,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  isInBar = false,
   style,
   ...props
 }: ButtonProps) {
@@ -53,6 +56,7 @@ export function Button({
         variant={isSmall ? "smallStrong" : "rowTitle"}
         color={color}
         align="center"
+        maxFontSizeMultiplier={fontScaleLimits[isInBar ? "compact" : "content"]}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,8 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down"
-import { View } from "react-native"
+import { useContext, useEffect, useState } from "react"
+import { View, type LayoutRectangle } from "react-native"
 
+import { ChipRowContext } from "components/ChipRow/ChipRowContext"
 import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 import { Touchable, type TouchableProps } from "components/Touchable/Touchable"
@@ -28,11 +30,18 @@ export function Chip({
   const isRadio = isSelected !== undefined && !hasMenu
   const color = isSelected ? "accent" : "textMuted"
 
+  const centerChip = useContext(ChipRowContext)
+  const [layout, setLayout] = useState<LayoutRectangle>()
+  useEffect(() => {
+    if (isSelected && layout) centerChip?.(layout)
+  }, [isSelected, layout, centerChip])
+
   return (
     <Touchable
       role={isRadio ? "radio" : "button"}
       aria-checked={isRadio ? isSelected : undefined}
       disabled={isDisabled}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       style={[styles.target, style]}
       {...props}
     >

@@ -1,6 +1,7 @@
 import { View } from "react-native"
 
-import { Icon, type IconGlyph } from "components/Icon/Icon"
+import { BulletIcon } from "components/BulletIcon/BulletIcon"
+import type { IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 import type { ColorName } from "styles/theme"
 
@@ -12,7 +13,7 @@ type IconTextRowProps = { icon: IconGlyph; color: ColorName; text: string }
 export function IconTextRow({ icon, color, text }: IconTextRowProps) {
   return (
     <View style={styles.row}>
-      <Icon glyph={icon} color={color} />
+      <BulletIcon glyph={icon} color={color} />
       <Text style={styles.text}>{text}</Text>
     </View>
   )

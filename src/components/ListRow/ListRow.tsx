@@ -5,6 +5,8 @@ import { View } from "react-native"
 import { Icon, type IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 import { Touchable, type TouchableProps } from "components/Touchable/Touchable"
+import { useFontScale } from "hooks/useFontScale"
+import { fontScaleLimits } from "styles/theme"
 
 import { styles } from "./styles"
 
@@ -42,6 +44,8 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const color = isDestructive ? "poorText" : "text"
+  // Beside large text, a value would break the title in the middle of a word.
+  const isValueStacked = useFontScale() > fontScaleLimits.compact
   const rowStyle = [styles.row, hasDivider && styles.divider, style]
   const content = (
     <>
@@ -51,13 +55,14 @@ export function ListRow({
         <Text variant="rowTitle" color={color} numberOfLines={2}>
           {title}
         </Text>
+        {!!value && isValueStacked && <Text color="textMuted">{value}</Text>}
         {!!subtitle && (
           <Text variant="caption" color="textMuted" numberOfLines={3}>
             {subtitle}
           </Text>
         )}
       </View>
-      {!!value && (
+      {!!value && !isValueStacked && (
         <Text
           color="textMuted"
           align="right"

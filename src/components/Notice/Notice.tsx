@@ -2,7 +2,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert"
 import type { ReactNode } from "react"
 import { View, type StyleProp, type ViewStyle } from "react-native"
 
-import { Icon, type IconGlyph } from "components/Icon/Icon"
+import { BulletIcon } from "components/BulletIcon/BulletIcon"
+import type { IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 import { useAnnouncement } from "hooks/useAnnouncement"
 import { colors, tones, type Tone } from "styles/theme"
@@ -31,7 +32,7 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }, style]}>
-      <Icon glyph={icon} size={18} color={text} />
+      <BulletIcon glyph={icon} size={18} color={text} />
       <View style={styles.content}>
         <Text
           role={tone === "poor" ? "alert" : undefined}

@@ -50,7 +50,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
             role="status"
             style={[
               styles.toast,
-              { marginTop: top + sizes.header + spacing.md },
+              { marginTop: top + sizes.header + spacing.xxl },
             ]}
           >
             <Icon

@@ -5,7 +5,7 @@ import { colors, spacing } from "styles/theme"
 export const styles = StyleSheet.create({
   content: { gap: spacing.md },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  metricCard: { flexGrow: 1, flexBasis: "40%", gap: spacing.xs, padding: 14 },
+  metricCard: { flexGrow: 1, gap: spacing.xs, padding: 14 },
   metricLabel: { flexGrow: 1 },
   row: {
     flexDirection: "row",

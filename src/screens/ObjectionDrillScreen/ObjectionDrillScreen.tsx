@@ -5,6 +5,7 @@ import { View } from "react-native"
 import { Button } from "components/Button/Button"
 import { Chip } from "components/Chip/Chip"
 import { ChipRow } from "components/ChipRow/ChipRow"
+import { DiscardGuard } from "components/DiscardGuard/DiscardGuard"
 import { Screen, ScrollContent } from "components/Screen/Screen"
 import { StackHeader } from "components/StackHeader/StackHeader"
 import { Tag } from "components/Tag/Tag"
@@ -105,6 +106,11 @@ export function ObjectionDrillScreen({
         </View>
         {prompt ? <PromptGuide prompt={prompt} /> : <PromptGuideSkeleton />}
       </ScrollContent>
+      <DiscardGuard
+        hasChanges={Object.values(draftsByPromptId).some((draft) =>
+          draft.trim()
+        )}
+      />
     </Screen>
   )
 }

@@ -8,7 +8,7 @@ import Users from "lucide-react-native/icons/users"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Icon } from "components/Icon/Icon"
+import { BulletIcon } from "components/BulletIcon/BulletIcon"
 import { Screen, ScrollContent } from "components/Screen/Screen"
 import { StackHeader } from "components/StackHeader/StackHeader"
 import { Text } from "components/Text/Text"
@@ -34,7 +34,7 @@ export function PrivacyScreen() {
         <Text style={styles.message}>{t("settings.privacy.message")}</Text>
         {TOPICS.map(({ key, icon }) => (
           <View key={key} style={styles.topic}>
-            <Icon glyph={icon} color="accent" />
+            <BulletIcon glyph={icon} color="accent" />
             <View style={styles.topicText}>
               <Text role="heading" variant="rowTitle">
                 {t(`settings.privacy.topics.${key}.title`)}

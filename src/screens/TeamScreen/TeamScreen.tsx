@@ -35,6 +35,7 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
   const isLead = useSignedInUser().teamRole === "lead"
   // Two buttons would cover the period chips on a narrow phone. Settings has the same link.
   const hasSettingsButton = !useIsCompactLayout() || !isLead
+  const isCompact = useIsCompactLayout()
   const { period, setDays } = usePeriod()
   const team = useGetTeamQuery().data
   const benchmarks = useGetTeamBenchmarksQuery(period)
@@ -56,6 +57,8 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
     <>
       <QueryView
         isCompact
+        // A change of period keeps the table mounted, with its order and columns.
+        keepsPreviousData
         query={benchmarks}
         skeleton={
           <SkeletonRows
@@ -91,7 +94,8 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
             onPress={() => navigation.navigate("TeamSettings")}
           />
         )}
-        {isLead && (
+        {/* Team settings also leads to the invites. */}
+        {isLead && !isCompact && (
           <IconButton
             variant="primary"
             icon={UserPlus}

@@ -40,8 +40,8 @@ export const styles = StyleSheet.create({
   cellText: { flexShrink: 1 },
   ownValues: { width: "50%" },
   tableActions: {
-    flexDirection: "row-reverse",
-    flexWrap: "wrap",
+    flexDirection: "row",
+    alignItems: "center",
     justifyContent: "space-between",
   },
   notice: { marginVertical: spacing.sm },

@@ -80,6 +80,7 @@ export function SyncBanner({ status, topInset }: SyncBannerProps) {
         {failedChange && (
           <Button
             variant="link"
+            isInBar
             label={t("offline.review")}
             onPress={() => openChange(failedChange)}
           />

@@ -1,11 +1,12 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { TextInput, useWindowDimensions, View } from "react-native"
+import { TextInput, View } from "react-native"
 
 import { IconButton } from "components/IconButton/IconButton"
 import { Text } from "components/Text/Text"
 import { useAnnouncement } from "hooks/useAnnouncement"
+import { useFontScale } from "hooks/useFontScale"
 import { limits } from "services/api"
 import { colors, fontScaleLimits, typography } from "styles/theme"
 
@@ -34,7 +35,7 @@ export function Composer({
   onSend,
 }: ComposerProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const [isFocused, setIsFocused] = useState(false)
   const [contentHeight, setContentHeight] = useState(0)
 
@@ -49,8 +50,7 @@ export function Composer({
     : offlineText
   useAnnouncement(isTooLong && statusText)
   const oneLineHeight =
-    typography.body.lineHeight * Math.min(fontScale, fontScaleLimits.content) +
-    2 * INPUT_PADDING
+    typography.body.lineHeight * fontScale + 2 * INPUT_PADDING
 
   return (
     <View style={styles.composer}>

@@ -5,6 +5,7 @@ import Svg, { Polyline } from "react-native-svg"
 import { Card } from "components/Card/Card"
 import { Tag } from "components/Tag/Tag"
 import { Text } from "components/Text/Text"
+import { useFontScale } from "hooks/useFontScale"
 import type { MetricTrend } from "services/api"
 import { colors } from "styles/theme"
 import { formatAverageLabel } from "utils/formatAverageLabel"
@@ -13,6 +14,8 @@ import { formatMetricValue } from "utils/formatMetric"
 import { styles } from "../styles"
 
 const SPARKLINE_HEIGHT = 26
+// Two cards fit a row at 320 points, and one with large text.
+const MIN_WIDTH = 130
 
 export function MetricCard({
   trend,
@@ -23,9 +26,10 @@ export function MetricCard({
 }) {
   const { t } = useTranslation()
   const { key, value, band } = trend.average
+  const flexBasis = MIN_WIDTH * useFontScale()
 
   return (
-    <Card style={styles.metricCard} onPress={onPress}>
+    <Card style={[styles.metricCard, { flexBasis }]} onPress={onPress}>
       <Text variant="caption" color="textMuted" style={styles.metricLabel}>
         {formatAverageLabel(key)}
       </Text>

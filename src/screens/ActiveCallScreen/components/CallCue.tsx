@@ -1,6 +1,7 @@
 import { View } from "react-native"
 
-import { Icon, type IconGlyph } from "components/Icon/Icon"
+import { BulletIcon } from "components/BulletIcon/BulletIcon"
+import type { IconGlyph } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 
 import { styles } from "../styles"
@@ -14,7 +15,7 @@ export function CallCue({
 }) {
   return (
     <View style={styles.cue}>
-      <Icon glyph={icon} size={18} color="callCue" />
+      <BulletIcon glyph={icon} size={18} color="callCue" />
       <Text variant="small" color="textInverse" style={styles.cueText}>
         {message}
       </Text>

@@ -6,6 +6,7 @@ import { Text } from "components/Text/Text"
 import { useCallName } from "hooks/useCallName"
 import { useIsShortScreen } from "hooks/useIsShortScreen"
 import type { CallSession } from "store/activeCall"
+import { fontScaleLimits } from "styles/theme"
 
 import { styles } from "../styles"
 
@@ -35,6 +36,7 @@ export function CallIdentity({ session }: { session: CallSession }) {
         color="textInverse"
         align="center"
         numberOfLines={3}
+        maxFontSizeMultiplier={fontScaleLimits.compact}
       >
         {name}
       </Text>

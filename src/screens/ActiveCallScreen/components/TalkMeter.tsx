@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import { Text } from "components/Text/Text"
 import type { TalkTime } from "services/api"
+import { fontScaleLimits } from "styles/theme"
 import { formatTimestamp } from "utils/formatDuration"
 import { getFirstName } from "utils/formatName"
 
@@ -46,7 +47,11 @@ export function TalkMeter({ talkTime, contactName }: TalkMeterProps) {
         style={styles.meter}
       >
         <View style={styles.meterLabels}>
-          <Text variant="smallStrong" color="textInverse">
+          <Text
+            variant="smallStrong"
+            color="textInverse"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
             {t("activeCall.talkMeter.share", {
               name: t("common.you"),
               percent: repPercent,
@@ -57,6 +62,7 @@ export function TalkMeter({ talkTime, contactName }: TalkMeterProps) {
             color="textInverse"
             numberOfLines={1}
             ellipsizeMode="middle"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             style={styles.contactShare}
           >
             {t("activeCall.talkMeter.share", { name, percent: contactPercent })}

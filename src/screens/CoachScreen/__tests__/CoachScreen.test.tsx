@@ -179,3 +179,12 @@ test("the drill card opens Objection Drill", async () => {
 
   expect(getCurrentRoute().name).toBe("ObjectionDrill")
 })
+
+test("the drill opens from a conversation that has begun", async () => {
+  await renderScreen("Coach", { handlers: answerWith(buildConversation()) })
+  await askQuestion()
+
+  await pressButton("Objection Drill")
+
+  expect(getCurrentRoute().name).toBe("ObjectionDrill")
+})

@@ -21,6 +21,7 @@ import { useIsCompactLayout } from "hooks/useIsCompactLayout"
 import { useRegion } from "hooks/useRegion"
 import { useStartCall } from "hooks/useStartCall"
 import type { Contact } from "services/api"
+import { fontScaleLimits } from "styles/theme"
 import { formatPhoneNumber } from "utils/formatPhoneNumber"
 
 import { AVATAR_SIZE, styles } from "../styles"
@@ -65,7 +66,11 @@ function Identity({ contact }: { contact: Contact }) {
     <View style={styles.identity}>
       <Avatar name={name} size={isCompact ? undefined : AVATAR_SIZE} />
       <View style={styles.identityText}>
-        <Text role="heading" variant="subtitle">
+        <Text
+          role="heading"
+          variant="subtitle"
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+        >
           {name}
         </Text>
         {!!company && (

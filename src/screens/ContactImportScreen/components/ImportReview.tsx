@@ -64,6 +64,7 @@ export function ImportReview(props: ContactImport & { report: ImportReport }) {
           isPreview && (
             <Button
               variant="link"
+              isInBar
               label={t("contacts.import.change")}
               aria-label={t("contacts.import.changeLabel")}
               isDisabled={props.isLoading}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import Dumbbell from "lucide-react-native/icons/dumbbell"
+import Target from "lucide-react-native/icons/target"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -56,7 +56,7 @@ export function TopObjections({ objections, periodStart }: TopObjectionsProps) {
             <View style={styles.drillSlot}>
               {type !== "other" && (
                 <IconButton
-                  icon={Dumbbell}
+                  icon={Target}
                   label={t("insights.practice", { name })}
                   onPress={() =>
                     navigation.navigate("ObjectionDrill", { type })

@@ -33,7 +33,12 @@ function SecondaryButton({ dialer }: { dialer: Dialer }) {
 
   if (!dialer.dialString) {
     return (
-      <Button variant="link" label={t("keypad.paste")} onPress={pasteNumber} />
+      <Button
+        variant="link"
+        isInBar
+        label={t("keypad.paste")}
+        onPress={pasteNumber}
+      />
     )
   }
   if (!dialer.number || dialer.dialString.includes("x")) {
@@ -42,6 +47,7 @@ function SecondaryButton({ dialer }: { dialer: Dialer }) {
   return (
     <Button
       variant="link"
+      isInBar
       label={t("keypad.extension")}
       aria-label={t("keypad.addExtension")}
       onPress={() => dialer.setText(`${dialer.dialString}x`)}

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
+import { AccessibilityInfo } from "react-native"
 
+import { navigationRef } from "navigation/navigationRef"
 import type { Grade, RecentObjection } from "services/api"
 import { refuse } from "test/support/fakeServer"
 import { buildContact, buildUser, createId } from "test/support/fixtures"
@@ -161,4 +163,37 @@ test("offline, grading is disabled with an explanation", async () => {
 
   expect(screen.getByRole("button", { name: "Get feedback" })).toBeDisabled()
   expect(screen.getByText(/Feedback needs a connection/)).toBeOnTheScreen()
+})
+
+test("the system back action closes the answer form and keeps the draft", async () => {
+  await renderDrill()
+  await typeAnswer("Why is that?")
+
+  act(() => navigationRef.goBack())
+  await press("Try my answer")
+
+  expect(screen.getByLabelText("Your answer")).toHaveDisplayValue(
+    "Why is that?"
+  )
+})
+
+test("leaving the drill with a draft asks for confirmation", async () => {
+  await renderDrill()
+  await typeAnswer("Why is that?")
+  await press("Back")
+
+  await press("Back")
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen()
+})
+
+test("a field error is announced to the screen reader", async () => {
+  await renderDrill()
+  await typeAnswer(" ")
+
+  await press("Get feedback")
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Type your answer first."
+  )
 })

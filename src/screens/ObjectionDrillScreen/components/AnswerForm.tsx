@@ -1,10 +1,10 @@
+import { usePreventRemove } from "@react-navigation/native"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "components/Button/Button"
-import { DiscardGuard } from "components/DiscardGuard/DiscardGuard"
 import { FormField } from "components/FormField/FormField"
 import { FormScreen } from "components/FormScreen/FormScreen"
 import { Notice } from "components/Notice/Notice"
@@ -45,6 +45,10 @@ export function AnswerForm({
     defaultValues: { response: draft },
   })
   const response = useWatch({ control, name: "response" })
+
+  // The system's back action closes the form, like the header's, and not the whole drill.
+  const closeForm = () => onClose(grade ? "" : response)
+  usePreventRemove(true, closeForm)
 
   function validateResponse(text: string) {
     const limit = limits.GradeInput.response.maxLength
@@ -99,12 +103,7 @@ export function AnswerForm({
 
   return (
     <FormScreen
-      header={
-        <StackHeader
-          title={t("drill.tryAnswer")}
-          onBack={() => onClose(response)}
-        />
-      }
+      header={<StackHeader title={t("drill.tryAnswer")} onBack={closeForm} />}
       footer={grade ? gradedActions : submitButton}
       contentStyle={styles.form}
     >
@@ -133,7 +132,6 @@ export function AnswerForm({
           {isOnline && !!error && <Notice message={getErrorText(error)} />}
         </View>
       )}
-      <DiscardGuard hasChanges={!grade && !!response.trim()} />
     </FormScreen>
   )
 }

@@ -7,6 +7,7 @@ import { Quote } from "components/Quote/Quote"
 import { ScoreRing } from "components/ScoreRing/ScoreRing"
 import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { Text } from "components/Text/Text"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import type { Grade } from "services/api"
 
 import { styles } from "../styles"
@@ -19,6 +20,9 @@ export function GradeView({
   grade: Grade
 }) {
   const { t } = useTranslation()
+  const verdict = t(`drill.answer.verdicts.${grade.band}`)
+  useAnnouncement(`${verdict}. ${grade.feedback}`)
+
   return (
     <FadeIn>
       <SectionLabel label={t("drill.answer.label")} />
@@ -26,9 +30,7 @@ export function GradeView({
       <View role="alert" style={styles.grade}>
         <ScoreRing score={grade.score} band={grade.band} size={60} isAnimated />
         <View style={styles.gradeText}>
-          <Text variant="heading">
-            {t(`drill.answer.verdicts.${grade.band}`)}
-          </Text>
+          <Text variant="heading">{verdict}</Text>
           <Text>{grade.feedback}</Text>
         </View>
       </View>

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native"
 
 import { pressControl } from "test/support/formActions"
+import { getCurrentRoute } from "test/support/renderScreen"
 import { renderTeamScreen, teamLead } from "test/support/renderTeamScreen"
-import { buildInsights } from "test/support/teamFixtures"
+import { buildBenchmarks, buildInsights } from "test/support/teamFixtures"
 
 const listMemberNames = () =>
   screen
@@ -78,4 +79,17 @@ test("a deleted insight leaves the feed", async () => {
   await pressControl("Delete")
 
   expect(screen.getByText("Nothing shared yet")).toBeOnTheScreen()
+})
+
+test("a lead without reps is led to the invites", async () => {
+  const members = buildBenchmarks(teamLead.id).members.slice(-1)
+  await renderTeamScreen("Team", {
+    handlers: {
+      "GET /team/benchmarks": { members, median: [], qualifyingMemberCount: 0 },
+    },
+  })
+
+  await pressControl("Invite your reps")
+
+  expect(getCurrentRoute().name).toBe("TeamInvites")
 })

@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Tag } from "components/Tag/Tag"
-import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import { useSignedInUser } from "hooks/useSignedInUser"
 import type { MemberBenchmark, MetricKey } from "services/api"
 
 import { styles } from "../styles"
+import { TableText } from "./TableText"
 import { ValueCells } from "./ValueCells"
 
 type MemberRowProps = {
@@ -23,12 +23,12 @@ export function MemberRow({ member, keys, onPress }: MemberRowProps) {
   return (
     <Touchable style={[styles.row, styles.memberRow]} onPress={onPress}>
       <View style={styles.nameCell}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <TableText variant="bodyStrong" numberOfLines={2}>
           {isViewer ? t("common.you") : member.displayName}
-        </Text>
-        <Text variant="caption" color="textMuted">
+        </TableText>
+        <TableText variant="caption" color="textMuted">
           {t("insights.callCount", { count: member.callCount })}
-        </Text>
+        </TableText>
       </View>
       {member.hasEnoughCalls ? (
         <ValueCells keys={keys} values={member.values} />

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
+import Columns3 from "lucide-react-native/icons/columns-3"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "components/Button/Button"
-import { Text } from "components/Text/Text"
 import { useIsCompactLayout } from "hooks/useIsCompactLayout"
 import type { PeriodDays } from "hooks/usePeriod"
 import type { MetricKey, TeamBenchmarks } from "services/api"
@@ -13,7 +13,9 @@ import { formatAverageLabel } from "utils/formatAverageLabel"
 import { sortMembers, type MemberSort } from "../sortMembers"
 import { styles } from "../styles"
 import { MemberRow } from "./MemberRow"
+import { MissingMedianNotice } from "./MissingMedianNotice"
 import { SortButton } from "./SortButton"
+import { TableText } from "./TableText"
 import { ValueCells } from "./ValueCells"
 
 const COLLAPSED_ROW_COUNT = 8
@@ -52,6 +54,18 @@ export function MemberTable({ benchmarks, days }: MemberTableProps) {
 
   return (
     <>
+      <View style={styles.tableActions}>
+        <TableText variant="label" color="textMuted">
+          {t("team.settings.members", { count: members.length })}
+        </TableText>
+        <Button
+          variant="link"
+          isInBar
+          icon={Columns3}
+          label={t("team.benchmarks.moreMetrics")}
+          onPress={() => setGroupIndex(groupIndex + 1)}
+        />
+      </View>
       <View style={styles.row}>
         <SortButton
           title={t("team.benchmarks.member")}
@@ -73,9 +87,9 @@ export function MemberTable({ benchmarks, days }: MemberTableProps) {
         </View>
       </View>
       <View accessible style={[styles.row, styles.medianRow]}>
-        <Text variant="bodyStrong" style={styles.nameCell}>
+        <TableText variant="bodyStrong" style={styles.nameCell}>
           {t("team.benchmarks.median")}
-        </Text>
+        </TableText>
         <ValueCells keys={keys} values={benchmarks.median} />
       </View>
       {shownMembers.map((member) => (
@@ -88,20 +102,16 @@ export function MemberTable({ benchmarks, days }: MemberTableProps) {
           }
         />
       ))}
-      <View style={styles.tableActions}>
+      {shownMembers.length < members.length && (
         <Button
           variant="link"
-          label={t("team.benchmarks.moreMetrics")}
-          onPress={() => setGroupIndex(groupIndex + 1)}
+          label={t("team.benchmarks.showAll", { count: members.length })}
+          onPress={() => setIsExpanded(true)}
         />
-        {shownMembers.length < members.length && (
-          <Button
-            variant="link"
-            label={t("team.benchmarks.showAll", { count: members.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </View>
+      )}
+      {benchmarks.median.length === 0 && (
+        <MissingMedianNotice memberCount={members.length} />
+      )}
     </>
   )
 }

@@ -3,13 +3,12 @@ import ChevronUp from "lucide-react-native/icons/chevron-up"
 import { useTranslation } from "react-i18next"
 
 import { Icon } from "components/Icon/Icon"
-import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import type { MetricKey } from "services/api"
-import { fontScaleLimits } from "styles/theme"
 
 import type { MemberSort } from "../sortMembers"
 import { styles } from "../styles"
+import { TableText } from "./TableText"
 
 type SortButtonProps = {
   /** Undefined for the name column. */
@@ -51,15 +50,14 @@ export function SortButton({
           color={color}
         />
       )}
-      <Text
+      <TableText
         variant="tag"
         color={color}
         align="right"
-        maxFontSizeMultiplier={fontScaleLimits.compact}
         style={styles.cellText}
       >
         {title}
-      </Text>
+      </TableText>
     </Touchable>
   )
 }

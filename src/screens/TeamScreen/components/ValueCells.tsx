@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Icon } from "components/Icon/Icon"
-import { Text } from "components/Text/Text"
 import type { BenchmarkValue, MetricKey } from "services/api"
-import { fontScaleLimits } from "styles/theme"
 import { formatAverageLabel } from "utils/formatAverageLabel"
 import { formatMetricValue } from "utils/formatMetric"
 
 import { styles } from "../styles"
+import { TableText } from "./TableText"
 
 const COMPARISON_COLORS = {
   better: "goodText",
@@ -57,13 +56,9 @@ export function ValueCell({ metricKey, values }: ValueCellProps) {
           color={color}
         />
       )}
-      <Text
-        variant="smallStrong"
-        color={color}
-        maxFontSizeMultiplier={fontScaleLimits.compact}
-      >
+      <TableText variant="smallStrong" color={color}>
         {text}
-      </Text>
+      </TableText>
     </View>
   )
 }

@@ -58,6 +58,7 @@ export function CallFooter({ detail }: { detail: CallDetail }) {
           <Button
             variant="secondary"
             size={buttonSize}
+            isInBar
             icon={Phone}
             label={t("callDetail.actions.redial")}
             isLoading={isStarting}
@@ -67,6 +68,7 @@ export function CallFooter({ detail }: { detail: CallDetail }) {
           <Button
             variant="secondary"
             size={buttonSize}
+            isInBar
             icon={Grip}
             label={t("callDetail.actions.nextCall")}
             onPress={openKeypad}

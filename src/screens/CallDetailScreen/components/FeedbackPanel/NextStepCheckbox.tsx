@@ -1,7 +1,7 @@
 import Square from "lucide-react-native/icons/square"
 import SquareCheck from "lucide-react-native/icons/square-check"
 
-import { Icon } from "components/Icon/Icon"
+import { BulletIcon } from "components/BulletIcon/BulletIcon"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import type { NextStep } from "services/api"
@@ -23,7 +23,7 @@ export function NextStepCheckbox({ step, onChange }: NextStepCheckboxProps) {
       onPress={() => onChange(!isCompleted)}
       style={styles.checkbox}
     >
-      <Icon
+      <BulletIcon
         glyph={isCompleted ? SquareCheck : Square}
         color={isCompleted ? "accent" : "textMuted"}
       />

@@ -31,14 +31,6 @@ export function OutcomeChips({ call }: { call: Call }) {
     <>
       <SectionLabel
         label={t("callDetail.outcome.title")}
-        // The selected chip can be scrolled out of view.
-        trailing={
-          call.outcome && (
-            <Text variant="caption" color="textMuted" aria-hidden>
-              {t(`common.outcomes.${call.outcome}`)}
-            </Text>
-          )
-        }
         style={styles.label}
       />
       <ChipRow isInGutter>
