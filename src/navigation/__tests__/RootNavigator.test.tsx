@@ -9,7 +9,8 @@ import {
 
 test.each([
   ["SignIn", null],
-  ["Onboarding", buildUser({ consentAcceptedAt: undefined })],
+  // The first step of Onboarding's own stack.
+  ["Profile", buildUser({ consentAcceptedAt: undefined })],
   ["Calls", buildUser()],
 ])("the first route is %s for the matching user", async (expected, user) => {
   await renderApp({ user })

@@ -20,6 +20,8 @@ import { CallPanels } from "./components/CallPanels/CallPanels"
 import { CallDetailSkeleton } from "./components/Skeletons/Skeletons"
 import { PlaybackProvider } from "./playback/PlaybackProvider"
 
+const POLLING_INTERVAL_MS = 10_000
+
 export function CallDetailScreen({
   navigation,
   route,
@@ -33,6 +35,14 @@ export function CallDetailScreen({
   const isDeleted = toApiError(query.error).code === "not_found"
   const detail = isDeleted ? undefined : query.currentData
   const call = detail?.call
+
+  // The WebSocket can drop the event that ends the wait.
+  const isWaiting =
+    call?.status === "processing" || detail?.audioStatus === "preparing"
+  useGetCallQuery(
+    { callId },
+    { pollingInterval: isWaiting ? POLLING_INTERVAL_MS : 0 }
+  )
 
   return (
     <>

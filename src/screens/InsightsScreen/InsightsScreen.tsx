@@ -1,4 +1,5 @@
 import ChartLine from "lucide-react-native/icons/chart-line"
+import Grip from "lucide-react-native/icons/grip"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "components/EmptyState/EmptyState"
@@ -39,6 +40,7 @@ export function InsightsScreen({ navigation }: TabScreenProps<"Insights">) {
           )}
           action={{
             label: t("common.actions.openKeypad"),
+            icon: Grip,
             onPress: () => navigation.navigate("Keypad"),
           }}
         />

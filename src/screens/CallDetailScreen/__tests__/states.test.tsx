@@ -1,11 +1,16 @@
 import { act, screen } from "@testing-library/react-native"
 
+import { navigationRef } from "navigation/navigationRef"
 import {
   buildReadyDetail,
   buildUnscoredDetail,
 } from "test/support/callFixtures"
 import { refuse } from "test/support/fakeServer"
-import { advanceTime } from "test/support/renderScreen"
+import {
+  advanceTime,
+  getCurrentRoute,
+  renderScreen,
+} from "test/support/renderScreen"
 
 import { pressElement, renderCallDetail } from "./renderCallDetail"
 
@@ -109,4 +114,33 @@ test("a not_found response replaces a loaded call with the deleted state", async
   await advanceTime()
 
   expect(screen.getByText("This call was deleted")).toBeOnTheScreen()
+})
+
+test("Processing ends by polling when no event arrives", async () => {
+  const detail = buildUnscoredDetail({
+    state: "analysing",
+    status: "processing",
+  })
+  const { server } = await renderCallDetail(detail)
+  server.setHandlers({
+    "GET /calls/:callId": buildReadyDetail({ id: detail.call.id }),
+  })
+
+  await advanceTime(10_000)
+
+  expect(screen.getByText("Focus for next call")).toBeOnTheScreen()
+})
+
+test.each([
+  ["Contacts", "Contacts"],
+  ["Calls", "Keypad"],
+] as const)("Next call above %s opens %s", async (origin, expected) => {
+  const detail = buildUnscoredDetail({ state: "ended", status: "unanswered" })
+  await renderScreen(origin, { handlers: { "GET /calls/:callId": detail } })
+  act(() => navigationRef.navigate("CallDetail", { callId: detail.call.id }))
+  await advanceTime()
+
+  await pressElement("button", "Next call")
+
+  expect(getCurrentRoute().name).toBe(expected)
 })

@@ -1,4 +1,6 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, useNavigationState } from "@react-navigation/native"
+import BookUser from "lucide-react-native/icons/book-user"
+import Grip from "lucide-react-native/icons/grip"
 
 import { useSignedInUser } from "hooks/useSignedInUser"
 import type { Call, ObjectionType } from "services/api"
@@ -7,6 +9,10 @@ import type { Call, ObjectionType } from "services/api"
 export function useCallActions(call: Call) {
   const navigation = useNavigation()
   const { teamRole } = useSignedInUser()
+  // A rep who is calling down the contact list returns to the same scroll position.
+  const isAboveContacts = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === "Contacts")
+  )
 
   return {
     canShareInsight: teamRole === "lead" && call.status === "ready",
@@ -20,7 +26,10 @@ export function useCallActions(call: Call) {
         callId: call.id,
         contactId: call.contact?.id,
       }),
-    openKeypad: () =>
-      navigation.navigate("Tabs", { screen: "Keypad" }, { pop: true }),
+    nextCallIcon: isAboveContacts ? BookUser : Grip,
+    openNextCall: () =>
+      isAboveContacts
+        ? navigation.navigate("Contacts", undefined, { pop: true })
+        : navigation.navigate("Tabs", { screen: "Keypad" }, { pop: true }),
   }
 }

@@ -1,4 +1,3 @@
-import Grip from "lucide-react-native/icons/grip"
 import MessageCircle from "lucide-react-native/icons/message-circle"
 import Phone from "lucide-react-native/icons/phone"
 import { useTranslation } from "react-i18next"
@@ -21,7 +20,7 @@ export function CallFooter({ detail }: { detail: CallDetail }) {
   const { call } = detail
   const isCompact = useIsCompactLayout()
   const { startCall, isStarting } = useStartCall()
-  const { askCoach, openKeypad } = useCallActions(call)
+  const { askCoach, nextCallIcon, openNextCall } = useCallActions(call)
   const hasPlayer = detail.audioStatus !== "none"
   const buttonSize = hasPlayer ? "small" : "regular"
   const askCoachLabel = t("callDetail.actions.askCoachAboutCall")
@@ -69,9 +68,9 @@ export function CallFooter({ detail }: { detail: CallDetail }) {
             variant="secondary"
             size={buttonSize}
             isInBar
-            icon={Grip}
+            icon={nextCallIcon}
             label={t("callDetail.actions.nextCall")}
-            onPress={openKeypad}
+            onPress={openNextCall}
             style={styles.button}
           />
         </View>

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Grip from "lucide-react-native/icons/grip"
 import Link from "lucide-react-native/icons/link"
 import MessageCircle from "lucide-react-native/icons/message-circle"
 import Phone from "lucide-react-native/icons/phone"
@@ -34,8 +33,13 @@ export function CallMenu({ call, isOpen, onClose }: CallMenuProps) {
   const navigation = useNavigation()
   const { showToast, showErrorToast } = useToast()
   const { startCall } = useStartCall()
-  const { askCoach, canShareInsight, shareInsight, openKeypad } =
-    useCallActions(call)
+  const {
+    askCoach,
+    canShareInsight,
+    shareInsight,
+    nextCallIcon,
+    openNextCall,
+  } = useCallActions(call)
   const [setCallContact] = useSetCallContactMutation()
   const [nextSheet, setNextSheet] = useState<"contact" | "delete">()
   const closeNextSheet = () => setNextSheet(undefined)
@@ -84,9 +88,9 @@ export function CallMenu({ call, isOpen, onClose }: CallMenuProps) {
             onPress: () => startCall(call),
           },
           hasEnded && {
-            icon: Grip,
+            icon: nextCallIcon,
             label: t("callDetail.actions.nextCall"),
-            onPress: openKeypad,
+            onPress: openNextCall,
           },
           contact
             ? {
