@@ -29,6 +29,11 @@ module.exports = {
           {
             paths: [
               {
+                name: "date-fns",
+                allowTypeImports: true,
+                message: "Import date-fns/FUNCTION instead.",
+              },
+              {
                 name: "lucide-react-native",
                 allowTypeImports: true,
                 message: "Import lucide-react-native/icons/NAME instead.",
