@@ -119,6 +119,35 @@ func TestInsights(t *testing.T) {
 		assert.Equal(t, new(80.0), getMetricTrend(client, openapi.MetricKeyOverall).Average.Value)
 	})
 
+	t.Run("a later outcome takes a call out of the average and the objections", func(t *testing.T) {
+		client := server.SignUp()
+		client.InsertScoredCall(insightsNow, 80)
+		call := client.InsertScoredCall(insightsNow, 10, func(call *model.Call) { call.Objections = []model.Objection{{Type: "price"}} })
+
+		require.NoError(t, server.DB.Model(&model.Call{ID: call.ID}).Update("outcome", model.OutcomeVoicemail).Error)
+
+		assert.Equal(t, new(80.0), getMetricTrend(client, openapi.MetricKeyOverall).Average.Value)
+		assert.Empty(t, getWeekInsights(client).TopObjections)
+	})
+
+	t.Run("a call that went through the analysis is counted with its objection", func(t *testing.T) {
+		client := testserver.Start(t).SignUp()
+
+		client.CompleteDialogue("rep 30000: It costs nine thousand.\ncontact: That's too expensive.")
+
+		actual := getWeekInsights(client)
+		assert.Equal(t, 1, actual.Trends.CallCount)
+		assert.Equal(t, []openapi.ObjectionCount{{Type: "price", Count: 1}}, actual.TopObjections)
+	})
+
+	t.Run("a call without a value is left out of that metric's average", func(t *testing.T) {
+		client := server.SignUp()
+		client.InsertScoredCall(insightsNow, 70)
+		client.InsertScoredCall(insightsNow, 70, func(call *model.Call) { call.Scorecard.OpenQuestionRatio = nil })
+
+		assert.Equal(t, new(0.6), getMetricTrend(client, openapi.MetricKeyOpenQuestionRatio).Average.Value)
+	})
+
 	t.Run("questions are counted per ten minutes", func(t *testing.T) {
 		client := server.SignUp()
 		client.InsertScoredCall(insightsNow, 70, func(call *model.Call) {

@@ -101,7 +101,7 @@ func (d *Detail) loadAnalysis(tx *gorm.DB, averageSince time.Time) error {
 		return err
 	}
 	return tx.Raw(`
-		SELECT round(avg(overall))::integer FROM calls JOIN scorecards ON scorecards.call_id = calls.id
-		WHERE owner_id = ? AND started_at >= ? AND is_counted AND id <> ?`,
+		SELECT round(avg(overall))::integer FROM scorecards
+		WHERE owner_id = ? AND started_at >= ? AND is_counted AND call_id <> ?`,
 		d.Call.OwnerID, averageSince, callID).Row().Scan(&d.AverageOverall)
 }

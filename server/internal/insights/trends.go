@@ -12,6 +12,9 @@ import (
 	"ringside/server/internal/scoring"
 )
 
+// previousPeriodIndex is the day index of every call before the first midnight.
+const previousPeriodIndex = -1
+
 // Point is the mean of a metric on one day that has calls.
 type Point struct {
 	Day   time.Time
@@ -58,28 +61,20 @@ func (s *Service) GetInsights(ctx context.Context, userID uuid.UUID, period Peri
 		return Insights{}, err
 	}
 	result := Insights{Trends: trends}
-	err = db.Model(&model.Call{}).Where("owner_id = ? AND is_counted", userID).Count(&result.TotalCallCount).Error
+	err = db.Model(&model.Scorecard{}).Where("owner_id = ? AND is_counted", userID).Count(&result.TotalCallCount).Error
 	if err != nil {
 		return Insights{}, err
 	}
 	err = db.Raw(`
-		SELECT type, count(DISTINCT call_id) AS count
-		FROM objections JOIN calls ON calls.id = objections.call_id
-		WHERE owner_id = ? AND is_counted AND started_at >= ?
+		SELECT type, count(*) AS count FROM (
+			SELECT unnest(objection_types) AS type FROM scorecards WHERE owner_id = ? AND is_counted AND started_at >= ?
+		) AS call_objections
 		GROUP BY type ORDER BY count DESC, type`, userID, trends.FirstDay).Scan(&result.TopObjections).Error
 	return result, err
 }
 
 func (s *Service) buildTrends(db *gorm.DB, ownerID uuid.UUID, period Period) (Trends, error) {
 	now := s.Clock.Now()
-	start, end := period.getDayStart(now, 0), period.getDayStart(now, period.DayCount)
-	bothPeriods := selectCountedCalls(db, period.getDayStart(now, -period.DayCount), end).Where("owner_id = ?", ownerID)
-	averagesByIsCurrent, err := averageByGroup[bool](bothPeriods, "started_at >= ?", start)
-	if err != nil {
-		return Trends{}, err
-	}
-	current, previous := averagesByIsCurrent[true], averagesByIsCurrent[false]
-
 	// Go finds the midnights, so that PostgreSQL need not know the zone's name.
 	days := make([]time.Time, period.DayCount)
 	midnights := make([]string, period.DayCount)
@@ -87,39 +82,47 @@ func (s *Service) buildTrends(db *gorm.DB, ownerID uuid.UUID, period Period) (Tr
 		days[index] = period.getDayStart(now, index)
 		midnights[index] = days[index].Format(time.RFC3339)
 	}
-	averagesByDayIndex, err := averageByGroup[int](selectCountedCalls(db, start, end).Where("owner_id = ?", ownerID),
+	bothPeriods := selectScorecards(db, period.getDayStart(now, -period.DayCount), period.getDayStart(now, period.DayCount))
+	totalsByDayIndex, err := sumByGroup[int](bothPeriods.Where("owner_id = ?", ownerID),
 		"width_bucket(started_at, ?::timestamptz[]) - 1", "{"+strings.Join(midnights, ",")+"}")
 	if err != nil {
 		return Trends{}, err
 	}
 
-	trends := Trends{
-		CallCount: current.CallCount, FirstDay: start, LastDay: days[len(days)-1], WeakestMetric: findWeakestMetric(current),
-	}
-	for _, key := range scoring.MetricKeys {
-		trend := MetricTrend{Average: scoring.RateAverage(key, current.Values[key])}
-		if current.Values[key] != nil && previous.Values[key] != nil {
-			trend.Change = roundValue(*current.Values[key] - *previous.Values[key])
-		}
-		for index, day := range days {
-			if value := averagesByDayIndex[index].Values[key]; value != nil {
-				trend.Points = append(trend.Points, Point{Day: day, Value: *value})
+	metrics := make([]MetricTrend, len(scoring.MetricKeys))
+	current, previous := newTotals(), totalsByDayIndex[previousPeriodIndex]
+	for dayIndex, day := range days {
+		dayTotals := totalsByDayIndex[dayIndex]
+		current.add(dayTotals)
+		for index, mean := range dayTotals.computeMeans() {
+			if mean != nil {
+				metrics[index].Points = append(metrics[index].Points, Point{Day: day, Value: *mean})
 			}
 		}
-		trends.Metrics = append(trends.Metrics, trend)
 	}
-	return trends, nil
+	means, previousMeans := current.computeMeans(), previous.computeMeans()
+	for index, key := range scoring.MetricKeys {
+		metrics[index].Average = scoring.RateAverage(key, means[index])
+		if means[index] != nil && previousMeans[index] != nil {
+			metrics[index].Change = roundValue(*means[index] - *previousMeans[index])
+		}
+	}
+	return Trends{
+		CallCount: current.callCount, FirstDay: days[0], LastDay: days[len(days)-1],
+		Metrics: metrics, WeakestMetric: findWeakestMetric(means),
+	}, nil
 }
 
 // findWeakestMetric leaves out the overall score, which is no skill to practise.
-func findWeakestMetric(group averages) *scoring.MetricKey {
+func findWeakestMetric(means metricValues) *scoring.MetricKey {
 	var weakest *scoring.MetricKey
 	largestDistance := 0.0
-	for _, key := range scoring.MetricKeys {
-		if key == scoring.Overall || group.Values[key] == nil {
+	for index, mean := range means {
+		key := scoring.MetricKeys[index]
+		if key == scoring.Overall || mean == nil {
 			continue
 		}
-		if distance := scoring.MeasureTargetDistance(key, *group.Values[key]); distance > largestDistance {
+		if distance := scoring.MeasureTargetDistance(key, *mean); distance > largestDistance {
 			weakest, largestDistance = &key, distance
 		}
 	}
