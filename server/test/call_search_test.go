@@ -43,4 +43,5 @@ func TestLeadSearchNeverReturnsRepCall(t *testing.T) {
 
 	assert.Empty(t, findCallsBySearch(lead, "query=eighteen"))
 	assert.Empty(t, findCallsBySearch(lead, "query=dana"))
+	assert.Empty(t, findCallsBySearch(lead, "query=4155550132"))
 }

@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"strconv"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
@@ -134,11 +136,12 @@ func findPostings(db *gorm.DB, callIDs []uuid.UUID, ranges []termRange) (map[pos
 	}
 	var rows []struct {
 		CallIndex, RangeIndex int
-		StartTimes            []int `gorm:"serializer:json"`
+		StartTimes            string
 	}
 	// OFFSET 0 keeps the planner to one index lookup for each call and range.
 	err := db.Raw(`
-		SELECT candidates.number - 1 AS call_index, ranges.number - 1 AS range_index, to_json(start_times) AS start_times
+		SELECT candidates.number - 1 AS call_index, ranges.number - 1 AS range_index,
+			array_to_string(start_times, ' ') AS start_times
 		FROM unnest(CAST(? AS uuid[])) WITH ORDINALITY AS candidates (id, number)
 		CROSS JOIN unnest(CAST(? AS text[]), CAST(? AS text[])) WITH ORDINALITY AS ranges (first, last, number)
 		CROSS JOIN LATERAL (
@@ -146,12 +149,22 @@ func findPostings(db *gorm.DB, callIDs []uuid.UUID, ranges []termRange) (map[pos
 			WHERE call_id = candidates.id AND term BETWEEN ranges.first AND ranges.last OFFSET 0
 		) AS matches`,
 		newArray(callIDs), newArray(firstTerms), newArray(lastTerms)).Scan(&rows).Error
-	postings := map[postingKey][]int{}
+	if err != nil {
+		return nil, err
+	}
+	postings := make(map[postingKey][]int, len(callIDs)*len(ranges))
 	for _, row := range rows {
 		key := postingKey{callIDs[row.CallIndex], row.RangeIndex}
-		startTimes := slices.Concat(postings[key], row.StartTimes)
+		startTimes := postings[key]
+		for text := range strings.FieldsSeq(row.StartTimes) {
+			startMs, err := strconv.Atoi(text)
+			if err != nil {
+				return nil, err
+			}
+			startTimes = append(startTimes, startMs)
+		}
 		slices.Sort(startTimes)
 		postings[key] = slices.Compact(startTimes)
 	}
-	return postings, err
+	return postings, nil
 }

@@ -50,6 +50,8 @@ func matchNames(db *gorm.DB, userID uuid.UUID, parsed question, stems map[string
 		}
 		index += max(wordCount, 1)
 	}
+	slices.SortFunc(match.contactIDs, func(a, b uuid.UUID) int { return slices.Compare(a[:], b[:]) })
+	match.contactIDs = slices.Compact(match.contactIDs)
 	return match, nil
 }
 

@@ -13,6 +13,8 @@ import (
 type Period struct {
 	Start time.Time `json:"start"`
 	End   time.Time `json:"end"`
+	// Phrase is the words that named the period, without a preposition.
+	Phrase string `json:"phrase,omitempty"`
 	// SpokenWord is the month, weekday or year that the question named. "In March" may
 	// date the call or be what was said, so a call that holds the word also matches.
 	SpokenWord string `json:"spokenWord,omitempty"`
@@ -67,16 +69,26 @@ func parsePeriod(normalizedText string, now time.Time) (*Period, string) {
 				continue
 			}
 			before, after, _ := strings.Cut(normalizedText, groups[0])
-			switch groups[1] {
-			case "since", "after":
-				period.End = addUnits(today, "day", 1)
-			case "before", "by", "until", "as of":
-				period.Start = time.Time{}
-			}
+			period.Phrase = strings.TrimSpace(strings.TrimPrefix(groups[0], " "+groups[1]))
+			period.applyPreposition(groups[1], today)
 			return period, before + " " + after
 		}
 	}
 	return nil, normalizedText
+}
+
+func (p *Period) applyPreposition(preposition string, today time.Time) {
+	tomorrow := addUnits(today, "day", 1)
+	switch preposition {
+	case "since":
+		p.End = tomorrow
+	case "after":
+		p.Start, p.End = p.End, tomorrow
+	case "before":
+		p.Start, p.End = time.Time{}, p.Start
+	case "by", "until", "as of":
+		p.Start = time.Time{}
+	}
 }
 
 // resolveCalendarDate takes a date without a year as its latest occurrence. A
@@ -149,35 +161,4 @@ func parseCount(text string) int {
 
 func newPeriod(start time.Time, unit string) *Period {
 	return &Period{Start: start, End: addUnits(start, unit, 1)}
-}
-
-// getUnitStart starts a week on Monday.
-func getUnitStart(instant time.Time, unit string) time.Time {
-	year, month, day := instant.Date()
-	switch unit {
-	case "week":
-		day -= (int(instant.Weekday()) + 6) % 7
-	case "month":
-		day = 1
-	case "quarter":
-		month, day = month-(month-1)%3, 1
-	case "year":
-		month, day = time.January, 1
-	}
-	return time.Date(year, month, day, 0, 0, 0, 0, instant.Location())
-}
-
-func addUnits(instant time.Time, unit string, count int) time.Time {
-	switch unit {
-	case "week":
-		return instant.AddDate(0, 0, 7*count)
-	case "month":
-		return instant.AddDate(0, count, 0)
-	case "quarter":
-		return instant.AddDate(0, 3*count, 0)
-	case "year":
-		return instant.AddDate(count, 0, 0)
-	default:
-		return instant.AddDate(0, 0, count)
-	}
 }

@@ -17,14 +17,6 @@ import (
 // maxQuestionTermCount bounds the index entries that one question reads.
 const maxQuestionTermCount = 32
 
-// Scope limits a query to some of the user's calls. The zero Scope is all of them.
-type Scope struct {
-	ContactIDs     []uuid.UUID `json:"contactIds,omitempty"`
-	CallIDs        []uuid.UUID `json:"callIds,omitempty"`
-	Period         *Period     `json:"period,omitempty"`
-	OnlyLatestCall bool        `json:"onlyLatestCall,omitempty"`
-}
-
 // Query is a question in the terms of the index.
 type Query struct {
 	Scope

@@ -32,7 +32,9 @@ func TestParseQuestionReadsPeriod(t *testing.T) {
 		"What did she say on 25 May, 2022?":  "2022-05-25 2022-05-26",
 		"What did she say in February 2024?": "2024-02-01 2024-03-01",
 		"What changed since March?":          "2026-03-01 2026-05-14",
-		"What was agreed before March?":      "0001-01-01 2026-04-01",
+		"What was agreed before March?":      "0001-01-01 2026-03-01",
+		"What was agreed by March?":          "0001-01-01 2026-04-01",
+		"What changed after March?":          "2026-04-01 2026-05-14",
 		"Who signed in 2025?":                "2025-01-01 2026-01-01",
 	}
 	for text, expected := range expectedByQuestion {

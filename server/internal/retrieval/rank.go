@@ -56,23 +56,28 @@ func (t scoreTable) addCallScore(callID uuid.UUID, score float64) {
 
 type scoredLocation struct {
 	location
-	score float64
+	score     float64
+	callOrder int
 }
 
-func (t scoreTable) compareBestFirst(a, b scoredLocation) int {
+func (t scoreTable) newScoredLocation(location location, score float64) scoredLocation {
+	return scoredLocation{location: location, score: score, callOrder: t.callOrder[location.callID]}
+}
+
+func compareBestFirst(a, b scoredLocation) int {
 	if a.score != b.score {
 		return cmp.Compare(b.score, a.score)
 	}
-	return cmp.Or(cmp.Compare(t.callOrder[a.callID], t.callOrder[b.callID]), cmp.Compare(a.startMs, b.startMs))
+	return cmp.Or(a.callOrder-b.callOrder, a.startMs-b.startMs)
 }
 
 // selectHits returns the locations of the best matching segments.
 func (t scoreTable) selectHits(limit int) []location {
 	scored := make([]scoredLocation, 0, len(t.segments))
 	for hit, score := range t.segments {
-		scored = append(scored, scoredLocation{hit, score + callShare*t.calls[hit.callID]})
+		scored = append(scored, t.newScoredLocation(hit, score+callShare*t.calls[hit.callID]))
 	}
-	slices.SortFunc(scored, t.compareBestFirst)
+	slices.SortFunc(scored, compareBestFirst)
 	hits := make([]location, min(len(scored), limit))
 	for index := range hits {
 		hits[index] = scored[index].location
@@ -106,7 +111,7 @@ func (t scoreTable) rankContexts(hits []location, contexts []contextSegment, que
 		}
 	}
 	return slices.SortedFunc(maps.Values(segments), func(a, b Segment) int {
-		return t.compareBestFirst(scoredLocation{a.getLocation(), scores[a.ID]}, scoredLocation{b.getLocation(), scores[b.ID]})
+		return compareBestFirst(t.newScoredLocation(a.getLocation(), scores[a.ID]), t.newScoredLocation(b.getLocation(), scores[b.ID]))
 	})
 }
 

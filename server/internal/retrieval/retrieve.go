@@ -2,6 +2,7 @@ package retrieval
 
 import (
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -19,6 +20,36 @@ const (
 // relevant first. A query with no subject gets the highlights of the newest
 // calls in its scope.
 func RetrieveSegments(db *gorm.DB, userID uuid.UUID, query Query, limit int) ([]Segment, error) {
+	segments, err := rankSegments(db, userID, query)
+	if err == nil && len(segments) == 0 && query.Period != nil && query.hasSubject() {
+		segments, err = rankSegmentsWithSpokenPeriod(db, userID, query)
+	}
+	if err != nil {
+		return nil, err
+	}
+	segments = segments[:min(len(segments), limit)]
+	if err := describeSegments(db, segments); err != nil {
+		return nil, fmt.Errorf("describe segments: %w", err)
+	}
+	return segments, nil
+}
+
+// rankSegmentsWithSpokenPeriod takes the period as words of the call and not as
+// its date, as in "What did they spend last year?".
+func rankSegmentsWithSpokenPeriod(db *gorm.DB, userID uuid.UUID, query Query) ([]Segment, error) {
+	phrase := phraseList{query.Period.Phrase}
+	query.Period = nil
+	segments, err := rankSegments(db, userID, query)
+	hasPhraseByCallID := map[uuid.UUID]bool{}
+	for _, segment := range segments {
+		if phrase.occursIn(normalizeWords(segment.Text)) {
+			hasPhraseByCallID[segment.CallID] = true
+		}
+	}
+	return slices.DeleteFunc(segments, func(segment Segment) bool { return !hasPhraseByCallID[segment.CallID] }), err
+}
+
+func rankSegments(db *gorm.DB, userID uuid.UUID, query Query) ([]Segment, error) {
 	scores := newScoreTable()
 	if err := scoreHighlights(db, userID, query, scores); err != nil {
 		return nil, fmt.Errorf("score highlights: %w", err)
@@ -31,34 +62,7 @@ func RetrieveSegments(db *gorm.DB, userID uuid.UUID, query Query, limit int) ([]
 	if err != nil {
 		return nil, fmt.Errorf("read segments: %w", err)
 	}
-	segments := scores.rankContexts(hits, contexts, query)
-	segments = segments[:min(len(segments), limit)]
-	if err := describeSegments(db, segments); err != nil {
-		return nil, fmt.Errorf("describe segments: %w", err)
-	}
-	return segments, nil
-}
-
-// selectCalls selects the id and started_at of the user's calls in scope. Every
-// segment that is retrieved belongs to one of them.
-func selectCalls(db *gorm.DB, userID uuid.UUID, scope Scope) *gorm.DB {
-	calls := db.Table("calls").Select("id, started_at").Where("owner_id = ?", userID)
-	if len(scope.ContactIDs) > 0 {
-		calls = calls.Where("contact_id = ANY (?)", newArray(scope.ContactIDs))
-	}
-	if len(scope.CallIDs) > 0 {
-		calls = calls.Where("id = ANY (?)", newArray(scope.CallIDs))
-	}
-	if period := scope.Period; period != nil {
-		calls = calls.Where(`started_at >= ? AND started_at < ? OR id IN (
-			SELECT call_id FROM call_terms WHERE owner_id = ? AND term = (extract_terms(?))[1])`,
-			period.Start, period.End, userID, period.SpokenWord)
-	}
-	if scope.OnlyLatestCall {
-		calls = calls.Where("EXISTS (SELECT FROM transcript_segments WHERE call_id = calls.id)").
-			Order("started_at DESC").Limit(1)
-	}
-	return calls
+	return scores.rankContexts(hits, contexts, query), nil
 }
 
 func scoreHighlights(db *gorm.DB, userID uuid.UUID, query Query, scores scoreTable) error {

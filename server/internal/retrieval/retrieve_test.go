@@ -9,64 +9,10 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"ringside/server/internal/model"
 	"ringside/server/internal/retrieval"
-	"ringside/server/test/testenv"
 	"ringside/server/test/testserver"
-)
-
-type callSource = testserver.TranscribedCall
-
-var now = time.Date(2026, time.May, 13, 15, 0, 0, 0, time.UTC)
-
-// thread is a user with calls, and the state of one conversation.
-type thread struct {
-	t        *testing.T
-	db       *gorm.DB
-	user     model.User
-	previous retrieval.Query
-}
-
-func newThread(t *testing.T, calls ...callSource) *thread {
-	t.Parallel()
-	created := &thread{t: t, db: testenv.CreateDatabase(t).DB, user: model.User{DisplayName: "Maya Chen"}}
-	require.NoError(t, created.db.Create(&created.user).Error)
-	for _, call := range calls {
-		created.insertCall(call)
-	}
-	return created
-}
-
-func (h *thread) insertCall(source callSource) uuid.UUID {
-	return testserver.InsertTranscribedCall(h.t, h.db, h.user.ID, source).ID
-}
-
-func (h *thread) retrieveTexts(question string) []string {
-	query, err := retrieval.BuildQuery(h.db, retrieval.Request{User: h.user, Text: question, Now: now, Previous: h.previous})
-	require.NoError(h.t, err)
-	h.previous = query
-	segments, err := retrieval.RetrieveSegments(h.db, h.user.ID, query, 10)
-	require.NoError(h.t, err)
-	var texts []string
-	for _, segment := range segments {
-		texts = append(texts, segment.Text)
-	}
-	return texts
-}
-
-func newCall(contactName, company string, lines ...string) callSource {
-	return callSource{ContactName: contactName, Company: company, Lines: lines, StartedAt: now}
-}
-
-func newDatedCall(month time.Month, day int, line string) callSource {
-	return callSource{Lines: []string{line}, StartedAt: time.Date(2026, month, day, 12, 0, 0, 0, time.UTC)}
-}
-
-var (
-	danaCall   = newCall("Dana Whitfield", "Northwind Logistics", "contact: We run forty trucks.")
-	marcusCall = newCall("Marcus Green", "Acme", "contact: We run nine trucks.")
 )
 
 func TestRetrieveRanksReplyAboveMatchingQuestion(t *testing.T) {
@@ -142,6 +88,43 @@ func TestRetrieveTakesMonthAsCallDateOrSpokenWord(t *testing.T) {
 	assert.ElementsMatch(t, []string{"The audit is in March.", "The audit has begun."}, thread.retrieveTexts("Who had an audit in March?"))
 }
 
+func TestRetrieveTakesPeriodWithoutMatchAsSpokenWords(t *testing.T) {
+	thread := newThread(t,
+		newDatedCall(time.May, 1, "contact: We spent forty thousand last year."),
+		newDatedCall(time.May, 2, "contact: We spend too long on it."))
+
+	assert.Equal(t, []string{"We spent forty thousand last year."}, thread.retrieveTexts("What did they spend last year?"))
+}
+
+func TestRetrieveReturnsNothingOutsidePeriod(t *testing.T) {
+	thread := newThread(t, newDatedCall(time.April, 1, "contact: We run nine trucks."))
+
+	assert.Empty(t, thread.retrieveTexts("Who talked about trucks this month?"))
+}
+
+func TestBuildQueryListsContactNamedTwiceOnce(t *testing.T) {
+	thread := newThread(t, danaCall)
+
+	actual, err := retrieval.BuildQuery(thread.db, retrieval.Request{User: thread.user, Text: "Did Dana say what Northwind runs?", Now: now})
+
+	require.NoError(t, err)
+	assert.Len(t, actual.ContactIDs, 1)
+}
+
+func TestRetrieveIgnoresScopeThatNamesAnotherUsersRows(t *testing.T) {
+	thread := newThread(t)
+	source := danaCall
+	source.Facts = map[int]model.DealFactKind{0: model.FactPain}
+	call := testserver.InsertTranscribedCall(t, thread.db, thread.user.ID, source)
+
+	for _, scope := range []retrieval.Scope{{ContactIDs: []uuid.UUID{*call.ContactID}}, {CallIDs: []uuid.UUID{call.ID}}} {
+		actual, err := retrieval.RetrieveSegments(thread.db, uuid.New(), retrieval.Query{Scope: scope, Topics: []retrieval.Topic{"pain"}}, 10)
+
+		require.NoError(t, err)
+		assert.Empty(t, actual)
+	}
+}
+
 func TestRetrieveLimitsToLatestCall(t *testing.T) {
 	thread := newThread(t, newDatedCall(time.May, 1, "contact: Nine trucks."), newDatedCall(time.May, 2, "contact: Ten trucks."))
 
@@ -168,48 +151,4 @@ func TestRetrieveReturnsNothingWithoutMatch(t *testing.T) {
 
 func TestRetrieveAcceptsCapitalizedWordLongerThanAnyName(t *testing.T) {
 	assert.Empty(t, newThread(t, danaCall).retrieveTexts("Is X"+strings.Repeat("語", 990)))
-}
-
-func TestFollowUpKeepsContact(t *testing.T) {
-	thread := newThread(t, danaCall, marcusCall)
-	thread.retrieveTexts("Does Dana own a parrot?")
-
-	assert.Equal(t, []string{"We run forty trucks."}, thread.retrieveTexts("How many trucks?"))
-}
-
-func TestFollowUpKeepsSubject(t *testing.T) {
-	thread := newThread(t, danaCall, marcusCall)
-	thread.retrieveTexts("How many trucks does Dana have?")
-
-	assert.Equal(t, []string{"We run nine trucks."}, thread.retrieveTexts("And Marcus?"))
-}
-
-func TestFollowUpAcrossCallsDropsContact(t *testing.T) {
-	thread := newThread(t, danaCall, marcusCall)
-	thread.retrieveTexts("How many trucks does Dana have?")
-
-	assert.Len(t, thread.retrieveTexts("Who else has trucks?"), 2)
-}
-
-func TestIndexAddsSegmentsOfLaterPart(t *testing.T) {
-	thread := newThread(t)
-	callID := thread.insertCall(newCall("", "", "contact: Nine trucks."))
-	later := model.TranscriptSegment{CallID: callID, OwnerID: thread.user.ID, Segment: model.Segment{StartMs: 9000, Text: "Ten trucks."}}
-	require.NoError(t, thread.db.Create(&later).Error)
-
-	assert.Equal(t, []string{"Nine trucks.", "Ten trucks."}, thread.retrieveTexts("trucks"))
-}
-
-func TestIndexKeepsNoTermAfterDeletion(t *testing.T) {
-	for _, table := range []string{"transcript_segments", "calls", "users"} {
-		t.Run(table, func(t *testing.T) {
-			thread := newThread(t, danaCall)
-
-			require.NoError(t, thread.db.Exec("DELETE FROM "+table).Error)
-
-			var actualTerms []string
-			require.NoError(t, thread.db.Table("call_terms").Pluck("term", &actualTerms).Error)
-			assert.Empty(t, actualTerms)
-		})
-	}
 }

@@ -42,7 +42,8 @@ type searchCandidate struct {
 }
 
 func (c *searchCandidate) isNamedBy(word searchWord) bool {
-	return strings.Contains(normalizeWords(c.SearchText), " "+word.text) || (word.isNumber() && strings.Contains(c.PhoneE164, word.text))
+	return strings.Contains(normalizeWords(c.SearchText), " "+word.text) ||
+		(word.digits != "" && strings.Contains(c.PhoneE164, word.digits))
 }
 
 // getRank is 0 when the contact has every word, 1 when one segment has all the
@@ -89,10 +90,10 @@ func findSearchCandidates(db *gorm.DB, userID uuid.UUID, words []searchWord, req
 	for _, word := range words {
 		namePrefix := word.text + ":*"
 		namePrefixes = append(namePrefixes, namePrefix)
-		matchingCalls = matchingCalls.Where(`id IN (SELECT call_id FROM call_terms WHERE owner_id = ? AND term BETWEEN ? AND ?)
-			OR contact_id IN (?) OR (? AND phone_e164 LIKE ?)`,
+		matchingCalls = matchingCalls.Where(`(id IN (SELECT call_id FROM call_terms WHERE owner_id = ? AND term BETWEEN ? AND ?)
+			OR contact_id IN (?) OR (? AND phone_e164 LIKE ?))`,
 			userID, word.terms.first, word.terms.last,
-			selectContacts(db, userID, namePrefix).Select("id"), word.isNumber(), "%"+word.text+"%")
+			selectContacts(db, userID, namePrefix).Select("id"), word.digits != "", "%"+word.digits+"%")
 	}
 	namedContacts := selectContacts(db, userID, strings.Join(namePrefixes, " & ")).Select("id")
 	namedCalls := calls.Where("contact_id = ANY (ARRAY(?))", namedContacts).Limit(request.Limit)

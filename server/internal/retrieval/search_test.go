@@ -42,7 +42,7 @@ func TestSearchDoesNotMatchShorterWord(t *testing.T) {
 func TestSearchMatchesContactCompanyOrNumberWithoutSegment(t *testing.T) {
 	thread := newThread(t, danaCall)
 
-	for _, text := range []string{"d", "Dana Whit", "northw", "555 0132"} {
+	for _, text := range []string{"d", "Dana Whit", "northw", "555 0132", "+1 (415) 555-0132", "001 415 555 01"} {
 		assert.Equal(t, []string{noSegment}, thread.searchTexts(text), text)
 	}
 }

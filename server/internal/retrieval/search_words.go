@@ -24,17 +24,13 @@ type searchWord struct {
 	// isPastStem is true for an unfinished word that is longer than its stem, as
 	// "expensi" is. Its term also stands for other words, so the text is checked.
 	isPastStem bool
-}
-
-func (w searchWord) isNumber() bool {
-	return len(w.text) >= minNumberLength && !strings.ContainsFunc(w.text, unicode.IsLetter)
+	// digits is what a phone number must contain to match the word, or empty.
+	digits string
 }
 
 // noTerms is an empty range.
 var noTerms = termRange{first: "1", last: "0"}
 
-// parseSearch drops stop words, unless there is nothing else, and takes the last
-// word as a prefix.
 func parseSearch(db *gorm.DB, userID uuid.UUID, text string) ([]searchWord, error) {
 	text, err := removeAccents(db, text)
 	if err != nil {
@@ -44,6 +40,28 @@ func parseSearch(db *gorm.DB, userID uuid.UUID, text string) ([]searchWord, erro
 	if len(texts) == 0 {
 		return nil, nil
 	}
+	words, err := resolveTerms(db, userID, texts)
+	// A number in groups, such as "+1 415 555 0132", is matched as a whole.
+	wholeNumber := parseDigits(strings.Join(texts, ""))
+	for index, word := range words {
+		words[index].digits = cmp.Or(wholeNumber, parseDigits(word.text))
+	}
+	return words, err
+}
+
+// parseDigits returns "" unless text can be part of a phone number. E.164 has no
+// trunk or international prefix, so leading zeros are dropped.
+func parseDigits(text string) string {
+	digits := strings.TrimLeft(text, "0")
+	if len(digits) < minNumberLength || strings.ContainsFunc(digits, unicode.IsLetter) {
+		return ""
+	}
+	return digits
+}
+
+// resolveTerms drops stop words, unless there is nothing else, and takes the last
+// word as a prefix.
+func resolveTerms(db *gorm.DB, userID uuid.UUID, texts []string) ([]searchWord, error) {
 	stems, err := findStems(db, texts)
 	if err != nil {
 		return nil, err

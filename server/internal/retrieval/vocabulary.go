@@ -25,7 +25,9 @@ var (
 	// crossCallPhrases mark a question as being about every contact.
 	crossCallPhrases = parsePhraseList(`anyone, anybody, everyone, calls, contacts, prospects, customers, clients, deals,
 		which call, which contact, which prospect, which customer, which client, which company, who else,
-		who raised, who mentioned, who said, who asked, who brought, who objected, who pushed, who talked, who uses`)
+		who raised, who mentioned, who said, who asked, who brought, who objected, who pushed, who talked, who uses,
+		who needs, who wants, who has, who had, who agreed, who promised, who complained, who is interested, who was interested,
+		who did i, who have i, who should i, who do i`)
 	overviewPhrases   = parsePhraseList("summarize, summarise, summary, recap, discuss, discussed, talk about, happened")
 	latestCallPhrases = parsePhraseList(`last call, latest call, previous call, most recent call, last conversation,
 		last time`)
