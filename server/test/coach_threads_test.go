@@ -38,6 +38,17 @@ func TestRepeatedCoachQuestionIsStoredOnce(t *testing.T) {
 	assert.Len(t, actual.Messages, 2)
 }
 
+func TestCoachQuestionIDOfAnotherThreadIsRefused(t *testing.T) {
+	t.Parallel()
+	client := testserver.Start(t).SignUp()
+	question := newCoachQuestion(openapi.CoachModeCoach, "Any advice?")
+	postCoachQuestion(client, uuid.New(), question).RequireSuccess()
+
+	postCoachQuestion(client, uuid.New(), question).RequireError(openapi.ErrorCodeInvalidInput)
+
+	assert.Len(t, listCoachThreads(client), 1)
+}
+
 func TestDeletedCoachThreadIsGone(t *testing.T) {
 	t.Parallel()
 	client := testserver.Start(t).SignUp()

@@ -16,11 +16,14 @@ import (
 	"ringside/server/test/testserver"
 )
 
-// gradingAnalyst scores out of range, and echoes the DISC type as its feedback.
-type gradingAnalyst struct{ fake.Analyst }
+// gradingAnalyst scores out of range, and echoes the DISC type in its feedback.
+type gradingAnalyst struct {
+	fake.Analyst
+	betterResponse string
+}
 
-func (*gradingAnalyst) GradeResponse(_ context.Context, request provider.GradeRequest) (provider.Grade, error) {
-	return provider.Grade{Score: 250, Feedback: string(request.DiscType)}, nil
+func (a *gradingAnalyst) GradeResponse(_ context.Context, request provider.GradeRequest) (provider.Grade, error) {
+	return provider.Grade{Score: 250, Feedback: "Type:" + string(request.DiscType), BetterResponse: a.betterResponse}, nil
 }
 
 func newGradeInput() openapi.GradeInput {
@@ -53,16 +56,16 @@ func TestRecentObjectionsAreOwnLatestThreeDistinctQuotes(t *testing.T) {
 
 func TestGradeScoreIsClampedAndRated(t *testing.T) {
 	t.Parallel()
-	client := testserver.Start(t, useAnalyst(&gradingAnalyst{})).SignUp()
+	client := testserver.Start(t, useAnalyst(&gradingAnalyst{betterResponse: "Why?"})).SignUp()
 
 	actual := testserver.Decode[openapi.Grade](client.Post(newGradeInput(), "/drills/grades"))
 
-	assert.Equal(t, openapi.Grade{Score: 100, Band: openapi.BandGood}, actual)
+	assert.Equal(t, openapi.Grade{Score: 100, Band: openapi.BandGood, Feedback: "Type:", BetterResponse: "Why?"}, actual)
 }
 
 func TestGradeUsesDiscTypeOfOwnContactOnly(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, useAnalyst(&gradingAnalyst{}))
+	server := testserver.Start(t, useAnalyst(&gradingAnalyst{betterResponse: "Why?"}))
 	owner := server.SignUp()
 	contact := model.Contact{OwnerID: owner.User.ID, Name: "Dana", PhoneE164: "+14155550132"}
 	require.NoError(t, server.DB.Create(&contact).Error)
@@ -73,8 +76,8 @@ func TestGradeUsesDiscTypeOfOwnContactOnly(t *testing.T) {
 	input := newGradeInput()
 	input.ContactID = &contact.ID
 
-	assert.Equal(t, "C", testserver.Decode[openapi.Grade](owner.Post(input, "/drills/grades")).Feedback)
-	assert.Empty(t, testserver.Decode[openapi.Grade](server.SignUp().Post(input, "/drills/grades")).Feedback)
+	assert.Equal(t, "Type:C", testserver.Decode[openapi.Grade](owner.Post(input, "/drills/grades")).Feedback)
+	assert.Equal(t, "Type:", testserver.Decode[openapi.Grade](server.SignUp().Post(input, "/drills/grades")).Feedback)
 }
 
 func TestGradeFailsAsBusyWhenModelFails(t *testing.T) {
@@ -82,6 +85,13 @@ func TestGradeFailsAsBusyWhenModelFails(t *testing.T) {
 	analyst := &fake.Analyst{}
 	analyst.SetFailure(fake.FailureError)
 	client := testserver.Start(t, useAnalyst(analyst)).SignUp()
+
+	client.Post(newGradeInput(), "/drills/grades").RequireError(openapi.ErrorCodeCoachBusy)
+}
+
+func TestGradeFailsAsBusyWhenBetterResponseIsBlank(t *testing.T) {
+	t.Parallel()
+	client := testserver.Start(t, useAnalyst(&gradingAnalyst{betterResponse: " "})).SignUp()
 
 	client.Post(newGradeInput(), "/drills/grades").RequireError(openapi.ErrorCodeCoachBusy)
 }

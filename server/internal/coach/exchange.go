@@ -2,6 +2,7 @@ package coach
 
 import (
 	"encoding/json"
+	"errors"
 	"maps"
 	"slices"
 	"time"
@@ -45,10 +46,11 @@ func saveExchange(tx *gorm.DB, exchange exchange) error {
 		return result.Error
 	}
 	if result.RowsAffected == 0 {
-		if tx.Take(&model.CoachMessage{}, "id = ? AND thread_id = ?", question.ID, question.ThreadID).Error != nil {
+		err := tx.Take(&model.CoachMessage{}, "id = ? AND thread_id = ?", question.ID, question.ThreadID).Error
+		if errors.Is(err, gorm.ErrRecordNotFound) {
 			return apperror.NewInvalidInput("id", "belongs to a question of another thread")
 		}
-		return nil
+		return err
 	}
 	reply := exchange.reply
 	reply.ThreadID, reply.CreatedAt = exchange.thread.ID, exchange.time

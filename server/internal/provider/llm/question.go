@@ -25,12 +25,17 @@ type questionInput struct {
 func (a *Analyst) AnswerQuestion(ctx context.Context, request provider.QuestionRequest) (provider.Answer, error) {
 	input := questionInput{QuestionRequest: request}
 	input.HistoryLines = formatHistory(request.History, a.countFreeBytes(buildQuestionPrompt(input))/4)
-	input.EvidenceLines = formatEvidence(request.Evidence, a.countFreeBytes(buildQuestionPrompt(input)))
+	lines, isIncluded := formatEvidence(request.Evidence, a.countFreeBytes(buildQuestionPrompt(input)))
+	input.EvidenceLines = lines
 
 	var answer provider.Answer
 	if err := a.requestReply(ctx, buildQuestionPrompt(input), &answer); err != nil {
 		return provider.Answer{}, err
 	}
+	// An index that the prompt left out is invented, although it would resolve.
+	answer.EvidenceIndexes = slices.DeleteFunc(answer.EvidenceIndexes, func(index int) bool {
+		return index >= 0 && index < len(isIncluded) && !isIncluded[index]
+	})
 	return answer, nil
 }
 
@@ -53,8 +58,9 @@ func formatHistory(history []provider.Exchange, maxBytes int) []string {
 }
 
 // formatEvidence returns the best-ranked evidence that fits in maxBytes, in its
-// given order, under a heading for each call. A line's number is its index.
-func formatEvidence(evidence []provider.Evidence, maxBytes int) []string {
+// given order, under a heading for each call. A line's number is its index,
+// and isIncluded[i] reports whether evidence[i] is among the lines.
+func formatEvidence(evidence []provider.Evidence, maxBytes int) (lines []string, isIncluded []bool) {
 	indexes := make([]int, len(evidence))
 	headings, segmentLines := make([]string, len(evidence)), make([]string, len(evidence))
 	for index, item := range evidence {
@@ -76,7 +82,6 @@ func formatEvidence(evidence []provider.Evidence, maxBytes int) []string {
 		}
 	}
 
-	var lines []string
 	previousHeading := ""
 	for index := range evidence {
 		if !isIncluded[index] {
@@ -88,5 +93,5 @@ func formatEvidence(evidence []provider.Evidence, maxBytes int) []string {
 		}
 		lines = append(lines, segmentLines[index])
 	}
-	return lines
+	return lines, isIncluded
 }

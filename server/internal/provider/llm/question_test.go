@@ -30,14 +30,29 @@ func TestAnswerQuestionListsEvidenceUnderItsCall(t *testing.T) {
 		"[0] CONTACT: Eighteen thousand. [budget]\n</evidence>")
 }
 
-func TestAnswerQuestionOmitsHighestRanksAndKeepsIndexes(t *testing.T) {
+// newOversizedQuestion has 500 segments of evidence, the last one ranked first.
+func newOversizedQuestion() provider.QuestionRequest {
 	var request provider.QuestionRequest
 	for index := range 500 {
 		segment := model.Segment{Speaker: model.SpeakerContact, Text: fillerText}
 		request.Evidence = append(request.Evidence, provider.Evidence{Segment: segment, Rank: 499 - index})
 	}
+	return request
+}
 
-	actual := askQuestion(t, request)
+func TestAnswerQuestionDropsCitationOfOmittedEvidence(t *testing.T) {
+	analyst, _ := startModelServer(t, func(recordedRequest) string {
+		return encodeCompletion(`{"evidenceIndexes":[0,499],"text":"Yes.","suggestedQuestions":[]}`, "stop", 0)
+	})
+
+	actual, err := analyst.AnswerQuestion(t.Context(), newOversizedQuestion())
+
+	require.NoError(t, err)
+	assert.Equal(t, []int{499}, actual.EvidenceIndexes)
+}
+
+func TestAnswerQuestionOmitsHighestRanksAndKeepsIndexes(t *testing.T) {
+	actual := askQuestion(t, newOversizedQuestion())
 
 	assert.Contains(t, actual, "[499] CONTACT")
 	assert.NotContains(t, actual, "[0] CONTACT")

@@ -3,7 +3,6 @@ package coach
 import (
 	"context"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -12,38 +11,6 @@ import (
 	"ringside/server/internal/provider"
 	"ringside/server/internal/scoring"
 )
-
-const (
-	recentCallCount         = 100
-	recentObjectionsPerType = 3
-)
-
-// RecentObjection is an objection with its call.
-type RecentObjection struct {
-	model.Objection
-	CallStartedAt time.Time
-	ContactName   *string
-}
-
-// ListRecentObjections returns the latest objections of each type in the user's
-// recent counted calls, newest first and without repeated quotes.
-func (s *Service) ListRecentObjections(ctx context.Context, userID uuid.UUID) ([]RecentObjection, error) {
-	var objections []RecentObjection
-	err := s.DB.WithContext(ctx).Raw(`
-		WITH recent_calls AS (
-			SELECT id, contact_id, started_at FROM calls WHERE owner_id = ? AND is_counted ORDER BY started_at DESC LIMIT ?
-		), distinct_quotes AS (
-			SELECT DISTINCT ON (type, quote) objections.*, contact_id, started_at AS call_started_at
-			FROM recent_calls JOIN objections ON call_id = recent_calls.id ORDER BY type, quote, started_at DESC
-		), numbered AS (
-			SELECT *, row_number() OVER (PARTITION BY type ORDER BY call_started_at DESC, start_ms) AS number
-			FROM distinct_quotes
-		)
-		SELECT numbered.*, contacts.name AS contact_name FROM numbered LEFT JOIN contacts ON contacts.id = contact_id
-		WHERE number <= ? ORDER BY call_started_at DESC, start_ms`,
-		userID, recentCallCount, recentObjectionsPerType).Scan(&objections).Error
-	return objections, err
-}
 
 // PracticeResponse is a rep's typed response to an objection.
 type PracticeResponse struct {
@@ -78,9 +45,20 @@ func (s *Service) GradeResponse(ctx context.Context, userID uuid.UUID, practice 
 		return provider.Grade{}, err
 	}
 	grade, err := requestModel(ctx, s.Settings.Timeout, s.Analyst.GradeResponse, request)
-	return provider.Grade{
+	if err != nil {
+		return provider.Grade{}, err
+	}
+	return validateGrade(grade)
+}
+
+func validateGrade(grade provider.Grade) (provider.Grade, error) {
+	grade = provider.Grade{
 		Score:          scoring.ClampScore(grade.Score),
 		Feedback:       cleanText(grade.Feedback, maxAnswerLength),
 		BetterResponse: cleanText(grade.BetterResponse, maxAnswerLength),
-	}, err
+	}
+	if grade.Feedback == "" || grade.BetterResponse == "" {
+		return provider.Grade{}, apperror.New(apperror.CoachBusy, "the model returned an empty feedback or betterResponse")
+	}
+	return grade, nil
 }
