@@ -36,13 +36,13 @@ func TestRequestValidation(t *testing.T) {
 		assert.Equal(t, new(1048576), response.RequireError(openapi.ErrorCodePayloadTooLarge).Limit)
 	})
 
-	t.Run("a NUL character is invalid input", func(t *testing.T) {
+	t.Run("a NUL character is invalid input", func(*testing.T) {
 		response := server.NewClient().Post(buildSignInBody("sam\x00@example.com"), "/auth/sign-in")
 
 		response.RequireError(openapi.ErrorCodeInvalidInput)
 	})
 
-	t.Run("malformed JSON is invalid input", func(t *testing.T) {
+	t.Run("malformed JSON is invalid input", func(*testing.T) {
 		header := http.Header{"Content-Type": {"application/json"}}
 		response := server.NewClient().SendRequest(http.MethodPost, "/auth/sign-in", header, []byte(`{"email":`))
 

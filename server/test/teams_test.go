@@ -24,11 +24,11 @@ func TestTeamMembership(t *testing.T) {
 		assert.Equal(t, new(openapi.RoleLead), getTeamRole(server.SignUpLead()))
 	})
 
-	t.Run("a member cannot create a second team", func(t *testing.T) {
+	t.Run("a member cannot create a second team", func(*testing.T) {
 		server.SignUpLead().Post(openapi.TeamInput{Name: "East"}, "/team").RequireError(openapi.ErrorCodeAlreadyInTeam)
 	})
 
-	t.Run("a blank name is invalid", func(t *testing.T) {
+	t.Run("a blank name is invalid", func(*testing.T) {
 		server.SignUp().Post(openapi.TeamInput{Name: "   "}, "/team").RequireError(openapi.ErrorCodeInvalidInput)
 	})
 
@@ -38,14 +38,14 @@ func TestTeamMembership(t *testing.T) {
 		assert.Equal(t, "East Coast", testserver.Decode[openapi.Team](response).Name)
 	})
 
-	t.Run("the last lead cannot leave", func(t *testing.T) {
+	t.Run("the last lead cannot leave", func(*testing.T) {
 		lead := server.SignUpLead()
 		lead.AddTeamMember()
 
 		lead.Post(nil, "/team/leave").RequireError(openapi.ErrorCodeLastLead)
 	})
 
-	t.Run("the last lead cannot become a rep", func(t *testing.T) {
+	t.Run("the last lead cannot become a rep", func(*testing.T) {
 		lead := server.SignUpLead()
 
 		lead.Put(openapi.MemberRoleInput{Role: openapi.RoleRep}, "/team/members/%s/role", lead.User.ID).
@@ -62,13 +62,13 @@ func TestTeamMembership(t *testing.T) {
 		assert.Nil(t, getTeamRole(lead))
 	})
 
-	t.Run("a lead cannot remove a member of another team", func(t *testing.T) {
+	t.Run("a lead cannot remove a member of another team", func(*testing.T) {
 		outsider := server.SignUpLead().AddTeamMember()
 
 		server.SignUpLead().Delete("/team/members/%s", outsider.User.ID).RequireError(openapi.ErrorCodeNotFound)
 	})
 
-	t.Run("dissolving removes every member", func(t *testing.T) {
+	t.Run("dissolving removes every member", func(*testing.T) {
 		lead := server.SignUpLead()
 		member := lead.AddTeamMember()
 
@@ -77,7 +77,7 @@ func TestTeamMembership(t *testing.T) {
 		member.Get("/team").RequireError(openapi.ErrorCodeNotInTeam)
 	})
 
-	t.Run("a removed member loses access at once", func(t *testing.T) {
+	t.Run("a removed member loses access at once", func(*testing.T) {
 		lead := server.SignUpLead()
 		member := lead.AddTeamMember()
 

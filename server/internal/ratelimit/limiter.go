@@ -6,6 +6,7 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"log/slog"
+	"net/netip"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -59,11 +60,20 @@ type Limiter struct {
 // kinds of guess, and account is an email or a user ID.
 func (l *Limiter) CountAttempt(ctx context.Context, action, account, ipAddress string) error {
 	perAddress := Rule{action + "_per_address", l.Limits.AttemptsPerAddressPerMinute, time.Minute, apperror.RateLimited}
-	if err := l.Consume(ctx, perAddress, ipAddress, 1); err != nil {
+	if err := l.Consume(ctx, perAddress, getAddressSubject(ipAddress), 1); err != nil {
 		return err
 	}
 	perAccount := Rule{action + "_per_account", l.Limits.AttemptsPerAccountPerMinute, time.Minute, apperror.RateLimited}
 	return l.Consume(ctx, perAccount, account, 1)
+}
+
+// getAddressSubject counts an IPv6 address by its /64, all of which one client can use.
+func getAddressSubject(ipAddress string) string {
+	address, err := netip.ParseAddr(ipAddress)
+	if err != nil || address.Unmap().Is4() {
+		return ipAddress
+	}
+	return netip.PrefixFrom(address, 64).Masked().String()
 }
 
 // CountModelRequest counts one model request that the user started.

@@ -45,3 +45,13 @@ func TestLimitResetsAfterTheWindow(t *testing.T) {
 		return limiter.Consume(t.Context(), rule, "subject", 1) == nil
 	})
 }
+
+func TestIPv6AddressesOfOneNetworkShareALimit(t *testing.T) {
+	limiter := newLimiter(t)
+	limiter.Limits.AttemptsPerAddressPerMinute = 1
+	require.NoError(t, limiter.CountAttempt(t.Context(), "sign_in", "one account", "2001:db8::1"))
+
+	actual := limiter.CountAttempt(t.Context(), "sign_in", "another account", "2001:db8::2")
+
+	assert.True(t, apperror.HasCode(actual, apperror.RateLimited))
+}
