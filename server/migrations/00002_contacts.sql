@@ -24,7 +24,7 @@ CREATE TABLE contacts (
 
 CREATE UNIQUE INDEX contacts_owner_number_key
     ON contacts (owner_id, phone_e164, coalesce(extension, ''));
-CREATE INDEX contacts_owner_search_index ON contacts (owner_id, search_text, id);
+CREATE INDEX contacts_owner_search_index ON contacts (owner_id, search_text, id) INCLUDE (phone_e164);
 
 CREATE TABLE blocked_numbers (
     owner_id   uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -41,7 +41,7 @@ type listPosition struct {
 // GetContact returns one of the user's contacts.
 func (s *Service) GetContact(ctx context.Context, userID, contactID uuid.UUID) (Entry, error) {
 	var entry Entry
-	err := s.selectEntries(ctx, userID).Where("id = ?", contactID).Take(&entry).Error
+	err := s.selectEntries(ctx).Where("id = ? AND owner_id = ?", contactID, userID).Take(&entry).Error
 	return entry, err
 }
 
@@ -49,21 +49,24 @@ func (s *Service) GetContact(ctx context.Context, userID, contactID uuid.UUID) (
 func (s *Service) ListContacts(
 	ctx context.Context, userID uuid.UUID, filter Filter, page database.PageRequest,
 ) (database.Page[Entry], error) {
-	query := applyFilter(s.selectEntries(ctx, userID), filter)
+	// The IDs come from contacts_owner_search_index alone, so a search with few
+	// matches does not fetch every contact's row.
+	pageIDs := applyFilter(s.DB.Table("contacts").Select("id").Where("owner_id = ?", userID), filter)
 	if page.Cursor != "" {
 		position, err := database.DecodeCursor[listPosition](page.Cursor)
 		if err != nil {
 			return database.Page[Entry]{}, err
 		}
-		query = query.Where("(search_text, id) > (?, ?)", position.SearchText, position.ID)
+		pageIDs = pageIDs.Where("(search_text, id) > (?, ?)", position.SearchText, position.ID)
 	}
+	query := s.selectEntries(ctx).Where("id = ANY (ARRAY(?))", pageIDs.Order("search_text, id").Limit(page.Limit+1))
 	return database.FindPage(query.Order("search_text, id"), page.Limit, func(entry Entry) listPosition {
 		return listPosition{SearchText: entry.SearchText, ID: entry.ID}
 	})
 }
 
-func (s *Service) selectEntries(ctx context.Context, userID uuid.UUID) *gorm.DB {
-	return s.DB.WithContext(ctx).Table("contacts").Where("owner_id = ?", userID).Select(`contacts.*,
+func (s *Service) selectEntries(ctx context.Context) *gorm.DB {
+	return s.DB.WithContext(ctx).Table("contacts").Select(`contacts.*,
 		EXISTS (
 			SELECT FROM blocked_numbers
 			WHERE blocked_numbers.owner_id = contacts.owner_id AND blocked_numbers.phone_e164 = contacts.phone_e164

@@ -69,15 +69,22 @@ func (s *Service) UpdateContact(ctx context.Context, userID, contactID uuid.UUID
 // DeleteContact removes a contact and its DISC profile. Its calls stay, unlinked,
 // and so does a block on its number.
 func (s *Service) DeleteContact(ctx context.Context, userID, contactID uuid.UUID) error {
-	result := s.DB.WithContext(ctx).Delete(&model.Contact{}, "id = ? AND owner_id = ?", contactID, userID)
-	if result.Error != nil {
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// A change of a call locks the call and then its contact. The same order avoids a deadlock.
+		err := tx.Exec("SELECT FROM calls WHERE contact_id = ? AND owner_id = ? ORDER BY id FOR NO KEY UPDATE", contactID, userID).Error
+		if err != nil {
+			return err
+		}
+		result := tx.Delete(&model.Contact{}, "id = ? AND owner_id = ?", contactID, userID)
+		if result.Error == nil && result.RowsAffected == 0 {
+			return gorm.ErrRecordNotFound
+		}
 		return result.Error
+	})
+	if err == nil {
+		s.publishChange(userID)
 	}
-	if result.RowsAffected == 0 {
-		return gorm.ErrRecordNotFound
-	}
-	s.publishChange(userID)
-	return nil
+	return err
 }
 
 func (s *Service) buildContact(userID, contactID uuid.UUID, fields Fields) (model.Contact, error) {
