@@ -108,4 +108,9 @@ test("a long thread opens at its last question", async ({ page, app }) => {
   await app.openScreen("CoachThread", { threadId: "stored" })
   await expect(page.getByText("Question 40")).toBeInViewport()
   await captureScreen(page, "coach-thread-long")
+
+  await app.holdRequests(askRoute)
+  await page.getByLabel("Your question").fill("Who signs off?")
+  await page.getByRole("button", { name: "Send" }).click()
+  await expect(page.getByRole("progressbar")).toBeInViewport()
 })

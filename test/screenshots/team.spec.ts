@@ -30,7 +30,7 @@ test("Team for a lead", async ({ page, app }) => {
   )
   await app.launch(lead)
   await app.openScreen("Team")
-  await expect(page.getByText("Team median")).toBeVisible()
+  await expect(page.getByText("Team median", { exact: true })).toBeVisible()
   await captureScreen(page, "team-lead")
 
   await clickButton(page, "More metrics")
@@ -83,7 +83,7 @@ test("managing a team with a long name in it", async ({ page, app }) => {
   })
   await app.launch(lead)
   await app.openScreen("Team")
-  await expect(page.getByText("Team median")).toBeVisible()
+  await expect(page.getByText("Team median", { exact: true })).toBeVisible()
   await captureScreen(page, "team-long-text")
 
   await clickButton(page, "Team settings")

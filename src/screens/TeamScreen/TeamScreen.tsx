@@ -35,7 +35,6 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
   const isLead = useSignedInUser().teamRole === "lead"
   // Two buttons would cover the period chips on a narrow phone. Settings has the same link.
   const hasSettingsButton = !useIsCompactLayout() || !isLead
-  const isCompact = useIsCompactLayout()
   const { period, setDays } = usePeriod()
   const team = useGetTeamQuery().data
   const benchmarks = useGetTeamBenchmarksQuery(period)
@@ -94,8 +93,7 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
             onPress={() => navigation.navigate("TeamSettings")}
           />
         )}
-        {/* Team settings also leads to the invites. */}
-        {isLead && !isCompact && (
+        {isLead && (
           <IconButton
             variant="primary"
             icon={UserPlus}
