@@ -40,6 +40,21 @@ test("three timer ticks and a poll of the call render only the timer", async () 
   expect(renderedTexts).toEqual(["00:04", "00:05", "00:06"])
 })
 
+test("a talk time event renders only the meter", async () => {
+  const { server, callId } = await renderActiveCall()
+  const talkTime = {
+    repMs: 3000,
+    contactMs: 1000,
+    monologueMs: 0,
+    isLongMonologue: false,
+  }
+  renderedTexts = []
+
+  act(() => server.sendEvent({ type: "talk_time", callId, talkTime }))
+
+  expect(renderedTexts).toEqual(["You 75%", "Contact 25%"])
+})
+
 test("a player tick inside one segment renders only the seek bar", async () => {
   const detail = buildReadyDetail()
   const { device } = await renderScreen("CallDetail", {

@@ -21,10 +21,14 @@ type CallControls = {
 export type CallSession = CallControls & {
   /** The server's latest description of the call. */
   call: Call
-  talkTime?: TalkTime
 }
 
-type ActiveCallState = { isStarting: boolean; session: CallSession | null }
+type ActiveCallState = {
+  isStarting: boolean
+  session: CallSession | null
+  /** Outside `session`, so that its frequent updates render only the meter. */
+  talkTime?: TalkTime
+}
 
 const initialState: ActiveCallState = { isStarting: false, session: null }
 
@@ -61,14 +65,14 @@ export const activeCallSlice = createSlice({
     callClosed: () => initialState,
   },
   extraReducers: (builder) =>
-    builder.addCase(eventReceived, ({ session }, { payload: event }) => {
-      if (session && event.talkTime && event.callId === session.call.id) {
-        session.talkTime = event.talkTime
+    builder.addCase(eventReceived, (state, { payload: event }) => {
+      if (event.talkTime && event.callId === state.session?.call.id) {
+        state.talkTime = event.talkTime
       }
     }),
   selectors: {
     selectCallSession: (state) => state.session,
-    selectTalkTime: (state) => state.session?.talkTime,
+    selectTalkTime: (state) => state.talkTime,
     selectActiveCallId: (state) => state.session?.call.id,
     selectIsCallStarting: (state) => state.isStarting,
   },

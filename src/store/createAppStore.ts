@@ -6,7 +6,6 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from "@reduxjs/toolkit"
-import { persistStore } from "redux-persist"
 import { api } from "services/api"
 import { createAuthorizer } from "services/api/authorizer"
 import type { Dependencies } from "services/api/dependencies"
@@ -26,7 +25,11 @@ import { listenToCallPages } from "./listeners/callPages"
 import { listenToDeletions } from "./listeners/deletions"
 import { listenToEvents } from "./listeners/events"
 import { listenToSyncQueue } from "./listeners/syncQueue"
-import { addPersistence, loadEncryptionKey } from "./persistence"
+import {
+  addPersistence,
+  loadEncryptionKey,
+  startPersisting,
+} from "./persistence"
 import { syncQueueSlice } from "./syncQueue"
 
 const rootReducer = combineSlices(
@@ -85,7 +88,7 @@ export async function createAppStore(services: Services) {
         .prepend(createListeners(dependencies))
         .concat(api.middleware),
   })
-  await new Promise<void>((resolve) => persistStore(store, null, resolve))
+  await startPersisting(store)
 
   const checkMicrophone = async () =>
     store.dispatch(

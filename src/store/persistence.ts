@@ -1,13 +1,15 @@
-import type { Reducer } from "@reduxjs/toolkit"
+import type { Reducer, Store } from "@reduxjs/toolkit"
 import {
   createMigrate,
   persistReducer,
+  persistStore,
   type MigrationManifest,
 } from "redux-persist"
 import type { Services } from "services/device/services"
 import type { KeyValueStorage } from "services/device/storage"
 
 const storageKeyName = "ringside.storage-key"
+const persistedKeys = ["auth", "device", "syncQueue"]
 
 // A change to the shape of a persisted slice needs a migration here, under
 // the next version number.
@@ -34,7 +36,7 @@ export function addPersistence<State>(
       key: "state",
       version,
       migrate: createMigrate(migrations),
-      whitelist: ["auth", "device", "syncQueue"],
+      whitelist: persistedKeys,
       // Reads are synchronous, so rehydration needs no deadline.
       timeout: 0,
       storage: {
@@ -45,4 +47,25 @@ export function addPersistence<State>(
     },
     reducer
   )
+}
+
+/** Resolves once the persisted state has been restored. */
+export function startPersisting(store: Store) {
+  return new Promise<void>((resolve) => {
+    const persistor = persistStore(store, null, resolve)
+
+    // redux-persist writes on a timer, which an app that is killed or suspended
+    // right after a sign-in or an edit never runs.
+    let previousState = store.getState()
+    store.subscribe(() => {
+      const state = store.getState()
+      const hasChanged = persistedKeys.some(
+        (key) => state[key] !== previousState[key]
+      )
+      previousState = state
+      if (hasChanged) {
+        void persistor.flush()
+      }
+    })
+  })
 }

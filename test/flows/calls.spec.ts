@@ -4,10 +4,7 @@ import {
   scriptNumbers,
   test,
 } from "test/support/playwright"
-import {
-  scrollToLastCall,
-  stubCallList,
-} from "test/support/playwright/callList"
+import { stubCallList } from "test/support/playwright/callList"
 
 test("acceptance 1: a new account has no calls and a Keypad button", async ({
   app,
@@ -85,8 +82,14 @@ test("scrolling pages through 5,000 calls with fewer than 60 rows mounted", asyn
 }) => {
   await stubCallList(app, 5000, 1000)
   await app.launch(await createAccount())
+  await page.getByText("Prospect 1", { exact: true }).hover()
 
-  await scrollToLastCall(page, 5000)
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000)
+    await expect(page.getByText("Prospect 4999")).toBeInViewport({
+      timeout: 500,
+    })
+  }).toPass({ intervals: [100] })
 
   expect(await page.getByText(/^Prospect/).count()).toBeLessThan(60)
 })

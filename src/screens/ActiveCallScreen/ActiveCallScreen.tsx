@@ -52,7 +52,7 @@ export function ActiveCallScreen({
   if (!session) {
     return null
   }
-  const { call, talkTime } = session
+  const { call } = session
 
   return (
     <View
@@ -86,7 +86,7 @@ export function ActiveCallScreen({
             <CallIdentity session={session} />
             <CallNotices session={session} />
             {call.recordingState === "recording" && (
-              <TalkMeter talkTime={talkTime} contactName={call.contact?.name} />
+              <TalkMeter contactName={call.contact?.name} />
             )}
           </ScrollView>
           <CallControls

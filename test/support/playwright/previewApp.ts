@@ -84,8 +84,9 @@ export class PreviewApp {
       ? ["Tabs", { screen: name, params }, { pop: true }]
       : [name, params ?? {}]
     await this.waitUntilReady()
+    // The benchmark times a screen from the mark.
     await this.page.evaluate(
-      `navigationRef.navigate(...${JSON.stringify(target)})`
+      `performance.mark("navigation"); navigationRef.navigate(...${JSON.stringify(target)})`
     )
   }
 

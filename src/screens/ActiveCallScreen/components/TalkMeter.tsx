@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "components/Text/Text"
-import type { TalkTime } from "services/api"
+import { selectTalkTime } from "store/activeCall"
+import { useAppSelector } from "store/hooks"
 import { fontScaleLimits } from "styles/theme"
 import { formatTimestamp } from "utils/formatDuration"
 import { getFirstName } from "utils/formatName"
@@ -11,10 +12,9 @@ import { getFirstName } from "utils/formatName"
 import { styles } from "../styles"
 import { CallCue } from "./CallCue"
 
-type TalkMeterProps = { talkTime?: TalkTime; contactName?: string }
-
-export function TalkMeter({ talkTime, contactName }: TalkMeterProps) {
+export function TalkMeter({ contactName }: { contactName?: string }) {
   const { t } = useTranslation()
+  const talkTime = useAppSelector(selectTalkTime)
   const speechMs = talkTime ? talkTime.repMs + talkTime.contactMs : 0
 
   if (!talkTime || speechMs === 0) {

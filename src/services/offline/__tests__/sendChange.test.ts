@@ -85,7 +85,6 @@ test("an offline edit is sent once on reconnect and leaves the queue", async () 
 test("an edit survives a restart between the edit and the reconnect", async () => {
   const { store, disk } = await startSync()
   store.dispatch(editTo("Edited"))
-  await runTimers()
 
   const { stored, reconnect } = await startSync({ disk, user: null })
   await reconnect()
