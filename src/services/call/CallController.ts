@@ -131,9 +131,7 @@ export class CallController {
     if (call?.id === callId) {
       this.store.dispatch(callUpdated(call))
     } else {
-      this.store.dispatch(
-        api.util.invalidateTags([getCallTag(callId), "CallPages"])
-      )
+      this.store.dispatch(api.util.invalidateTags([getCallTag(callId)]))
       this.releaseCall()
     }
   }

@@ -66,7 +66,28 @@ test("a new call enters the list without a gap", async () => {
     getListedCalls()
       .map(({ id }) => id)
       .join("")
-  ).toBe("xabcde")
+  ).toBe("xabcdef")
+})
+
+test("a new call and its next change refetch only the first page", async () => {
+  const { calls, reportChange, getRefetchedCursors } = await loadThreePages()
+  calls.unshift(buildCall({ id: "x" }))
+
+  await reportChange("x")
+  await reportChange("x")
+
+  expect(getRefetchedCursors()).toEqual([undefined, undefined])
+})
+
+test("a change to a call that a new call displaced is shown", async () => {
+  const { calls, reportChange, getListedCalls } = await loadThreePages()
+  calls.unshift(buildCall({ id: "x" }))
+  await reportChange("x")
+  calls[2]!.status = "failed"
+
+  await reportChange("b")
+
+  expect(getListedCalls()[2]).toMatchObject({ id: "b", status: "failed" })
 })
 
 test("a call that leaves the list causes no duplicate", async () => {
