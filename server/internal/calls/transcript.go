@@ -30,35 +30,56 @@ type Transcript struct {
 
 // GetTranscript returns the transcript of the user's call.
 func (s *Service) GetTranscript(ctx context.Context, userID, callID uuid.UUID) (Transcript, error) {
-	var call model.Call
-	var segments []model.TranscriptSegment
-	var parts []model.RecordingPart
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if call, err = takeCall(tx.Preload("Objections"), userID, callID); err != nil {
+	var transcript Transcript
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		call, err := takeCall(tx.Preload("Objections"), userID, callID)
+		if err != nil {
 			return err
 		}
-		if parts, err = lifecycle.ListParts(tx, callID); err != nil {
+		parts, err := lifecycle.ListParts(tx, callID)
+		if err != nil {
 			return err
 		}
-		return lifecycle.SelectSegments(tx, callID).
-			Select("id, speaker, start_ms, end_ms, text, has_open_question").Find(&segments).Error
+		transcript.Gaps = findGaps(parts)
+		transcript.Segments, err = scanSegments(tx, callID)
+		tagObjections(transcript.Segments, call.Objections)
+		return err
 	}, snapshotOptions)
-	return Transcript{Segments: tagSegments(segments, call.Objections), Gaps: findGaps(parts)}, err
+	return transcript, err
 }
 
-func tagSegments(segments []model.TranscriptSegment, objections []model.Objection) []TaggedSegment {
+// scanSegments scans into the driver's own types, because GORM's reflection
+// would be most of the time that a long transcript takes.
+func scanSegments(tx *gorm.DB, callID uuid.UUID) ([]TaggedSegment, error) {
+	rows, err := lifecycle.SelectSegments(tx, callID).Select("id, speaker, start_ms, end_ms, text, has_open_question").Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	var segments []TaggedSegment
+	var segment TaggedSegment
+	var speaker string
+	var startMs, endMs int64
+	for rows.Next() {
+		if err := rows.Scan(&segment.ID, &speaker, &startMs, &endMs, &segment.Text, &segment.HasOpenQuestion); err != nil {
+			return nil, err
+		}
+		segment.Speaker, segment.StartMs, segment.EndMs = model.Speaker(speaker), int(startMs), int(endMs)
+		segments = append(segments, segment)
+	}
+	return segments, rows.Err()
+}
+
+func tagObjections(segments []TaggedSegment, objections []model.Objection) {
 	objectionTypesByStartMs := map[int]*model.ObjectionType{}
 	for _, objection := range objections {
 		objectionTypesByStartMs[objection.StartMs] = &objection.Type
 	}
-	tagged := make([]TaggedSegment, len(segments))
 	for index, segment := range segments {
-		tagged[index].TranscriptSegment = segment
 		if segment.Speaker == model.SpeakerContact {
-			tagged[index].ObjectionType = objectionTypesByStartMs[segment.StartMs]
+			segments[index].ObjectionType = objectionTypesByStartMs[segment.StartMs]
 		}
 	}
-	return tagged
 }
 
 // findGaps joins adjacent lost parts into one gap.
