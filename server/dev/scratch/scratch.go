@@ -123,13 +123,13 @@ func (r *Redis) Drop() error {
 	ctx := context.Background()
 	var errs []error
 	keys := r.Client.Scan(ctx, 0, "*"+r.Namespace+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		errs = append(errs, r.Client.Del(ctx, keys.Val()).Err())
+	for key := range keys.Vals(ctx) {
+		errs = append(errs, r.Client.Del(ctx, key).Err())
 	}
 	// asynq lists the queues of all namespaces in one set.
 	queues := r.Client.SScan(ctx, "asynq:queues", 0, r.Namespace+"*", 1000).Iterator()
-	for queues.Next(ctx) {
-		errs = append(errs, r.Client.SRem(ctx, "asynq:queues", queues.Val()).Err())
+	for queue := range queues.Vals(ctx) {
+		errs = append(errs, r.Client.SRem(ctx, "asynq:queues", queue).Err())
 	}
 	return errors.Join(append(errs, keys.Err(), queues.Err(), r.Client.Close())...)
 }
