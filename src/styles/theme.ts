@@ -93,6 +93,8 @@ export const typography = {
 
 export const fontScaleLimits = {
   content: 2,
+  /** For headings, which are large already. */
+  heading: 1.5,
   /** For text in bars and fixed shapes, which cannot grow with it. */
   compact: 1.3,
 } as const

@@ -1,6 +1,7 @@
 import { View } from "react-native"
 
 import { Text } from "components/Text/Text"
+import { fontScaleLimits } from "styles/theme"
 
 import { styles } from "./styles"
 
@@ -18,7 +19,11 @@ export function ScreenIntro({
 }: ScreenIntroProps) {
   return (
     <View style={styles.intro}>
-      <Text role="heading" variant={variant} maxFontSizeMultiplier={1.5}>
+      <Text
+        role="heading"
+        variant={variant}
+        maxFontSizeMultiplier={fontScaleLimits.heading}
+      >
         {title}
       </Text>
       <Text color="textMuted">{message}</Text>

@@ -12,7 +12,7 @@ import {
 import { ScrollView, View } from "react-native"
 
 import { Text } from "components/Text/Text"
-import { colors, radii } from "styles/theme"
+import { colors, fontScaleLimits, radii } from "styles/theme"
 
 import { styles } from "./styles"
 
@@ -40,7 +40,12 @@ function SheetContent({
   children,
 }: SheetContentProps) {
   const heading = (
-    <Text role="heading" variant="subtitle" style={styles.title}>
+    <Text
+      role="heading"
+      variant="subtitle"
+      maxFontSizeMultiplier={fontScaleLimits.heading}
+      style={styles.title}
+    >
       {title}
     </Text>
   )

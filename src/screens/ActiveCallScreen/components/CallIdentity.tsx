@@ -41,13 +41,19 @@ export function CallIdentity({ session }: { session: CallSession }) {
         {name}
       </Text>
       {!!contact?.company && (
-        <Text color="textInverseMuted" align="center" numberOfLines={1}>
+        <Text
+          color="textInverseMuted"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+        >
           {contact.company}
         </Text>
       )}
       <CallStatusText
         session={session}
         color="textInverse"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
         style={styles.timer}
       />
     </View>

@@ -69,7 +69,7 @@ function Identity({ contact }: { contact: Contact }) {
         <Text
           role="heading"
           variant="subtitle"
-          maxFontSizeMultiplier={fontScaleLimits.compact}
+          maxFontSizeMultiplier={fontScaleLimits.heading}
         >
           {name}
         </Text>
