@@ -17,6 +17,7 @@ import type { AppStore } from "store/createAppStore"
 import { selectUnfinishedCall } from "store/device"
 import { createCallRequests } from "./callRequests"
 import { openMediaLink, type MediaLink } from "./mediaLink"
+import { startOngoingCall } from "./startOngoingCall"
 import { watchCall } from "./watchCall"
 
 /**
@@ -27,6 +28,8 @@ export class CallController {
   private readonly requests
   private mediaLink?: MediaLink
   private stopWatching?: () => void
+  private stopOngoingCall?: () => void
+  private isStartCanceled = false
   private pendingDigits: Promise<unknown> = Promise.resolve()
 
   constructor(
@@ -96,12 +99,17 @@ export class CallController {
     })
   }
 
-  /** Closes the microphone at once, even if the server cannot be reached. */
+  /**
+   * Closes the microphone at once, even if the server cannot be reached. A call
+   * that is still starting ends as soon as the server has answered.
+   */
   hangUp() {
     const callId = this.session?.call.id
     if (callId) {
       void this.requests.hangUpCall(callId)
       this.releaseCall()
+    } else {
+      this.isStartCanceled = true
     }
   }
 
@@ -142,6 +150,7 @@ export class CallController {
   ): Promise<Call> {
     const { dispatch } = this.store
     dispatch(callRequested())
+    this.isStartCanceled = false
     try {
       const mediaLink = await openMediaLink({
         webRtc: this.services.webRtc,
@@ -150,12 +159,23 @@ export class CallController {
           dispatch(callControlsChanged({ mediaState })),
       })
       this.mediaLink = mediaLink
+      // Android starts a microphone service only while the app is visible,
+      // which it may no longer be when the server answers.
+      this.stopOngoingCall = startOngoingCall(
+        this.store,
+        this.services.ongoingCall,
+        () => this.hangUp()
+      )
       const { call, answerSdp } = await negotiate(mediaLink)
       if (!answerSdp) {
         this.releaseCall()
         return call
       }
       dispatch(callStarted({ call, isMuted }))
+      if (this.isStartCanceled) {
+        this.hangUp()
+        return call
+      }
       this.stopWatching = watchCall({
         store: this.store,
         services: this.services,
@@ -177,6 +197,8 @@ export class CallController {
   private releaseCall() {
     this.stopWatching?.()
     this.stopWatching = undefined
+    this.stopOngoingCall?.()
+    this.stopOngoingCall = undefined
     this.mediaLink?.close()
     this.mediaLink = undefined
     this.store.dispatch(callClosed())

@@ -1,5 +1,4 @@
 import { addListener } from "@reduxjs/toolkit"
-import { i18n } from "locales"
 import type { Services } from "services/device/services"
 import {
   callControlsChanged,
@@ -9,7 +8,6 @@ import {
 import { eventReceived, selectNetworkType } from "store/connection"
 import type { AppStore, RootState } from "store/createAppStore"
 import type { MediaLink } from "./mediaLink"
-import { getRecordingStatus } from "./recordingStatus"
 
 type WatchOptions = {
   store: AppStore
@@ -57,25 +55,13 @@ const selectIsReconnecting = (session: CallSession) =>
 const selectIsSilenced = (session: CallSession) =>
   session.isMuted || session.isInterrupted
 
-const selectRecordingText = ({ call }: CallSession) =>
-  i18n.t(`activeCall.recording.${getRecordingStatus(call)}`)
-
 /**
  * Keeps the device in step with the call's state, and that state in step with
  * the server. Returns the function that undoes it all.
  */
 export function watchCall(options: WatchOptions): () => void {
   const { store, mediaLink, refreshCall, hangUp } = options
-  const { callAudio, ongoingCall } = options.services
-
-  function showNotification(body: string) {
-    void ongoingCall.showNotification({
-      title: i18n.t("activeCall.ongoingNotification.title"),
-      body,
-      hangUpLabel: i18n.t("activeCall.hangUp"),
-      channelName: i18n.t("activeCall.ongoingNotification.channel"),
-    })
-  }
+  const { callAudio } = options.services
 
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined
   function limitReconnecting(isReconnecting: boolean) {
@@ -88,7 +74,6 @@ export function watchCall(options: WatchOptions): () => void {
   callAudio.startSession()
   const pollTimer = setInterval(refreshCall, pollIntervalMs)
   const subscriptions = [
-    observeValue(store, selectRecordingText, "", showNotification),
     observeValue(store, selectIsReconnecting, false, limitReconnecting),
     observeValue(store, selectIsSilenced, false, mediaLink.setMuted),
     observeValue(
@@ -109,7 +94,6 @@ export function watchCall(options: WatchOptions): () => void {
     callAudio.subscribeToInterruptions((isInterrupted) =>
       store.dispatch(callControlsChanged({ isInterrupted }))
     ),
-    ongoingCall.subscribeToHangUp(hangUp),
     store.dispatch(
       addListener({
         actionCreator: eventReceived,
@@ -128,6 +112,5 @@ export function watchCall(options: WatchOptions): () => void {
     subscriptions.forEach((unsubscribe) => unsubscribe())
     callAudio.stopRingback()
     callAudio.stopSession()
-    void ongoingCall.stopService()
   }
 }

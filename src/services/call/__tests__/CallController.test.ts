@@ -3,7 +3,7 @@ import { selectCallSession } from "store/activeCall"
 import { signedOut } from "store/auth"
 import { eventReceived } from "store/connection"
 import { createFakeCall } from "test/support/fakeCall"
-import { dropResponse, refuse } from "test/support/fakeServer"
+import { dropResponse, holdResponse, refuse } from "test/support/fakeServer"
 import { runTimers, startRuntime } from "test/support/startRuntime"
 
 const target = { phoneE164: "+14155550132" }
@@ -54,6 +54,37 @@ describe("startCall", () => {
     })
 
     expect(device.connections[0]?.close).toHaveBeenCalled()
+  })
+
+  test("starts the background service before the server answers", async () => {
+    const { callController, server, services } = await prepareCall()
+    server.setHandlers({ "POST /calls": holdResponse })
+
+    void callController.startCall(target)
+    await runTimers()
+
+    expect(services.ongoingCall.showNotification).toHaveBeenCalledTimes(1)
+  })
+
+  test("stops the background service when the server refuses", async () => {
+    const { callController, server, services } = await prepareCall()
+    server.setHandlers({ "POST /calls": refuse(403, "number_blocked") })
+
+    await callController.startCall(target).catch(() => {})
+
+    expect(services.ongoingCall.stopService).toHaveBeenCalledTimes(1)
+  })
+
+  test("ends a call that was hung up before the server answered", async () => {
+    const { callController, fakeCall, getSession } = await prepareCall()
+
+    const result = callController.startCall(target)
+    callController.hangUp()
+    await result
+    await runTimers()
+
+    expect(fakeCall.call.status).toBe("processing")
+    expect(getSession()).toBeNull()
   })
 
   test("opens no call when the user signs out meanwhile", async () => {
@@ -208,6 +239,14 @@ describe("media recovery", () => {
 
     expect(server.getRequests(mediaRoute)).toEqual([])
   })
+})
+
+test("the ongoing notification follows the recording status", async () => {
+  const { services } = await startCall()
+
+  expect(services.ongoingCall.showNotification).toHaveBeenLastCalledWith(
+    expect.objectContaining({ body: "Recording · notice played" })
+  )
 })
 
 describe("device audio", () => {
