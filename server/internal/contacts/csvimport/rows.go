@@ -160,6 +160,9 @@ func (b rowBuilder) readPhones(record record, row *Row) {
 		return !slices.Contains(callableValues, strings.ToLower(value))
 	})
 	for _, column := range b.phoneColumns {
+		if row.Phone.E164 != "" && !isBlocked {
+			return // Parsing is slow, and only a block needs the other numbers.
+		}
 		cell := column.readCell(record)
 		row.PhoneText = cmp.Or(row.PhoneText, truncateText(cleanLine(cell), maxNameLength))
 		for _, number := range parsePhoneCell(cell, b.region) {
