@@ -8,6 +8,7 @@ import { DialPad } from "components/DialPad/DialPad"
 import { Text } from "components/Text/Text"
 import { useToast } from "components/Toast/useToast"
 import { Touchable } from "components/Touchable/Touchable"
+import { useAndroidBackButton } from "hooks/useAndroidBackButton"
 import { useCallName } from "hooks/useCallName"
 import { getErrorText } from "services/api/errors"
 import { useCallController } from "services/call/CallControllerContext"
@@ -23,6 +24,7 @@ const visibleDigitCount = 12
 /** Sends DTMF digits, as to a phone menu. */
 export function TonePad({ session, onClose }: TonePadProps) {
   const { t } = useTranslation()
+  useAndroidBackButton(onClose)
   const { showErrorToast } = useToast()
   const callController = useCallController()
   const name = useCallName(session.call)

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
+import { BackHandler, Platform } from "react-native"
 
 import { refuse, type Handler } from "test/support/fakeServer"
 import { buildSignInResult } from "test/support/fixtures"
@@ -54,4 +55,15 @@ test("Send a new code repeats the request", async () => {
   await pressControl("Send a new code")
 
   expect(server.getRequests("POST /auth/password-reset")).toHaveLength(2)
+})
+
+test("Android's back button returns from the code to the email", async () => {
+  const platform = jest.replaceProperty(Platform, "OS", "android")
+  const addListener = jest.spyOn(BackHandler, "addEventListener")
+  await requestCode()
+
+  act(() => void addListener.mock.lastCall[1]())
+
+  expect(screen.getByRole("button", { name: "Send code" })).toBeOnTheScreen()
+  platform.restore()
 })

@@ -8,6 +8,7 @@ import { ResendCodeButton } from "components/ResendCodeButton/ResendCodeButton"
 import { ScreenIntro } from "components/ScreenIntro/ScreenIntro"
 import { StackHeader } from "components/StackHeader/StackHeader"
 import { useToast } from "components/Toast/useToast"
+import { useAndroidBackButton } from "hooks/useAndroidBackButton"
 import { useDevice } from "hooks/useDevice"
 import { useServerForm } from "hooks/useServerForm"
 import {
@@ -25,6 +26,7 @@ type NewPasswordStepProps = { email: string; onBack: () => void }
 
 export function NewPasswordStep({ email, onBack }: NewPasswordStepProps) {
   const { t } = useTranslation()
+  useAndroidBackButton(onBack)
   const { showToast } = useToast()
   const dispatch = useAppDispatch()
   const device = useDevice()
