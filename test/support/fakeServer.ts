@@ -20,8 +20,6 @@ export type Handler = Reply | ((request: FakeRequest) => Reply | Promise<Reply>)
 /** Keys have the form `GET /calls/:callId`, without the version prefix. */
 export type Handlers = Record<string, Handler>
 
-export type FakeServer = ReturnType<typeof createFakeServer>
-
 class Failure {
   constructor(
     readonly response?: { status: number; data: ErrorBody | string }

@@ -1,4 +1,4 @@
-import { useImperativeHandle } from "react"
+import { useEffect, useImperativeHandle } from "react"
 
 import type { AudioPlayerProps } from "services/device/AudioPlayer"
 import type { MicrophoneStatus } from "services/device/microphone"
@@ -48,6 +48,7 @@ export function createFakeServices(transport: Transport, disk: FakeDisk) {
     /** `props` are those of the latest render of the audio player. */
     player: {
       props: undefined as AudioPlayerProps | undefined,
+      isMounted: false,
       seekTo: jest.fn(),
     },
     setNetwork(networkType: "wifi" | "cellular" | "none") {
@@ -62,6 +63,12 @@ export function createFakeServices(transport: Transport, disk: FakeDisk) {
 
   function FakeAudioPlayer(props: AudioPlayerProps) {
     device.player.props = props
+    useEffect(() => {
+      device.player.isMounted = true
+      return () => {
+        device.player.isMounted = false
+      }
+    }, [])
     useImperativeHandle(props.ref, () => ({ seekTo: device.player.seekTo }))
     return null
   }

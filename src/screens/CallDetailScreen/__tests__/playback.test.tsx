@@ -4,6 +4,7 @@ import {
   buildLongTranscript,
   buildReadyDetail,
 } from "test/support/callFixtures"
+import { holdResponse } from "test/support/fakeServer"
 import { advanceTime } from "test/support/renderScreen"
 
 import * as transcriptItems from "../components/TranscriptPanel/transcriptItems"
@@ -148,4 +149,17 @@ test("Previous match wraps from the first match to the last", async () => {
   await pressElement("button", "Previous match")
 
   expect(screen.getByText("2 of 2")).toBeOnTheScreen()
+})
+
+test("the player is released while a new call is starting", async () => {
+  const { server, device } = await renderCallDetail(
+    buildReadyDetail({ endedAt: new Date().toISOString() })
+  )
+  server.setHandlers({ "POST /calls": holdResponse })
+  await pressElement("button", "Play from 5:41")
+  expect(device.player.isMounted).toBe(true)
+
+  await pressElement("button", "Call again")
+
+  expect(device.player.isMounted).toBe(false)
 })

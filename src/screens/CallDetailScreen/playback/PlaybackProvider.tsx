@@ -6,7 +6,7 @@ import { useToast } from "components/Toast/useToast"
 import { useLazyGetAudioAddressQuery } from "services/api"
 import type { AudioPlayerHandle } from "services/device/AudioPlayer"
 import { useServices } from "services/device/ServicesContext"
-import { selectActiveCallId } from "store/activeCall"
+import { selectActiveCallId, selectIsCallStarting } from "store/activeCall"
 import { useAppSelector } from "store/hooks"
 
 import {
@@ -37,7 +37,9 @@ export function PlaybackProvider({
   const { t } = useTranslation()
   const { AudioPlayer, apiUrl } = useServices()
   const { showErrorToast } = useToast()
-  const hasActiveCall = useAppSelector((state) => !!selectActiveCallId(state))
+  const hasActiveCall = useAppSelector(
+    (state) => selectIsCallStarting(state) || !!selectActiveCallId(state)
+  )
   const [getAudioAddress] = useLazyGetAudioAddressQuery()
 
   const playerRef = useRef<AudioPlayerHandle>(null)
@@ -134,7 +136,8 @@ export function PlaybackProvider({
           {children}
         </PlaybackPositionContext>
       </PlaybackStatusContext>
-      {uri && (
+      {/* On iOS a mounted player resets the audio session to playback only. */}
+      {uri && !hasActiveCall && (
         <AudioPlayer
           ref={playerRef}
           uri={uri}
