@@ -62,9 +62,9 @@ func TestDatabaseOutageLongerThanTheLeaseLosesNothing(t *testing.T) {
 	rep := server.SignUp()
 	callID, frameCount := startCallWithAudio(t, rep, 20)
 
-	proxy.cut()
+	proxy.startOutage()
 	waitForAudio(t, frameCount, 4*time.Second)
-	proxy.restore()
+	proxy.endOutage()
 
 	waitForReadyStatus(t, server)
 	waitForAudio(t, frameCount, time.Second)
@@ -80,12 +80,12 @@ func TestCallThatEndsDuringDatabaseOutageIsAnalysed(t *testing.T) {
 	rep := server.SignUp()
 	call := rep.StartManualCall()
 
-	proxy.cut()
+	proxy.startOutage()
 	call.SendEvents(provider.EventAnswered, provider.EventNoticePlayed)
 	call.SendParts(0, 1, 2, 3)
 	call.SendEvent(call.BuildEndEvent())
 	status, _ := getReadiness(t, server)
-	proxy.restore()
+	proxy.endOutage()
 
 	assert.Equal(t, http.StatusServiceUnavailable, status)
 	waitForReadyStatus(t, server)

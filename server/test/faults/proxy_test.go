@@ -35,7 +35,7 @@ func routeThroughProxy(t *testing.T, server *testserver.Server) *databaseProxy {
 	require.NoError(t, err)
 	proxy := &databaseProxy{}
 	proxy.network, proxy.address = pgconn.NetworkAddress(config.Host, config.Port)
-	proxy.restore()
+	proxy.endOutage()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	go proxy.acceptConnections(listener)
@@ -51,13 +51,13 @@ func routeThroughProxy(t *testing.T, server *testserver.Server) *databaseProxy {
 	return proxy
 }
 
-func (p *databaseProxy) cut() {
+func (p *databaseProxy) startOutage() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.endSession()
 }
 
-func (p *databaseProxy) restore() {
+func (p *databaseProxy) endOutage() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.session, p.endSession = context.WithCancel(context.Background())
