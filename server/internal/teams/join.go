@@ -15,7 +15,8 @@ import (
 var codeSeparators = strings.NewReplacer(" ", "", "-", "")
 
 // JoinTeam redeems an invite code, in any letter case. Each reason to refuse a
-// code has its own error.
+// code has its own error. It succeeds again while the user who redeemed the code
+// is in the team, so that a request can be repeated.
 func (s *Service) JoinTeam(ctx context.Context, userID uuid.UUID, code, ipAddress string) (model.Team, error) {
 	if err := s.Limiter.CountAttempt(ctx, "join_team", userID.String(), ipAddress); err != nil {
 		return model.Team{}, err
@@ -34,7 +35,14 @@ func (s *Service) JoinTeam(ctx context.Context, userID uuid.UUID, code, ipAddres
 		if invite, err = findInvite(tx, code); err != nil {
 			return err
 		}
-		if err := s.checkRedeemable(tx, invite, userID); err != nil {
+		var user model.User
+		if err := tx.Take(&user, "id = ?", userID).Error; err != nil {
+			return err
+		}
+		if hasJoinedWith(user, invite) {
+			return nil
+		}
+		if err := s.checkRedeemable(invite, user); err != nil {
 			return err
 		}
 		if err := s.addMember(tx, invite.TeamID, userID, model.RoleRep); err != nil {
@@ -58,7 +66,13 @@ func findInvite(tx *gorm.DB, code string) (model.Invite, error) {
 	return invite, err
 }
 
-func (s *Service) checkRedeemable(tx *gorm.DB, invite model.Invite, userID uuid.UUID) error {
+// hasJoinedWith reports whether user has redeemed invite and is in its team.
+func hasJoinedWith(user model.User, invite model.Invite) bool {
+	isMember := user.TeamID != nil && *user.TeamID == invite.TeamID
+	return isMember && invite.Status == model.InviteAccepted && invite.Email == user.Email
+}
+
+func (s *Service) checkRedeemable(invite model.Invite, user model.User) error {
 	switch invite.GetStatus(s.Clock.Now()) {
 	case model.InviteAccepted:
 		return apperror.New(apperror.InviteUsed, "the invite has been used")
@@ -66,10 +80,6 @@ func (s *Service) checkRedeemable(tx *gorm.DB, invite model.Invite, userID uuid.
 		return apperror.New(apperror.InviteRevoked, "the invite has been revoked")
 	case model.InviteExpired:
 		return apperror.New(apperror.InviteExpired, "the invite has expired")
-	}
-	var user model.User
-	if err := tx.Take(&user, "id = ?", userID).Error; err != nil {
-		return err
 	}
 	if user.Email != invite.Email {
 		return apperror.New(apperror.InviteWrongEmail, "the invite is for another email")
