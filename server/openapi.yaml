@@ -944,6 +944,7 @@ paths:
       operationId: joinTeam
       tags: [Team]
       summary: Redeem an invite code
+      description: A repeated request succeeds while the user is in the team.
       requestBody:
         required: true
         content:
@@ -1117,7 +1118,7 @@ paths:
     delete:
       operationId: deleteSharedInsight
       tags: [Team]
-      summary: Delete a shared insight (lead)
+      summary: Delete a shared insight (lead, or its author)
       parameters:
         - $ref: "#/components/parameters/InsightId"
       responses:

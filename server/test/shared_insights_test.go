@@ -72,7 +72,31 @@ func TestSharedInsights(t *testing.T) {
 		assert.Nil(t, lastCursor)
 	})
 
-	t.Run("a lead can delete an insight", func(t *testing.T) {
+	t.Run("a lead can delete another lead's insight", func(t *testing.T) {
+		author := server.SignUpLead()
+		otherLead := author.AddTeamMember()
+		setMemberRole(author, otherLead, openapi.RoleLead).RequireSuccess()
+		_, insight := shareNewCall(author, "note")
+
+		otherLead.Delete("/team/insights/%s", insight.ID).RequireSuccess()
+
+		actual, _ := listSharedNotes(author, "")
+		assert.Empty(t, actual)
+	})
+
+	t.Run("an author who has become a rep can delete their insight", func(t *testing.T) {
+		author := server.SignUpLead()
+		_, insight := shareNewCall(author, "note")
+		setMemberRole(author, author.AddTeamMember(), openapi.RoleLead).RequireSuccess()
+		setMemberRole(author, author, openapi.RoleRep).RequireSuccess()
+
+		author.Delete("/team/insights/%s", insight.ID).RequireSuccess()
+
+		actual, _ := listSharedNotes(author, "")
+		assert.Empty(t, actual)
+	})
+
+	t.Run("a lead can delete their own insight", func(t *testing.T) {
 		lead := server.SignUpLead()
 		_, insight := shareNewCall(lead, "note")
 
@@ -96,7 +120,7 @@ func TestSharedInsights(t *testing.T) {
 		lead := server.SignUpLead()
 		member := lead.AddTeamMember()
 		shareNewCall(lead, "note")
-		lead.Put(openapi.MemberRoleInput{Role: openapi.RoleLead}, "/team/members/%s/role", member.User.ID).RequireSuccess()
+		setMemberRole(lead, member, openapi.RoleLead).RequireSuccess()
 
 		lead.Post(nil, "/team/leave").RequireSuccess()
 

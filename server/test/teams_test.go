@@ -16,6 +16,10 @@ func getTeamRole(client *testserver.Client) *openapi.Role {
 	return testserver.Decode[openapi.User](client.Get("/me")).TeamRole
 }
 
+func setMemberRole(client, member *testserver.Client, role openapi.Role) *testserver.Response {
+	return client.Put(openapi.MemberRoleInput{Role: role}, "/team/members/%s/role", member.User.ID)
+}
+
 func TestTeamMembership(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
@@ -48,14 +52,13 @@ func TestTeamMembership(t *testing.T) {
 	t.Run("the last lead cannot become a rep", func(*testing.T) {
 		lead := server.SignUpLead()
 
-		lead.Put(openapi.MemberRoleInput{Role: openapi.RoleRep}, "/team/members/%s/role", lead.User.ID).
-			RequireError(openapi.ErrorCodeLastLead)
+		setMemberRole(lead, lead, openapi.RoleRep).RequireError(openapi.ErrorCodeLastLead)
 	})
 
 	t.Run("a lead can leave after handing over", func(t *testing.T) {
 		lead := server.SignUpLead()
 		member := lead.AddTeamMember()
-		lead.Put(openapi.MemberRoleInput{Role: openapi.RoleLead}, "/team/members/%s/role", member.User.ID).RequireSuccess()
+		setMemberRole(lead, member, openapi.RoleLead).RequireSuccess()
 
 		lead.Post(nil, "/team/leave").RequireSuccess()
 

@@ -67,9 +67,19 @@ func (s *Service) ShareInsight(ctx context.Context, userID uuid.UUID, draft Insi
 	return insight, err
 }
 
-// DeleteSharedInsight removes an insight from the feed of the team that the user leads.
+// DeleteSharedInsight removes an insight from the feed of the user's team. A lead
+// may remove any, and a rep only one that they shared as a lead.
 func (s *Service) DeleteSharedInsight(ctx context.Context, userID, insightID uuid.UUID) error {
-	return s.changeTeam(ctx, userID, model.RoleLead, func(tx *gorm.DB, teamID uuid.UUID) error {
+	return s.changeTeam(ctx, userID, model.RoleRep, func(tx *gorm.DB, teamID uuid.UUID) error {
+		var insight model.SharedInsight
+		if err := tx.Select("author_id").Find(&insight, "id = ?", insightID).Error; err != nil {
+			return err
+		}
+		if insight.AuthorID != userID {
+			if _, err := getMembership(tx, userID, model.RoleLead); err != nil {
+				return err
+			}
+		}
 		return requireAffectedRow(tx.Delete(&model.SharedInsight{}, "id = ? AND team_id = ?", insightID, teamID))
 	})
 }
