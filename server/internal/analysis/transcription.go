@@ -8,6 +8,7 @@ import (
 	"ringside/server/internal/jobs"
 	"ringside/server/internal/lifecycle"
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/provider"
 	"ringside/server/internal/scoring"
 )
@@ -74,7 +75,7 @@ func buildSegmentRows(call model.Call, part model.RecordingPart, segments []mode
 	for _, segment := range segments {
 		segment.StartMs = part.StartMs + max(segment.StartMs, 0)
 		segment.EndMs = min(part.StartMs+segment.EndMs, part.EndMs)
-		segment.Text = cleanText(segment.Text, maxSegmentLength)
+		segment.Text = plaintext.Clean(segment.Text, maxSegmentLength)
 		isKnownSpeaker := segment.Speaker == model.SpeakerRep || segment.Speaker == model.SpeakerContact
 		if isKnownSpeaker && segment.Text != "" && segment.StartMs < segment.EndMs {
 			rows = append(rows, model.TranscriptSegment{

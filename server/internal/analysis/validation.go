@@ -4,9 +4,9 @@ import (
 	"cmp"
 	"errors"
 	"slices"
-	"strings"
 
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/provider"
 	"ringside/server/internal/scoring"
 )
@@ -39,13 +39,13 @@ func ValidateAnalysis(call model.Call, segments []model.Segment, output provider
 	resolver := citationResolver{call: call, segments: segments}
 	analysis := model.Analysis{
 		CallID:         call.ID,
-		Focus:          cleanText(output.Focus, maxItemLength),
+		Focus:          plaintext.Clean(output.Focus, maxItemLength),
 		Landed:         resolver.resolveItems(output.Landed),
 		Refine:         resolver.resolveItems(output.Refine),
 		NextSteps:      []model.NextStep{},
 		SummaryBullets: cleanBullets(output.SummaryBullets),
-		FollowUpDraft:  cleanText(output.FollowUpDraft, maxFollowUpLength),
-		ModelVersion:   cleanText(output.ModelVersion, maxModelVersionLength),
+		FollowUpDraft:  plaintext.Clean(output.FollowUpDraft, maxFollowUpLength),
+		ModelVersion:   plaintext.Clean(output.ModelVersion, maxModelVersionLength),
 	}
 	if analysis.Focus == "" || analysis.FollowUpDraft == "" || len(analysis.SummaryBullets) == 0 {
 		return Result{}, ErrIncompleteAnalysis
@@ -80,7 +80,7 @@ func (r citationResolver) resolveItems(cited []provider.CitedText) []model.Feedb
 	items := []model.FeedbackItem{}
 	for _, candidate := range cited {
 		segment, isFound := r.findSegment(candidate.SegmentIndex)
-		item := model.FeedbackItem{Text: cleanText(candidate.Text, maxItemLength), StartMs: segment.StartMs}
+		item := model.FeedbackItem{Text: plaintext.Clean(candidate.Text, maxItemLength), StartMs: segment.StartMs}
 		if isFound && item.Text != "" && !slices.Contains(items, item) {
 			items = append(items, item)
 		}
@@ -94,7 +94,7 @@ func (r citationResolver) resolveObjections(cited []provider.CitedObjection) []m
 		segment, isFound := r.findSegment(candidate.SegmentIndex)
 		objection := model.Objection{
 			CallID: r.call.ID, Type: candidate.Type, Quote: segment.Text, StartMs: segment.StartMs,
-			SuggestedResponse: cleanText(candidate.SuggestedResponse, maxItemLength),
+			SuggestedResponse: plaintext.Clean(candidate.SuggestedResponse, maxItemLength),
 		}
 		if !slices.Contains(model.ObjectionTypes, objection.Type) {
 			objection.Type = model.ObjectionOther
@@ -114,7 +114,7 @@ func (r citationResolver) resolveFacts(cited []provider.CitedFact) []model.DealF
 	for _, candidate := range cited {
 		segment, isFound := r.findSegment(candidate.SegmentIndex)
 		fact := model.DealFact{
-			CallID: r.call.ID, Kind: candidate.Kind, Text: cleanText(candidate.Text, maxItemLength), StartMs: segment.StartMs,
+			CallID: r.call.ID, Kind: candidate.Kind, Text: plaintext.Clean(candidate.Text, maxItemLength), StartMs: segment.StartMs,
 		}
 		if isFound && fact.Text != "" && slices.Contains(model.DealFactKinds, fact.Kind) && !slices.Contains(facts, fact) {
 			facts = append(facts, fact)
@@ -143,18 +143,11 @@ func (r citationResolver) resolveCoverage(cited []provider.CitedElement) []model
 func cleanBullets(bullets []string) []string {
 	var cleaned []string
 	for _, bullet := range bullets {
-		if text := cleanText(bullet, maxItemLength); text != "" {
+		if text := plaintext.Clean(bullet, maxItemLength); text != "" {
 			cleaned = append(cleaned, text)
 		}
 	}
 	return takeFirst(cleaned, maxSummaryBulletCount)
-}
-
-// cleanText returns valid UTF-8 of at most maxLength characters, without the NUL
-// that PostgreSQL refuses.
-func cleanText(text string, maxLength int) string {
-	characters := []rune(strings.TrimSpace(strings.ReplaceAll(text, "\x00", "")))
-	return string(takeFirst(characters, maxLength))
 }
 
 func takeFirst[T any](items []T, maxCount int) []T {

@@ -7,6 +7,7 @@ import (
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/provider"
 )
 
@@ -24,7 +25,7 @@ const (
 // citation that is not in the evidence, and orders the others newest call first.
 func validateAnswer(answer provider.Answer, evidence evidenceSet) (model.CoachMessage, error) {
 	message := model.CoachMessage{
-		ID: uuid.New(), Role: model.MessageRoleAssistant, Text: cleanText(answer.Text, maxAnswerLength),
+		ID: uuid.New(), Role: model.MessageRoleAssistant, Text: plaintext.CleanWithEllipsis(answer.Text, maxAnswerLength),
 		SuggestedQuestions: []string{},
 	}
 	var indexes []int
@@ -47,7 +48,7 @@ func validateAnswer(answer provider.Answer, evidence evidenceSet) (model.CoachMe
 		})
 	}
 	for _, suggestion := range answer.SuggestedQuestions {
-		suggestion = cleanText(suggestion, maxSuggestionLength)
+		suggestion = plaintext.CleanWithEllipsis(suggestion, maxSuggestionLength)
 		if suggestion != "" && !slices.Contains(message.SuggestedQuestions, suggestion) && len(message.SuggestedQuestions) < maxSuggestionCount {
 			message.SuggestedQuestions = append(message.SuggestedQuestions, suggestion)
 		}

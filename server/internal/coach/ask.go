@@ -12,6 +12,7 @@ import (
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/provider"
 )
 
@@ -81,7 +82,7 @@ func (s *Service) AskQuestion(ctx context.Context, userID uuid.UUID, question Qu
 func (s *Service) newThread(userID uuid.UUID, question Question) model.CoachThread {
 	return model.CoachThread{
 		ID: question.ThreadID, OwnerID: userID, Mode: question.Mode, CallID: question.CallID,
-		Title:     cleanText(strings.Join(strings.Fields(question.Text), " "), maxTitleLength),
+		Title:     plaintext.CleanWithEllipsis(plaintext.CollapseSpace(question.Text), maxTitleLength),
 		LastQuery: []byte("{}"), CreatedAt: s.Clock.Now(),
 	}
 }

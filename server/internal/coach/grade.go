@@ -8,6 +8,7 @@ import (
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/provider"
 	"ringside/server/internal/scoring"
 )
@@ -54,8 +55,8 @@ func (s *Service) GradeResponse(ctx context.Context, userID uuid.UUID, practice 
 func validateGrade(grade provider.Grade) (provider.Grade, error) {
 	grade = provider.Grade{
 		Score:          scoring.ClampScore(grade.Score),
-		Feedback:       cleanText(grade.Feedback, maxAnswerLength),
-		BetterResponse: cleanText(grade.BetterResponse, maxAnswerLength),
+		Feedback:       plaintext.CleanWithEllipsis(grade.Feedback, maxAnswerLength),
+		BetterResponse: plaintext.CleanWithEllipsis(grade.BetterResponse, maxAnswerLength),
 	}
 	if grade.Feedback == "" || grade.BetterResponse == "" {
 		return provider.Grade{}, apperror.New(apperror.CoachBusy, "the model returned an empty feedback or betterResponse")

@@ -4,7 +4,6 @@ package coach
 import (
 	"context"
 	"log/slog"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -47,14 +46,4 @@ func findDiscType(db *gorm.DB, userID, contactID uuid.UUID) (model.DiscType, err
 	err := db.Select("primary_type").Joins("JOIN contacts ON contacts.id = contact_id").
 		Where("contact_id = ? AND owner_id = ?", contactID, userID).Find(&profile).Error
 	return profile.PrimaryType, err
-}
-
-// cleanText trims text and cuts it to maxLength characters. It removes NUL, which
-// PostgreSQL cannot store.
-func cleanText(text string, maxLength int) string {
-	characters := []rune(strings.TrimSpace(strings.ReplaceAll(text, "\x00", "")))
-	if len(characters) <= maxLength {
-		return string(characters)
-	}
-	return string(characters[:maxLength-1]) + "…"
 }

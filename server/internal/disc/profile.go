@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/provider"
 )
 
@@ -76,7 +77,7 @@ func rateConfidence(callCount int) model.DiscConfidence {
 func filterPhrases(phrases []string) []string {
 	accepted := []string{}
 	for _, phrase := range phrases {
-		phrase = strings.Join(strings.Fields(strings.ReplaceAll(phrase, "\x00", "")), " ")
+		phrase = plaintext.CollapseSpace(strings.ReplaceAll(phrase, "\x00", ""))
 		isUsable := phrase != "" && utf8.RuneCountInString(phrase) <= maxPhraseLength
 		if isUsable && !isSensitive(phrase) && !slices.Contains(accepted, phrase) {
 			accepted = append(accepted, phrase)

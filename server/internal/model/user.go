@@ -6,6 +6,8 @@ import (
 	"strings"
 	"time"
 
+	"ringside/server/internal/plaintext"
+
 	"github.com/google/uuid"
 )
 
@@ -51,6 +53,5 @@ func NormalizeEmail(text string) (email string, isValid bool) {
 // NormalizeDisplayName returns text on one line, cut to 80 characters.
 func NormalizeDisplayName(text string) string {
 	const maxLength = 80
-	characters := []rune(strings.Join(strings.Fields(text), " "))
-	return string(characters[:min(len(characters), maxLength)])
+	return plaintext.Truncate(plaintext.CollapseSpace(text), maxLength)
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,6 +12,7 @@ import (
 
 	"ringside/server/internal/jobs"
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/provider"
 )
 
@@ -93,7 +93,7 @@ func (s *Service) sendMail(ctx context.Context, invite model.Invite) error {
 	if err != nil {
 		return err
 	}
-	inviter := strings.Join(strings.Fields(names.Inviter), " ")
+	inviter := plaintext.CollapseSpace(names.Inviter)
 	return s.Mailer.SendMail(ctx, provider.Mail{
 		To:      invite.Email,
 		Subject: fmt.Sprintf("Join %s on Ringside", names.Team),

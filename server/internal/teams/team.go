@@ -2,7 +2,6 @@ package teams
 
 import (
 	"context"
-	"strings"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -10,6 +9,7 @@ import (
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 )
 
 const minNameLength = 2
@@ -78,7 +78,7 @@ func deleteTeam(tx *gorm.DB, teamID uuid.UUID) error {
 
 // normalizeName collapses white space, so that a name stays on one line in mail.
 func normalizeName(name string) (string, error) {
-	name = strings.Join(strings.Fields(name), " ")
+	name = plaintext.CollapseSpace(name)
 	if utf8.RuneCountInString(name) < minNameLength {
 		return "", apperror.NewInvalidInput("name", "must have at least 2 characters")
 	}

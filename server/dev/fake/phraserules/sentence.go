@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/scoring"
 )
 
@@ -35,7 +36,7 @@ func compilePhrases(alternatives ...string) *regexp.Regexp {
 }
 
 func splitText(text string) []string {
-	text = strings.ReplaceAll(strings.Join(strings.Fields(text), " "), "’", "'")
+	text = strings.ReplaceAll(plaintext.CollapseSpace(text), "’", "'")
 	texts := sentencePattern.FindAllString(text, -1)
 	for index := range texts {
 		texts[index] = strings.TrimSpace(texts[index])

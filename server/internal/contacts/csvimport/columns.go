@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"slices"
 	"strings"
+
+	"ringside/server/internal/plaintext"
 )
 
 // Role says what a column holds, as in the API.
@@ -52,10 +54,10 @@ func describeColumns(table table) []Column {
 	columns := make([]Column, len(table.header))
 	for index, header := range table.header {
 		rule := classifyHeader(header)
-		column := Column{Header: truncateText(cleanLine(header), maxHeaderLength), Role: rule.role, index: index, rank: rule.rank}
+		column := Column{Header: plaintext.Truncate(cleanLine(header), maxHeaderLength), Role: rule.role, index: index, rank: rule.rank}
 		column.words = normalizeHeader(column.Header)
 		if position := slices.IndexFunc(table.records, func(r record) bool { return hasValue(r.getCell(index)) }); position >= 0 {
-			column.Sample = truncateText(cleanLine(table.records[position].cells[index]), maxNameLength)
+			column.Sample = plaintext.Truncate(cleanLine(table.records[position].cells[index]), maxNameLength)
 		}
 		columns[index] = column
 	}

@@ -9,6 +9,7 @@ import (
 
 	"ringside/server/internal/model"
 	"ringside/server/internal/phone"
+	"ringside/server/internal/plaintext"
 )
 
 // The limits of ContactInput in openapi.yaml.
@@ -94,10 +95,10 @@ func (b rowBuilder) buildRow(record record) Row {
 	name := b.readName(record)
 	row := Row{
 		RowNumber: record.rowNumber,
-		Name:      truncateText(name, maxNameLength),
-		Company:   truncateText(b.readLine(record, RoleCompany), maxCompanyLength),
+		Name:      plaintext.Truncate(name, maxNameLength),
+		Company:   plaintext.Truncate(b.readLine(record, RoleCompany), maxCompanyLength),
 		Email:     b.readEmail(record),
-		Notes:     truncateText(strings.Join(b.readValues(record, RoleNotes), "\n"), maxNotesLength),
+		Notes:     plaintext.Truncate(strings.Join(b.readValues(record, RoleNotes), "\n"), maxNotesLength),
 	}
 	b.readPhones(record, &row)
 
@@ -123,7 +124,7 @@ func (b rowBuilder) buildRow(record record) Row {
 func (b rowBuilder) readValues(record record, role Role) []string {
 	var values []string
 	for _, column := range b.columnsByRole[role] {
-		if value := cleanText(record.getCell(column.index)); value != "" {
+		if value := cleanCell(record.getCell(column.index)); value != "" {
 			values = append(values, value)
 		}
 	}
@@ -164,7 +165,7 @@ func (b rowBuilder) readPhones(record record, row *Row) {
 			return // Parsing is slow, and only a block needs the other numbers.
 		}
 		cell := column.readCell(record)
-		row.PhoneText = cmp.Or(row.PhoneText, truncateText(cleanLine(cell), maxNameLength))
+		row.PhoneText = cmp.Or(row.PhoneText, plaintext.Truncate(cleanLine(cell), maxNameLength))
 		for _, number := range parsePhoneCell(cell, b.region) {
 			if number.Extension == "" && column.rank != rankMobilePhone {
 				number.Extension = b.readExtension(record)

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"ringside/server/internal/apperror"
+	"ringside/server/internal/plaintext"
 )
 
 // decodeText returns content as UTF-8 with LF line endings.
@@ -26,12 +27,12 @@ func decodeText(content []byte) (string, error) {
 
 // cleanLine returns cell on one line, with single spaces and composed accents.
 func cleanLine(cell string) string {
-	return strings.Join(strings.Fields(cleanText(cell)), " ")
+	return plaintext.CollapseSpace(cleanCell(cell))
 }
 
-// cleanText returns cell as valid UTF-8, without control characters, zero-width
+// cleanCell returns cell as valid UTF-8, without control characters, zero-width
 // spaces and surrounding space.
-func cleanText(cell string) string {
+func cleanCell(cell string) string {
 	visible := strings.Map(func(character rune) rune {
 		if unicode.IsControl(character) && !unicode.IsSpace(character) || character == '\u200b' {
 			return -1
@@ -39,12 +40,4 @@ func cleanText(cell string) string {
 		return character
 	}, cell)
 	return norm.NFC.String(strings.TrimSpace(visible))
-}
-
-func truncateText(text string, maxLength int) string {
-	if len(text) <= maxLength {
-		return text
-	}
-	characters := []rune(text)
-	return string(characters[:min(len(characters), maxLength)])
 }

@@ -8,6 +8,7 @@ import (
 	"unicode/utf8"
 
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 )
 
 // maxLineBytes keeps any one line far below the smallest window.
@@ -25,7 +26,7 @@ var delimiterReplacer = strings.NewReplacer("<", "(", ">", ")", "[", "(", "]", "
 
 // escapeText makes untrusted text a single line that cannot close its block.
 func escapeText(text string) string {
-	return delimiterReplacer.Replace(strings.Join(strings.Fields(text), " "))
+	return delimiterReplacer.Replace(plaintext.CollapseSpace(text))
 }
 
 // renderTemplate panics on an error, which only a defect in an embedded file can cause.

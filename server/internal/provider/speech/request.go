@@ -15,6 +15,7 @@ import (
 
 	"ringside/server/internal/media/wav"
 	"ringside/server/internal/model"
+	"ringside/server/internal/plaintext"
 	"ringside/server/internal/scoring"
 )
 
@@ -62,7 +63,7 @@ func (t *Transcriber) requestTranscription(ctx context.Context, audio wav.Audio)
 		return nil, fmt.Errorf("speech server returned status %d", response.StatusCode)
 	case decodeErr != nil:
 		return nil, fmt.Errorf("decode speech server response: %w", decodeErr)
-	case len(body.Segments) == 0 && cleanText(body.Text) != "":
+	case len(body.Segments) == 0 && extractSpokenText(body.Text) != "":
 		return nil, errors.New("speech server returned text without segments, expected verbose_json")
 	}
 	return convertSegments(body, audio.DurationMs()), nil
@@ -113,7 +114,7 @@ func convertSegments(body transcriptionResponse, durationMs int) []model.Segment
 	convertTime := func(seconds float64) int { return int(min(max(math.Round(seconds*1000), 0), float64(durationMs))) }
 	var segments []model.Segment
 	for _, segment := range body.Segments {
-		if text := cleanText(segment.Text); text != "" {
+		if text := extractSpokenText(segment.Text); text != "" {
 			segments = append(segments, model.Segment{
 				StartMs: convertTime(segment.StartSec), EndMs: convertTime(segment.EndSec), Text: text,
 			})
@@ -122,11 +123,11 @@ func convertSegments(body transcriptionResponse, durationMs int) []model.Segment
 	return segments
 }
 
-// cleanText returns the spoken words of text, or "" when it has none.
-func cleanText(text string) string {
+// extractSpokenText returns the spoken words of text, or "" when it has none.
+func extractSpokenText(text string) string {
 	spoken := annotationPattern.ReplaceAllString(text, " ")
 	if len(scoring.SplitWords(spoken)) == 0 {
 		return ""
 	}
-	return strings.Join(strings.Fields(spoken), " ")
+	return plaintext.CollapseSpace(spoken)
 }
