@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
 	"ringside/server/internal/realtime"
 )
@@ -89,11 +90,8 @@ func (s *Service) ListSessions(ctx context.Context, userID uuid.UUID) ([]model.A
 // RevokeSession ends one of the user's sign-ins, or returns gorm.ErrRecordNotFound.
 func (s *Service) RevokeSession(ctx context.Context, userID, sessionID uuid.UUID) error {
 	deletion := s.DB.WithContext(ctx).Delete(&model.AuthSession{}, "id = ? AND user_id = ?", sessionID, userID)
-	if deletion.Error != nil {
-		return fmt.Errorf("revoke session: %w", deletion.Error)
-	}
-	if deletion.RowsAffected == 0 {
-		return gorm.ErrRecordNotFound
+	if err := apperror.RequireAffectedRow(deletion); err != nil {
+		return fmt.Errorf("revoke session: %w", err)
 	}
 	s.publishUserUpdate(userID)
 	return nil

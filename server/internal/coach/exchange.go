@@ -99,8 +99,5 @@ func saveThread(tx *gorm.DB, exchange exchange) error {
 	}
 	result := tx.Model(&model.CoachThread{}).Where("id = ? AND owner_id = ?", thread.ID, thread.OwnerID).
 		Updates(map[string]any{"last_query": string(lastQuery), "updated_at": exchange.time})
-	if result.Error == nil && result.RowsAffected == 0 {
-		return gorm.ErrRecordNotFound
-	}
-	return result.Error
+	return apperror.RequireAffectedRow(result)
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ringside/server/internal/apperror"
 	"ringside/server/internal/database"
 	"ringside/server/internal/model"
 )
@@ -42,8 +43,5 @@ func resolveCitations(db *gorm.DB) *gorm.DB {
 // DeleteThread deletes one of the user's threads.
 func (s *Service) DeleteThread(ctx context.Context, userID, threadID uuid.UUID) error {
 	result := s.DB.WithContext(ctx).Delete(&model.CoachThread{}, "id = ? AND owner_id = ?", threadID, userID)
-	if result.Error == nil && result.RowsAffected == 0 {
-		return gorm.ErrRecordNotFound
-	}
-	return result.Error
+	return apperror.RequireAffectedRow(result)
 }

@@ -76,10 +76,7 @@ func (s *Service) DeleteContact(ctx context.Context, userID, contactID uuid.UUID
 			return err
 		}
 		result := tx.Delete(&model.Contact{}, "id = ? AND owner_id = ?", contactID, userID)
-		if result.Error == nil && result.RowsAffected == 0 {
-			return gorm.ErrRecordNotFound
-		}
-		return result.Error
+		return apperror.RequireAffectedRow(result)
 	})
 	if err == nil {
 		s.publishChange(userID)

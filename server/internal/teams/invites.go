@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
 )
 
@@ -109,7 +110,7 @@ func (s *Service) ResendInvite(ctx context.Context, userID, inviteID uuid.UUID) 
 // RevokeInvite makes an invite of the team that the user leads unusable.
 func (s *Service) RevokeInvite(ctx context.Context, userID, inviteID uuid.UUID) error {
 	return s.changeTeam(ctx, userID, model.RoleLead, func(tx *gorm.DB, teamID uuid.UUID) error {
-		return requireAffectedRow(selectUnredeemedInvites(tx, teamID).Where("id = ?", inviteID).
+		return apperror.RequireAffectedRow(selectUnredeemedInvites(tx, teamID).Where("id = ?", inviteID).
 			Updates(map[string]any{"status": model.InviteRevoked, "mail_due_at": nil}))
 	})
 }

@@ -28,7 +28,7 @@ func (s *Service) RemoveMember(ctx context.Context, userID, memberID uuid.UUID) 
 func (s *Service) SetMemberRole(ctx context.Context, userID, memberID uuid.UUID, role model.Role) error {
 	return s.changeTeam(ctx, userID, model.RoleLead, func(tx *gorm.DB, teamID uuid.UUID) error {
 		result := tx.Model(&model.User{}).Where("id = ? AND team_id = ?", memberID, teamID).Update("team_role", role)
-		if err := requireAffectedRow(result); err != nil {
+		if err := apperror.RequireAffectedRow(result); err != nil {
 			return err
 		}
 		return requireLead(tx, teamID)
@@ -47,7 +47,7 @@ func (s *Service) addMember(tx *gorm.DB, teamID, userID uuid.UUID, role model.Ro
 // removeMember also withdraws the member's shared insights, because a former
 // member could no longer delete the excerpts of their own calls.
 func removeMember(tx *gorm.DB, teamID, memberID uuid.UUID) error {
-	if err := requireAffectedRow(clearMembership(tx.Where("id = ? AND team_id = ?", memberID, teamID))); err != nil {
+	if err := apperror.RequireAffectedRow(clearMembership(tx.Where("id = ? AND team_id = ?", memberID, teamID))); err != nil {
 		return err
 	}
 	if err := tx.Delete(&model.SharedInsight{}, "author_id = ?", memberID).Error; err != nil {

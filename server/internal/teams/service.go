@@ -92,11 +92,3 @@ func (s *Service) publishChange(userIDs ...uuid.UUID) {
 	s.Events.Publish(realtime.Event{Type: realtime.UserUpdated}, userIDs...)
 	s.Events.Publish(realtime.Event{Type: realtime.TeamUpdated}, userIDs...)
 }
-
-// requireAffectedRow turns a statement that matched no row into not found.
-func requireAffectedRow(result *gorm.DB) error {
-	if result.Error == nil && result.RowsAffected == 0 {
-		return gorm.ErrRecordNotFound
-	}
-	return result.Error
-}

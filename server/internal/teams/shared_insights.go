@@ -80,6 +80,6 @@ func (s *Service) DeleteSharedInsight(ctx context.Context, userID, insightID uui
 				return err
 			}
 		}
-		return requireAffectedRow(tx.Delete(&model.SharedInsight{}, "id = ? AND team_id = ?", insightID, teamID))
+		return apperror.RequireAffectedRow(tx.Delete(&model.SharedInsight{}, "id = ? AND team_id = ?", insightID, teamID))
 	})
 }

@@ -3,13 +3,12 @@ package analyst
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"log/slog"
-	"os"
 
 	"github.com/caarlos0/env/v11"
 
+	"ringside/server/dev/evaluate/jsonfile"
 	"ringside/server/internal/model"
 	"ringside/server/internal/provider"
 	"ringside/server/internal/provider/llm"
@@ -47,13 +46,9 @@ func Evaluate(ctx context.Context, path string) (Result, error) {
 }
 
 func readCalls(path string) ([]labelledCall, error) {
-	content, err := os.ReadFile(path)
+	calls, err := jsonfile.Read[[]labelledCall](path)
 	if err != nil {
 		return nil, err
-	}
-	var calls []labelledCall
-	if err := json.Unmarshal(content, &calls); err != nil {
-		return nil, fmt.Errorf("parse %s: %w", path, err)
 	}
 	if len(calls) == 0 {
 		return nil, fmt.Errorf("%s holds no calls", path)

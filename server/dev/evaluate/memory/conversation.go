@@ -1,9 +1,6 @@
 package memory
 
 import (
-	"encoding/json"
-	"fmt"
-	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -38,18 +35,6 @@ type storedConversation struct {
 	// sourceIDs maps each stored segment to its ID in the file.
 	sourceIDs  map[uuid.UUID]string
 	lastCallAt time.Time
-}
-
-func readConversation(path string) (conversation, error) {
-	var parsed conversation
-	content, err := os.ReadFile(path)
-	if err != nil {
-		return parsed, err
-	}
-	if err := json.Unmarshal(content, &parsed); err != nil {
-		return parsed, fmt.Errorf("parse %s: %w", path, err)
-	}
-	return parsed, nil
 }
 
 func storeConversation(db *gorm.DB, source conversation) (storedConversation, error) {

@@ -10,6 +10,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"ringside/server/dev/evaluate/jsonfile"
 	"ringside/server/dev/scratch"
 	"ringside/server/internal/retrieval"
 )
@@ -58,7 +59,7 @@ func Evaluate(ctx context.Context, directory string) (result Result, err error) 
 
 // measureRecalls returns the recall of each question that has evidence.
 func measureRecalls(db *gorm.DB, path string) ([]float64, error) {
-	source, err := readConversation(path)
+	source, err := jsonfile.Read[conversation](path)
 	if err != nil {
 		return nil, err
 	}

@@ -3,10 +3,8 @@ package scorecards
 
 import (
 	"context"
-	"encoding/json"
-	"fmt"
-	"os"
 
+	"ringside/server/dev/evaluate/jsonfile"
 	"ringside/server/internal/model"
 	"ringside/server/internal/scoring"
 )
@@ -24,13 +22,9 @@ type Result map[string]any
 
 // Evaluate returns one Result for each case of the JSON array at path, in order.
 func Evaluate(_ context.Context, path string) ([]Result, error) {
-	file, err := os.ReadFile(path)
+	cases, err := jsonfile.Read[[]scorecardCase](path)
 	if err != nil {
 		return nil, err
-	}
-	var cases []scorecardCase
-	if err := json.Unmarshal(file, &cases); err != nil {
-		return nil, fmt.Errorf("parse %s: %w", path, err)
 	}
 	results := make([]Result, len(cases))
 	for index, testCase := range cases {

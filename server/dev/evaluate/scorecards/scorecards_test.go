@@ -2,24 +2,22 @@ package scorecards_test
 
 import (
 	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"ringside/server/dev/evaluate/jsonfile"
 	"ringside/server/dev/evaluate/scorecards"
 )
 
 func TestEvaluateReturnsExpectedFieldsOfEachCase(t *testing.T) {
 	const path = "testdata/scorecards.json"
-	file, err := os.ReadFile(path)
-	require.NoError(t, err)
-	var cases []struct {
+	cases, err := jsonfile.Read[[]struct {
 		Name     string
 		Expected map[string]json.RawMessage
-	}
-	require.NoError(t, json.Unmarshal(file, &cases))
+	}](path)
+	require.NoError(t, err)
 
 	results, err := scorecards.Evaluate(t.Context(), path)
 

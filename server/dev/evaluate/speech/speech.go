@@ -4,13 +4,13 @@ package speech
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"math"
 	"os"
 	"path/filepath"
 	"strings"
 
+	"ringside/server/dev/evaluate/jsonfile"
 	"ringside/server/internal/model"
 	"ringside/server/internal/scoring"
 )
@@ -30,6 +30,11 @@ type CallResult struct {
 	ActualTalkRatio   float64 `json:"actualTalkRatio"`
 }
 
+// reference is the content of NAME.json.
+type reference struct {
+	Segments []model.Segment `json:"segments"`
+}
+
 // Evaluate reads each NAME.wav of directory (8 kHz, rep then contact) and the
 // reference segments in NAME.json. The reference only gives the expected ratio.
 func Evaluate(ctx context.Context, directory string) (Result, error) {
@@ -46,7 +51,7 @@ func Evaluate(ctx context.Context, directory string) (Result, error) {
 		if !isAudio {
 			continue
 		}
-		expected, err := readReference(filepath.Join(directory, name+".json"))
+		expected, err := jsonfile.Read[reference](filepath.Join(directory, name+".json"))
 		if err != nil {
 			return Result{}, err
 		}
@@ -56,7 +61,7 @@ func Evaluate(ctx context.Context, directory string) (Result, error) {
 		}
 		result.Calls = append(result.Calls, CallResult{
 			Name:              name,
-			ExpectedTalkRatio: scoring.MeasureTalkTime(expected).Ratio(),
+			ExpectedTalkRatio: scoring.MeasureTalkTime(expected.Segments).Ratio(),
 			ActualTalkRatio:   scoring.MeasureTalkTime(actual).Ratio(),
 		})
 	}
@@ -69,18 +74,4 @@ func Evaluate(ctx context.Context, directory string) (Result, error) {
 		result.MaxTalkRatioError = max(result.MaxTalkRatioError, ratioError)
 	}
 	return result, nil
-}
-
-func readReference(path string) ([]model.Segment, error) {
-	file, err := os.ReadFile(path)
-	if err != nil {
-		return nil, err
-	}
-	var reference struct {
-		Segments []model.Segment `json:"segments"`
-	}
-	if err := json.Unmarshal(file, &reference); err != nil {
-		return nil, fmt.Errorf("parse %s: %w", path, err)
-	}
-	return reference.Segments, nil
 }

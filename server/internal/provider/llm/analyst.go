@@ -7,8 +7,9 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
-	"strings"
 	"time"
+
+	"ringside/server/internal/provider"
 )
 
 // minPromptTokens leaves room for the instructions, the notes and some transcript.
@@ -50,7 +51,7 @@ func NewAnalyst(config Config) (*Analyst, error) {
 	}
 	return &Analyst{
 		config:   config,
-		endpoint: strings.TrimSuffix(strings.TrimRight(config.URL, "/"), "/v1") + "/v1/chat/completions",
+		endpoint: provider.BuildEndpointURL(config.URL, "/chat/completions"),
 		client:   &http.Client{Timeout: config.Timeout},
 	}, nil
 }

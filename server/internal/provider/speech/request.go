@@ -11,11 +11,11 @@ import (
 	"mime/multipart"
 	"net/http"
 	"regexp"
-	"strings"
 
 	"ringside/server/internal/media/wav"
 	"ringside/server/internal/model"
 	"ringside/server/internal/plaintext"
+	"ringside/server/internal/provider"
 	"ringside/server/internal/scoring"
 )
 
@@ -96,8 +96,8 @@ func (t *Transcriber) buildRequest(ctx context.Context, audio wav.Audio) (*http.
 		return nil, err
 	}
 
-	baseURL := strings.TrimSuffix(strings.TrimSuffix(t.config.URL, "/"), "/v1")
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, baseURL+"/v1/audio/transcriptions", &body)
+	endpoint := provider.BuildEndpointURL(t.config.URL, "/audio/transcriptions")
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, endpoint, &body)
 	if err != nil {
 		return nil, err
 	}
