@@ -86,13 +86,11 @@ func (s *Service) buildRequest(ctx context.Context, call model.Call) (provider.A
 		Methodology: call.Methodology, DiscType: participants.DiscType,
 		RepName: participants.RepName, ContactName: participants.ContactName, Company: participants.Company,
 	}
-	var windows []analysisWindow
-	if err := db.Find(&windows, "call_id = ?", call.ID).Error; err != nil {
+	var window analysisWindow
+	if err := db.Find(&window, "call_id = ?", call.ID).Error; err != nil {
 		return request, err
 	}
-	for _, window := range windows {
-		request.Windows = append(request.Windows, window.Findings)
-	}
+	request.Window = window.Findings
 	request.Segments, err = lifecycle.ListSegments(db, call.ID)
 	return request, err
 }

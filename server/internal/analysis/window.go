@@ -23,8 +23,8 @@ type analysisWindow struct {
 }
 
 // AnalyseWindow analyses what has been transcribed of a live call, so that the
-// time from hang-up to feedback does not grow with the call. A failure costs
-// only that head start.
+// time from hang-up to feedback does not grow with the call. After a failure,
+// AnalyseCall reads the same segments at hang-up.
 func (s *Service) AnalyseWindow(ctx context.Context, payload jobs.Payload) error {
 	return s.Lifecycle.RunTask(ctx, payload, lifecycle.Handler{
 		Type: jobs.AnalyseWindow, Timeout: s.Settings.AnalysisTimeout, Work: s.requestWindow, GiveUp: lifecycle.CommitNothing,
@@ -49,10 +49,7 @@ func (s *Service) requestWindow(ctx context.Context, call model.Call) (lifecycle
 	if err != nil {
 		return nil, fmt.Errorf("analyse window: %w", err)
 	}
-	minEndIndex := 1
-	if len(request.Windows) > 0 {
-		minEndIndex = request.Windows[0].EndIndex + 1
-	}
+	minEndIndex := request.Window.EndIndex + 1
 	if findings.EndIndex < minEndIndex || findings.EndIndex > len(request.Segments) {
 		return nil, fmt.Errorf("window EndIndex is %d, expected %d to %d", findings.EndIndex, minEndIndex, len(request.Segments))
 	}

@@ -10,10 +10,10 @@ import (
 // Analyst writes coaching from transcripts. Its output is untrusted: it cites
 // segments by index, and the feature packages resolve, clamp and trim it.
 type Analyst interface {
-	// AnalyseWindow condenses the segments that follow request.Windows while
+	// AnalyseWindow condenses the segments that follow request.Window while
 	// the call goes on, so that little is left to read at hang-up.
 	AnalyseWindow(ctx context.Context, request AnalysisRequest) (WindowAnalysis, error)
-	// AnalyseCall returns the complete analysis, merged with request.Windows.
+	// AnalyseCall returns the complete analysis, merged with request.Window.
 	AnalyseCall(ctx context.Context, request AnalysisRequest) (CallAnalysis, error)
 	AnswerQuestion(ctx context.Context, request QuestionRequest) (Answer, error)
 	BuildDiscProfile(ctx context.Context, request DiscRequest) (DiscEstimate, error)
@@ -30,17 +30,8 @@ type AnalysisRequest struct {
 	Company     string
 	// Segments is the whole transcript so far. Every SegmentIndex refers to it.
 	Segments []model.Segment
-	// Windows are the earlier results of AnalyseWindow, in order. Each includes
-	// the ones before it, so the last is enough.
-	Windows []WindowAnalysis
-}
-
-// GetWindowEndIndex returns the index of the first segment that Windows leave out.
-func (r AnalysisRequest) GetWindowEndIndex() int {
-	if len(r.Windows) == 0 {
-		return 0
-	}
-	return r.Windows[len(r.Windows)-1].EndIndex
+	// Window is the latest result of AnalyseWindow, and zero before the first.
+	Window WindowAnalysis
 }
 
 // CitedText is a remark and the segment that is its evidence.

@@ -7,6 +7,7 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"ringside/server/internal/model"
 	"ringside/server/internal/provider"
 )
 
@@ -46,17 +47,14 @@ func (a *Analyst) AnalyseCall(ctx context.Context, request provider.AnalysisRequ
 	return analysis, nil
 }
 
-// analyseRemainder reads the segments that follow request.Windows, in as many
+// analyseRemainder reads the segments that follow request.Window, in as many
 // windows as the context requires. Each window gets notes of bounded size on
 // the ones before it, so a call of any length fits.
 func (a *Analyst) analyseRemainder(
 	ctx context.Context, request provider.AnalysisRequest, isEndOfCall bool,
 ) (provider.CallAnalysis, error) {
-	var findings provider.Findings
-	if len(request.Windows) > 0 {
-		findings = request.Windows[len(request.Windows)-1].Findings
-	}
-	lines, position := formatTranscript(request, request.GetWindowEndIndex())
+	findings := request.Window.Findings
+	lines, position := formatTranscript(request.Segments, request.Window.EndIndex)
 	for {
 		input := analysisInput{AnalysisRequest: request, IsFinal: isEndOfCall}
 		if position > 0 {
@@ -85,8 +83,8 @@ func (a *Analyst) analyseRemainder(
 
 // formatTranscript returns the numbered lines, and the position of the first
 // line of the segment at startIndex.
-func formatTranscript(request provider.AnalysisRequest, startIndex int) (lines []string, position int) {
-	for index, segment := range request.Segments {
+func formatTranscript(segments []model.Segment, startIndex int) (lines []string, position int) {
+	for index, segment := range segments {
 		for _, piece := range splitLine(segment.Text) {
 			lines = append(lines, formatSegmentLine(index, segment.Speaker, piece))
 		}

@@ -142,7 +142,7 @@ func TestAnalyseCallSendsNotesInPlaceOfAnalysedWindow(t *testing.T) {
 	require.NoError(t, err)
 	*requests = nil
 	request := newAnalysisRequest(12)
-	request.Windows = []provider.WindowAnalysis{window}
+	request.Window = window
 
 	_, err = analyst.AnalyseCall(t.Context(), request)
 
