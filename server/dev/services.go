@@ -67,8 +67,8 @@ func isSet(variable string) bool {
 	return os.Getenv(variable) != ""
 }
 
-// usesReal reports whether variable is set, and adds the choice to the summary.
-func (s *services) usesReal(name, variable, fakeDescription string) bool {
+// recordChoice adds the service to the summary, and reports whether it is real.
+func (s *services) recordChoice(name, variable, fakeDescription string) (isReal bool) {
 	choice := fmt.Sprintf("fake: %s (set %s for a real one)", fakeDescription, variable)
 	if isSet(variable) {
 		choice = "real, from " + variable
@@ -95,14 +95,14 @@ func loadAdapter[Config, Adapter any](newAdapter func(Config) (Adapter, error)) 
 
 func (s *services) selectObjectStore(directory string) (err error) {
 	s.ObjectStore = &fake.ObjectStore{Directory: directory}
-	if s.usesReal("Recordings", "S3_ENDPOINT", "files in "+directory) {
+	if isReal := s.recordChoice("Recordings", "S3_ENDPOINT", "files in "+directory); isReal {
 		s.ObjectStore, err = loadAdapter(s3.New)
 	}
 	return err
 }
 
 func (s *services) selectTranscriber() error {
-	if s.usesReal("Speech", "TRANSCRIBER_URL", "the script's text") {
+	if isReal := s.recordChoice("Speech", "TRANSCRIBER_URL", "the script's text"); isReal {
 		settings, err := config.Load[speech.Config]()
 		s.Transcriber = speech.NewTranscriber(settings, s.ObjectStore)
 		return err
@@ -114,7 +114,7 @@ func (s *services) selectTranscriber() error {
 }
 
 func (s *services) selectAnalyst() (err error) {
-	if s.usesReal("Model", "ANALYST_URL", "phrase rules") {
+	if isReal := s.recordChoice("Model", "ANALYST_URL", "phrase rules"); isReal {
 		s.Analyst, err = loadAdapter(llm.NewAnalyst)
 		return err
 	}
@@ -125,7 +125,7 @@ func (s *services) selectAnalyst() (err error) {
 }
 
 func (s *services) selectMailer() (err error) {
-	if s.usesReal("Mail", "SMTP_HOST", "printed here") {
+	if isReal := s.recordChoice("Mail", "SMTP_HOST", "printed here"); isReal {
 		s.Mailer, err = loadAdapter(smtp.NewMailer)
 		return err
 	}
@@ -135,7 +135,7 @@ func (s *services) selectMailer() (err error) {
 }
 
 func (s *services) selectIdentityVerifier() (err error) {
-	if s.usesReal("Social login", "OIDC_0_ISSUER", "a local issuer") {
+	if isReal := s.recordChoice("Social login", "OIDC_0_ISSUER", "a local issuer"); isReal {
 		settings, err := config.Load[oidc.Config]()
 		s.IdentityVerifier = oidc.NewVerifier(settings.Providers)
 		return err
@@ -148,7 +148,7 @@ func (s *services) selectIdentityVerifier() (err error) {
 }
 
 func (s *services) selectCallProvider(listenIP netip.Addr) error {
-	if s.usesReal("Calls", "SIP_HOST", "scripted contacts") {
+	if isReal := s.recordChoice("Calls", "SIP_HOST", "scripted contacts"); isReal {
 		return s.connectTrunk()
 	}
 	engine, err := media.NewEngine(media.Config{ListenIP: listenIP})

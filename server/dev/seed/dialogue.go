@@ -16,18 +16,18 @@ const (
 
 // stage is a step of a call, as lines for script.ParseDialogue.
 type stage struct {
-	// One exchange is drawn from strong or from weak, by the rep's skill.
+	// One exchange is chosen from strong or from weak, by the rep's skill.
 	strong, weak []string
 }
 
-func (s stage) drawExchange(random *rand.Rand, isStrong bool) string {
+func (s stage) chooseExchange(random *rand.Rand, isStrong bool) string {
 	if isStrong {
-		return drawElement(random, s.strong)
+		return chooseElement(random, s.strong)
 	}
-	return drawElement(random, s.weak)
+	return chooseElement(random, s.weak)
 }
 
-func drawElement[T any](random *rand.Rand, elements []T) T {
+func chooseElement[T any](random *rand.Rand, elements []T) T {
 	return elements[random.IntN(len(elements))]
 }
 
@@ -35,26 +35,26 @@ func drawElement[T any](random *rand.Rand, elements []T) T {
 func composeDialogue(random *rand.Rand, contact prospect, skill float64) ([]model.Segment, model.Outcome) {
 	var exchanges []string
 	for _, stage := range discoveryStages {
-		exchanges = append(exchanges, stage.drawExchange(random, random.Float64() < skill))
+		exchanges = append(exchanges, stage.chooseExchange(random, random.Float64() < skill))
 	}
 	outcome := model.OutcomeFollowUp
 	if random.Float64() < objectionProbability {
-		objection := drawElement(random, objections)
-		exchanges = append(exchanges, objection.line, objection.drawExchange(random, random.Float64() < skill))
+		objection := chooseElement(random, objections)
+		exchanges = append(exchanges, objection.line, objection.chooseExchange(random, random.Float64() < skill))
 		outcome = objection.outcomeWithoutMeeting
 	}
 	hasMeeting := random.Float64() < skill
 	if hasMeeting {
 		outcome = model.OutcomeMeetingBooked
 	}
-	exchanges = append(exchanges, closingStage.drawExchange(random, hasMeeting))
+	exchanges = append(exchanges, closingStage.chooseExchange(random, hasMeeting))
 
 	firstName, _, _ := strings.Cut(contact.name, " ")
 	dialogue := strings.NewReplacer(
 		"{name}", firstName, "{trucks}", contact.truckCount, "{budget}", contact.budget,
-		"{priority}", drawElement(random, prioritiesByStyle[contact.style]),
-		"{problem}", drawElement(random, problems),
-		"{day}", drawElement(random, []string{"Monday", "Tuesday", "Wednesday", "Thursday"}),
+		"{priority}", chooseElement(random, prioritiesByStyle[contact.style]),
+		"{problem}", chooseElement(random, problems),
+		"{day}", chooseElement(random, []string{"Monday", "Tuesday", "Wednesday", "Thursday"}),
 	).Replace(strings.Join(exchanges, "\n"))
 	return adjustTiming(random, script.ParseDialogue(dialogue), skill), outcome
 }

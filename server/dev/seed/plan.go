@@ -45,11 +45,11 @@ func planCalls(caller member, randomSeed uint64, now time.Time) []plannedCall {
 	var planned []plannedCall
 	for index := range caller.composedCallCount {
 		// Squaring puts enough calls into the last 7 days for a benchmark.
-		relativeAge := square(float64(index) / float64(caller.composedCallCount))
+		relativeAge := computeSquare(float64(index) / float64(caller.composedCallCount))
 		ageInDays := 1 + int(relativeAge*(historyDayCount-1))
 		skill := caller.finalSkill + (caller.initialSkill-caller.finalSkill)*relativeAge
 		// Squaring gives some contacts many calls and others one, so DISC confidence varies.
-		prospectIndex := int(square(random.Float64()) * calledProspectCount)
+		prospectIndex := int(computeSquare(random.Float64()) * calledProspectCount)
 		segments, outcome := composeDialogue(random, prospects[prospectIndex], skill)
 		planned = append(planned, plannedCall{
 			id: uuid.New(), prospectIndex: prospectIndex, script: script.Script{Segments: segments}, outcome: &outcome,
@@ -68,6 +68,6 @@ func planCalls(caller member, randomSeed uint64, now time.Time) []plannedCall {
 	return planned
 }
 
-func square(value float64) float64 {
+func computeSquare(value float64) float64 {
 	return value * value
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
@@ -56,14 +55,6 @@ func (s *Service) ChangePassword(
 	return nil
 }
 
-// lockUnchangedUser returns gorm.ErrRecordNotFound if user has been disabled or
-// given another password since it was read, so that a request in flight cannot
-// outlive a revocation.
-func lockUnchangedUser(tx *gorm.DB, user model.User) error {
-	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
-		Take(&model.User{}, "id = ? AND password_hash = ? AND NOT is_disabled", user.ID, user.PasswordHash).Error
-}
-
 // replacePassword stores passwordHash and revokes every sign-in but keptSessionID.
 func replacePassword(tx *gorm.DB, user *model.User, passwordHash string, keptSessionID uuid.UUID) error {
 	if err := tx.Model(user).Update("password_hash", passwordHash).Error; err != nil {
@@ -94,10 +85,4 @@ func (s *Service) matchesPassword(passwordHash, password string) bool {
 		return false
 	}
 	return bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(password)) == nil
-}
-
-func (s *Service) findUser(ctx context.Context, userID uuid.UUID) (model.User, error) {
-	var user model.User
-	err := s.DB.WithContext(ctx).Take(&user, "id = ? AND NOT is_disabled", userID).Error
-	return user, err
 }

@@ -11,7 +11,6 @@ import (
 
 	"ringside/server/internal/apperror"
 	"ringside/server/internal/model"
-	"ringside/server/internal/realtime"
 )
 
 // Device identifies the installation that signs in.
@@ -101,10 +100,4 @@ func (s *Service) RevokeSession(ctx context.Context, userID, sessionID uuid.UUID
 func (s *Service) DeleteExpiredSessions(ctx context.Context) error {
 	cutoff := s.Clock.Now().Add(-s.Settings.RefreshTokenLifetime)
 	return s.DB.WithContext(ctx).Delete(&model.AuthSession{}, "last_used_at < ?", cutoff).Error
-}
-
-// publishUserUpdate also closes the WebSockets of revoked sign-ins, because each
-// one checks its session before it delivers an event.
-func (s *Service) publishUserUpdate(userID uuid.UUID) {
-	s.Events.Publish(realtime.Event{Type: realtime.UserUpdated}, userID)
 }

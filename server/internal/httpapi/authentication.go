@@ -6,14 +6,11 @@ import (
 	"strings"
 
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 
 	"ringside/server/internal/auth"
 	"ringside/server/internal/realtime"
 )
-
-type principalKey struct{}
 
 // requireSignIn authenticates every operation that openapi.yaml does not mark
 // as public with an empty security list.
@@ -36,21 +33,4 @@ func getAccessToken(request *http.Request) string {
 		return protocols[1]
 	}
 	return strings.TrimPrefix(request.Header.Get("Authorization"), "Bearer ")
-}
-
-// getPrincipal panics in a public operation, which has no principal.
-func getPrincipal(ctx context.Context) auth.Principal {
-	return ctx.Value(principalKey{}).(auth.Principal)
-}
-
-func getUserID(ctx context.Context) uuid.UUID {
-	return getPrincipal(ctx).UserID
-}
-
-func getGinContext(ctx context.Context) *gin.Context {
-	return ctx.Value(gin.ContextKey).(*gin.Context)
-}
-
-func getClientIP(ctx context.Context) string {
-	return getGinContext(ctx).ClientIP()
 }

@@ -44,7 +44,3 @@ func (h *Handler) StreamAudio(
 		return nil
 	}), nil
 }
-
-func (write streamedResponse) VisitStreamAudioResponse(writer http.ResponseWriter) error {
-	return write(writer)
-}

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"net/http"
 	"time"
 	_ "time/tzdata" // The host may lack the zone database.
 
@@ -54,6 +53,3 @@ func parseTimeZone(name string) (*time.Location, error) {
 	}
 	return location, nil
 }
-
-// streamedResponse is the response of an operation that writes its own body.
-type streamedResponse func(http.ResponseWriter) error

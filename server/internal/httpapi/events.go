@@ -25,7 +25,3 @@ func (h *Handler) StreamEvents(
 		return nil
 	}), nil
 }
-
-func (write streamedResponse) VisitStreamEventsResponse(writer http.ResponseWriter) error {
-	return write(writer)
-}

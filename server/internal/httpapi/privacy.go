@@ -23,7 +23,3 @@ func (h *Handler) ExportUserData(
 		return h.Privacy.WriteExport(ctx, getUserID(ctx), writer)
 	}), nil
 }
-
-func (write streamedResponse) VisitExportUserDataResponse(writer http.ResponseWriter) error {
-	return write(writer)
-}

@@ -11,7 +11,7 @@ import (
 
 const basePath = "/v1"
 
-// NewRouter returns the API's routes. A forwarded address is believed only from
+// NewRouter returns the API's routes. A forwarded address is trusted only from
 // trustedProxies, which holds IP addresses and CIDR ranges.
 func NewRouter(handler *Handler, trustedProxies []string) (*gin.Engine, error) {
 	operations, err := loadOperations()
@@ -40,12 +40,4 @@ func NewRouter(handler *Handler, trustedProxies []string) (*gin.Engine, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeRequestError(c, err) },
 	})
 	return router, nil
-}
-
-// detachContext gives handlers a copy of the Gin context. Gin reuses the
-// original for the next request while a driver's goroutine may still read it.
-func detachContext(next openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
-	return func(c *gin.Context, request any) (any, error) {
-		return next(c.Copy(), request)
-	}
 }

@@ -24,15 +24,10 @@ const (
 // CallStatus is the state as the user sees it. PostgreSQL derives it.
 type CallStatus string
 
-// The call statuses.
+// The statuses that Go code tests for. CallStatus in openapi.yaml lists all.
 const (
-	StatusActive      CallStatus = "active"
-	StatusProcessing  CallStatus = "processing"
-	StatusReady       CallStatus = "ready"
-	StatusTooShort    CallStatus = "too_short"
-	StatusFailed      CallStatus = "failed"
-	StatusUnanswered  CallStatus = "unanswered"
-	StatusNotRecorded CallStatus = "not_recorded"
+	StatusActive     CallStatus = "active"
+	StatusProcessing CallStatus = "processing"
 )
 
 // RecordingState says whether audio is being recorded.

@@ -9,6 +9,7 @@ import (
 	"net/netip"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 
 	"ringside/server/internal/apperror"
@@ -77,7 +78,7 @@ func getAddressSubject(ipAddress string) string {
 }
 
 // CountModelRequest counts one model request that the user started.
-func (l *Limiter) CountModelRequest(ctx context.Context, userID fmt.Stringer) error {
+func (l *Limiter) CountModelRequest(ctx context.Context, userID uuid.UUID) error {
 	perMinute := Rule{"model_requests_per_minute", l.Limits.ModelRequestsPerMinute, time.Minute, apperror.RateLimited}
 	if err := l.Consume(ctx, perMinute, userID.String(), 1); err != nil {
 		return err
@@ -87,7 +88,7 @@ func (l *Limiter) CountModelRequest(ctx context.Context, userID fmt.Stringer) er
 }
 
 // CountInvites counts invites that the user sends.
-func (l *Limiter) CountInvites(ctx context.Context, userID fmt.Stringer, inviteCount int) error {
+func (l *Limiter) CountInvites(ctx context.Context, userID uuid.UUID, inviteCount int) error {
 	perDay := Rule{"invites_per_day", l.Limits.InvitesPerDay, day, apperror.DailyInviteLimit}
 	return l.Consume(ctx, perDay, userID.String(), inviteCount)
 }

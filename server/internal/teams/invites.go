@@ -39,7 +39,7 @@ type SkippedEmail struct {
 // ListInvites returns the unredeemed invites of the team that the user leads.
 func (s *Service) ListInvites(ctx context.Context, userID uuid.UUID) ([]model.Invite, error) {
 	db := s.DB.WithContext(ctx)
-	teamID, err := getMembership(db, userID, model.RoleLead)
+	teamID, err := requireMembership(db, userID, model.RoleLead)
 	if err != nil {
 		return nil, err
 	}

@@ -26,7 +26,7 @@ func (s *Service) ListSharedInsights(
 	ctx context.Context, userID uuid.UUID, page database.PageRequest,
 ) (database.Page[model.SharedInsight], error) {
 	db := s.DB.WithContext(ctx)
-	teamID, err := getMembership(db, userID, model.RoleRep)
+	teamID, err := requireMembership(db, userID, model.RoleRep)
 	if err != nil {
 		return database.Page[model.SharedInsight]{}, err
 	}
@@ -76,7 +76,7 @@ func (s *Service) DeleteSharedInsight(ctx context.Context, userID, insightID uui
 			return err
 		}
 		if insight.AuthorID != userID {
-			if _, err := getMembership(tx, userID, model.RoleLead); err != nil {
+			if _, err := requireMembership(tx, userID, model.RoleLead); err != nil {
 				return err
 			}
 		}

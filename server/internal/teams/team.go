@@ -18,7 +18,7 @@ const minNameLength = 2
 func (s *Service) GetTeam(ctx context.Context, userID uuid.UUID) (model.Team, error) {
 	db := s.DB.WithContext(ctx)
 	var team model.Team
-	teamID, err := getMembership(db, userID, model.RoleRep)
+	teamID, err := requireMembership(db, userID, model.RoleRep)
 	if err != nil {
 		return team, err
 	}

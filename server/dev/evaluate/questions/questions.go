@@ -74,7 +74,7 @@ func readUtterances(path string) ([]utterance, error) {
 }
 
 func measureF1(utterances []utterance) (questionF1, openQuestionF1 float64) {
-	var anyQuestion, openQuestion tally
+	var anyQuestion, openQuestion predictionCounts
 	for _, utterance := range utterances {
 		detected := scoring.CountQuestions(utterance.Text)
 		anyQuestion.addPrediction(utterance.Label != labelNone, detected.Total() > 0)
@@ -83,18 +83,18 @@ func measureF1(utterances []utterance) (questionF1, openQuestionF1 float64) {
 	return anyQuestion.computeF1(), openQuestion.computeF1()
 }
 
-type tally struct {
+type predictionCounts struct {
 	truePositiveCount, errorCount int
 }
 
-func (t *tally) addPrediction(expected, actual bool) {
+func (c *predictionCounts) addPrediction(expected, actual bool) {
 	if expected != actual {
-		t.errorCount++
+		c.errorCount++
 	} else if actual {
-		t.truePositiveCount++
+		c.truePositiveCount++
 	}
 }
 
-func (t *tally) computeF1() float64 {
-	return float64(2*t.truePositiveCount) / float64(max(2*t.truePositiveCount+t.errorCount, 1))
+func (c *predictionCounts) computeF1() float64 {
+	return float64(2*c.truePositiveCount) / float64(max(2*c.truePositiveCount+c.errorCount, 1))
 }

@@ -63,7 +63,7 @@ func (a *Analyst) analyseRemainder(
 		}
 		lineCount := countFittingLines(lines[position:], a.countFreeWindowBytes(input))
 		if lineCount == 0 && position < len(lines) {
-			return provider.CallAnalysis{}, fmt.Errorf("%w: the instructions leave no room for a line", ErrContextLimit)
+			return provider.CallAnalysis{}, fmt.Errorf("%w: no transcript line fits after the instructions", ErrContextLimit)
 		}
 		input.Lines = lines[position : position+lineCount]
 		position += lineCount
@@ -112,7 +112,8 @@ func buildSectionPrompts(input analysisInput) []prompt {
 	return prompts
 }
 
-// countFreeWindowBytes returns the room left in the longest section's prompt.
+// countFreeWindowBytes returns how much text the longest section's prompt
+// could still take.
 func (a *Analyst) countFreeWindowBytes(input analysisInput) int {
 	freeBytes := maxWindowBytes
 	for _, p := range buildSectionPrompts(input) {

@@ -12,7 +12,7 @@ import (
 	"ringside/server/internal/provider"
 )
 
-// minPromptTokens leaves room for the instructions, the notes and some transcript.
+// minPromptTokens fits the instructions, the notes and some transcript.
 const minPromptTokens = 3072
 
 // Config holds the settings of the language model server.

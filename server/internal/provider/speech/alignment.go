@@ -8,13 +8,13 @@ import (
 )
 
 const (
-	// maxSpillMs is how far a recognizer's times commonly reach into the next or
-	// the previous utterance.
-	maxSpillMs = 300
+	// maxTimingErrorMs is how far a recognizer's times commonly reach into the next
+	// or the previous utterance.
+	maxTimingErrorMs = 300
 	// maxSentencePauseMs is the longest pause at which a segment stays whole.
 	maxSentencePauseMs = 1000
-	// maxCutShift is how many words a cut may move to reach a sentence's end.
-	maxCutShift = 2
+	// maxSplitShift is how many words a split may move to reach a sentence's end.
+	maxSplitShift = 2
 )
 
 // alignSegment fits a recognized segment to the detected utterances. A
@@ -33,7 +33,7 @@ func alignSegment(segment model.Segment, utterances []vad.Interval) []model.Segm
 	for _, overlap := range overlaps {
 		wordCount := len(words)
 		if overlap.DurationMs() < remainingMs {
-			wordCount = findCut(words, (len(words)*overlap.DurationMs()+remainingMs/2)/remainingMs)
+			wordCount = findSplitIndex(words, (len(words)*overlap.DurationMs()+remainingMs/2)/remainingMs)
 		}
 		if wordCount > 0 {
 			segment.StartMs, segment.EndMs = overlap.StartMs, overlap.EndMs
@@ -53,7 +53,7 @@ func findOverlaps(segment model.Segment, utterances []vad.Interval) []vad.Interv
 		overlap := vad.Interval{StartMs: max(utterance.StartMs, segment.StartMs), EndMs: min(utterance.EndMs, segment.EndMs)}
 		switch {
 		case overlap.DurationMs() <= 0:
-		case overlap.DurationMs() <= maxSpillMs && 2*overlap.DurationMs() < utterance.DurationMs():
+		case overlap.DurationMs() <= maxTimingErrorMs && 2*overlap.DurationMs() < utterance.DurationMs():
 			edges = append(edges, overlap)
 		case len(overlaps) > 0 && overlap.StartMs-overlaps[len(overlaps)-1].EndMs <= maxSentencePauseMs:
 			overlaps[len(overlaps)-1].EndMs = overlap.EndMs
@@ -67,14 +67,14 @@ func findOverlaps(segment model.Segment, utterances []vad.Interval) []vad.Interv
 	return overlaps
 }
 
-// findCut returns the number of words before a pause: estimate, moved to the end
-// of a sentence, or else of a clause, if there is one within maxCutShift words.
-func findCut(words []string, estimate int) int {
+// findSplitIndex returns the number of words before a pause: estimate, moved to
+// the end of a sentence, or else of a clause, within maxSplitShift words.
+func findSplitIndex(words []string, estimate int) int {
 	for _, marks := range []string{".?!", ","} {
-		for shift := range maxCutShift + 1 {
-			for _, cut := range []int{estimate - shift, estimate + shift} {
-				if cut > 0 && cut < len(words) && strings.TrimRight(words[cut-1], marks) != words[cut-1] {
-					return cut
+		for shift := range maxSplitShift + 1 {
+			for _, index := range []int{estimate - shift, estimate + shift} {
+				if index > 0 && index < len(words) && strings.TrimRight(words[index-1], marks) != words[index-1] {
+					return index
 				}
 			}
 		}

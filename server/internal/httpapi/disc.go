@@ -11,7 +11,7 @@ import (
 func (h *Handler) GetDiscProfile(
 	ctx context.Context, request openapi.GetDiscProfileRequestObject,
 ) (openapi.GetDiscProfileResponseObject, error) {
-	status, err := h.Disc.GetProfile(ctx, getPrincipal(ctx).UserID, request.ContactID)
+	status, err := h.Disc.GetProfile(ctx, getUserID(ctx), request.ContactID)
 	if err != nil {
 		return nil, err
 	}
@@ -33,7 +33,7 @@ func (h *Handler) GetDiscProfile(
 func (h *Handler) GetBrief(
 	ctx context.Context, request openapi.GetBriefRequestObject,
 ) (openapi.GetBriefResponseObject, error) {
-	brief, err := h.Disc.GetBrief(ctx, getPrincipal(ctx).UserID, request.ContactID)
+	brief, err := h.Disc.GetBrief(ctx, getUserID(ctx), request.ContactID)
 	if err != nil {
 		return nil, err
 	}

@@ -1,5 +1,3 @@
-// Package provider declares the interfaces to the services outside the server.
-// Its subpackages hold the adapters, which only entry points construct.
 package provider
 
 import (
@@ -14,16 +12,4 @@ type Transcriber interface {
 	// sorted by StartMs, timed from the start of the part and trimmed to the
 	// detected speech. Silence yields no segments.
 	TranscribeAudio(ctx context.Context, audioPath string) ([]model.Segment, error)
-}
-
-// Mail is one plain-text message.
-type Mail struct {
-	To      string
-	Subject string
-	Body    string
-}
-
-// Mailer sends mail.
-type Mailer interface {
-	SendMail(ctx context.Context, mail Mail) error
 }
