@@ -27,8 +27,8 @@ func listAuthSessions(client *testserver.Client) []openapi.AuthSession {
 	return testserver.Decode[openapi.AuthSessionList](client.Get("/auth/sessions")).Items
 }
 
-// startServerOnAuthClock returns a server whose tokens and codes age only when the clock is advanced.
-func startServerOnAuthClock(t *testing.T, options ...testserver.Option) (*testserver.Server, *clockwork.FakeClock) {
+// startServerWithFakeClock returns a server whose tokens and codes age only when the clock is advanced.
+func startServerWithFakeClock(t *testing.T, options ...testserver.Option) (*testserver.Server, *clockwork.FakeClock) {
 	clock := clockwork.NewFakeClockAt(time.Now())
 	withClock := func(config *testserver.Config) { config.Clock = clock }
 	return testserver.Start(t, append(options, withClock)...), clock
@@ -36,7 +36,7 @@ func startServerOnAuthClock(t *testing.T, options ...testserver.Option) (*testse
 
 func TestAccessTokenExpiresAfter15Minutes(t *testing.T) {
 	t.Parallel()
-	server, clock := startServerOnAuthClock(t)
+	server, clock := startServerWithFakeClock(t)
 	client := server.SignUp()
 
 	clock.Advance(15 * time.Minute)
@@ -46,7 +46,7 @@ func TestAccessTokenExpiresAfter15Minutes(t *testing.T) {
 
 func TestRefreshReplacesExpiredAccessToken(t *testing.T) {
 	t.Parallel()
-	server, clock := startServerOnAuthClock(t)
+	server, clock := startServerWithFakeClock(t)
 	client := server.SignUp()
 	clock.Advance(24 * time.Hour)
 
@@ -163,7 +163,7 @@ func TestRevokingAnotherUsersSessionIsNotFound(t *testing.T) {
 
 func TestSweepDeletesSessionUnusedFor60Days(t *testing.T) {
 	t.Parallel()
-	server, clock := startServerOnAuthClock(t)
+	server, clock := startServerWithFakeClock(t)
 	email := server.SignUp().User.Email
 
 	clock.Advance(60*24*time.Hour + time.Second)

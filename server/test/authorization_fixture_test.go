@@ -53,8 +53,7 @@ func startAuthorizationServer(t *testing.T) *testserver.Server {
 	})
 }
 
-func createAuthorizationFixture(t *testing.T, server *testserver.Server) authorizationFixture {
-	t.Helper()
+func createAuthorizationFixture(server *testserver.Server) authorizationFixture {
 	lead := server.SignUpLead()
 	owner := lead.AddTeamMember()
 	fixture := authorizationFixture{
@@ -63,15 +62,14 @@ func createAuthorizationFixture(t *testing.T, server *testserver.Server) authori
 	}
 	fixture.revoked.Post(nil, "/auth/sign-out").RequireSuccess()
 
-	contact := postNewContact(owner, buildNewContact(ownerSecret, "+14155550132"))
+	contact := createContact(owner, ownerSecret, "+14155550132")
 	call := owner.CompleteDialogue(
 		"rep 30000: I will send the quote on Friday.\ncontact: Our budget for "+ownerSecret+" is low, so that's too expensive.",
 		testserver.WithContact(contact.ID),
 	).Call
 	owner.WaitForAudio(call.ID)
 	threadID := uuid.New()
-	question := openapi.QuestionInput{ID: uuid.New(), Text: ownerSecret + " budget?", Mode: "memory", TimeZone: "UTC"}
-	owner.Post(question, "/coach/threads/%s/questions", threadID).RequireSuccess()
+	askMyCalls(owner, threadID, ownerSecret+" budget?")
 	_, audioToken, _ := strings.Cut(testserver.Decode[openapi.AudioAddress](owner.Get("/calls/%s/audio-address", call.ID)).Path, "token=")
 	invite, _ := lead.InviteByEmail(uuid.NewString() + "@example.com")
 	_, insight := shareNewCall(lead, "A note.")
@@ -85,16 +83,11 @@ func createAuthorizationFixture(t *testing.T, server *testserver.Server) authori
 		"{leadCallId}", lead.InsertScoredCall(time.Now(), 70).ID.String(),
 		"{newId}", uuid.NewString(),
 		"{refreshToken}", owner.Tokens.RefreshToken,
-		"{sessionId}", testserver.Decode[openapi.AuthSessionList](owner.Get("/auth/sessions")).Items[0].ID.String(),
+		"{sessionId}", listAuthSessions(owner)[0].ID.String(),
 		"{stepIndex}", "0",
 		"{threadId}", threadID.String(),
 		"{userId}", owner.User.ID.String(),
 	)
-	for _, client := range []*testserver.Client{
-		owner, lead, fixture.teammate, fixture.outsider, fixture.otherLead, fixture.revoked, fixture.anonymous,
-	} {
-		client.T = t
-	}
 	return fixture
 }
 

@@ -1,8 +1,6 @@
 package test
 
 import (
-	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -16,7 +14,7 @@ type refusal struct {
 	expectedCode openapi.ErrorCode
 }
 
-// getExpectations returns who is refused under rule, and then who is let through.
+// getExpectations returns the clients that rule refuses, and those that it allows.
 func (f authorizationFixture) getExpectations(rule accessRule) (refusals []refusal, allowed []*testserver.Client) {
 	signedOut := []refusal{{f.anonymous, "unauthorized"}, {f.revoked, "unauthorized"}}
 	nonLeads := []refusal{{f.outsider, "not_in_team"}, {f.teammate, "forbidden"}}
@@ -45,7 +43,7 @@ func TestAuthorizationMatrix(t *testing.T) {
 	for _, operation := range listOperations(t) {
 		t.Run(operation.id, func(t *testing.T) {
 			t.Parallel()
-			fixture := createAuthorizationFixture(t, server)
+			fixture := createAuthorizationFixture(server.BindTest(t))
 			refusals, allowed := fixture.getExpectations(operation.rule)
 
 			for _, refused := range refusals {
@@ -59,42 +57,5 @@ func TestAuthorizationMatrix(t *testing.T) {
 				}
 			}
 		})
-	}
-}
-
-func TestEveryJSONOperationRefusesBadBodies(t *testing.T) {
-	t.Parallel()
-	fixture := createAuthorizationFixture(t, startAuthorizationServer(t))
-
-	for _, operation := range listOperations(t) {
-		if operation.body == "" {
-			continue
-		}
-		validFields := operation.body[1:]
-		for name, body := range map[string]string{
-			"empty":      "",
-			"null":       "null",
-			"array":      "[]",
-			"truncated":  "{" + validFields[:len(validFields)-1],
-			"NUL":        `{"note":"\u0000",` + validFields,
-			"over 1 MiB": "{" + strings.Repeat(" ", 1<<20) + validFields,
-		} {
-			operation.body = body
-
-			actual := fixture.sendRequest(fixture.owner, operation).Status
-
-			assert.Contains(t, []int{http.StatusBadRequest, http.StatusRequestEntityTooLarge}, actual, "%s: %s", operation.id, name)
-		}
-	}
-}
-
-func TestEveryOperationRefusesNULInTheQuery(t *testing.T) {
-	t.Parallel()
-	fixture := createAuthorizationFixture(t, startAuthorizationServer(t))
-
-	for _, operation := range listOperations(t) {
-		operation.query += "&cursor=%00"
-
-		assert.Equal(t, http.StatusBadRequest, fixture.sendRequest(fixture.owner, operation).Status, operation.id)
 	}
 }

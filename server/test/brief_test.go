@@ -68,18 +68,25 @@ func TestBriefListsOnlyOpenStepsWithTheirIndexes(t *testing.T) {
 	assert.Equal(t, new(1), actual[0].StepIndex)
 }
 
-func TestBriefHoldsPastObjectionAndDiscType(t *testing.T) {
+func TestBriefHoldsPastObjection(t *testing.T) {
 	t.Parallel()
 	client := testserver.Start(t).SignUp()
 	call := insertBriefedCall(client, time.Hour, "Only ten thousand.")
+
+	actual := getBrief(client, call).Objections
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, "Only ten thousand.", actual[0].Text)
+	assert.Equal(t, new(openapi.ObjectionTypePrice), actual[0].ObjectionType)
+}
+
+func TestBriefHoldsPrimaryTypeOfProfile(t *testing.T) {
+	t.Parallel()
+	client := testserver.Start(t).SignUp()
+	call := insertProfiledCall(client, conscientiousLine)
 	waitUntilProfileIsCurrent(client, call.ContactID)
 
-	actual := getBrief(client, call)
-
-	require.Len(t, actual.Objections, 1)
-	assert.Equal(t, "Only ten thousand.", actual.Objections[0].Text)
-	assert.Equal(t, new(openapi.ObjectionTypePrice), actual.Objections[0].ObjectionType)
-	assert.NotNil(t, actual.DiscType)
+	assert.Equal(t, new(openapi.DiscTypeC), getBrief(client, call).DiscType)
 }
 
 func TestBriefIsEmptyAfterOnlyCallIsDeleted(t *testing.T) {

@@ -29,7 +29,7 @@ func TestAcceptance2InvalidNumberStartsNoCall(t *testing.T) {
 
 	rep.Post(rep.NewStartCallInput("12"), "/calls").RequireError(openapi.ErrorCodeInvalidPhoneNumber)
 
-	assert.Empty(t, testserver.Decode[openapi.CallPage](rep.Get("/calls")).Items)
+	assert.Empty(t, listCalls(rep))
 	assert.Zero(t, server.FakeCalls.GetRequestCount())
 }
 

@@ -43,12 +43,16 @@ func (r *windowRecorder) install(config *testserver.Config) {
 	config.Settings.Analysis.WindowSpeechDuration = 30 * time.Second
 }
 
+func waitForWindow(rep *testserver.Client) {
+	testenv.WaitUntil(rep.T, "a window is stored", func() bool { return rep.Server.CountRows("analysis_windows") == 1 })
+}
+
 func TestWindowCoversOnlyTheContiguousTranscribedParts(t *testing.T) {
 	t.Parallel()
 	recorder := &windowRecorder{}
 	rep, call := startAnsweredManualCall(t, recorder.install)
 	call.SendParts(3, 0, 1)
-	testenv.WaitUntil(t, "a window is stored", func() bool { return rep.Server.CountRows("analysis_windows") == 1 })
+	waitForWindow(rep)
 
 	call.SendEvent(call.BuildEndEvent())
 	call.SendParts(2)
@@ -57,6 +61,18 @@ func TestWindowCoversOnlyTheContiguousTranscribedParts(t *testing.T) {
 	actual := recorder.lastRequest.Load()
 	assert.Equal(t, 2, actual.Window.EndIndex)
 	assert.Len(t, actual.Segments, 4)
+}
+
+func TestWindowIsDeletedWhenTheCallIsReady(t *testing.T) {
+	t.Parallel()
+	rep, call := startAnsweredManualCall(t, (&windowRecorder{}).install)
+	call.SendParts(0, 1)
+	waitForWindow(rep)
+
+	call.SendEvent(call.BuildEndEvent())
+	call.SendParts(2, 3)
+	rep.WaitForState(call.ID, openapi.CallStateReady)
+
 	assert.Zero(t, rep.Server.CountRows("analysis_windows"))
 }
 
@@ -76,7 +92,7 @@ func TestAnalystReceivesNamesAndMethodologyOfTheCall(t *testing.T) {
 	t.Parallel()
 	recorder := &windowRecorder{}
 	rep := testserver.Start(t, recorder.install).SignUp()
-	contactID := createCalleeContact(rep, "Dana Whitfield", script.NumberPriceObjection)
+	contactID := createContact(rep, "Dana Whitfield", script.NumberPriceObjection).ID
 	callID := rep.StartRecordedCall(script.NumberPriceObjection, testserver.WithContact(contactID))
 	rep.Patch(map[string]any{"methodology": "spin"}, "/me").RequireSuccess()
 
@@ -173,7 +189,7 @@ func TestRetryAnalysisOfReadyCallIsRefused(t *testing.T) {
 	rep.Post(nil, "/calls/%s/retry-analysis", callID).RequireError(openapi.ErrorCodeAnalysisNotRetryable)
 }
 
-func TestSlowAttemptIsNotTakenForStalled(t *testing.T) {
+func TestAttemptLongerThanStallTimeoutRunsOnce(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t, func(config *testserver.Config) { config.Settings.Analysis.StallTimeout = 3 * time.Second })
 	server.FakeAnalyst.SetDelay(4 * time.Second)

@@ -32,6 +32,7 @@ func TestCallAudio(t *testing.T) {
 	callID, path := getAudioPath(rep)
 
 	t.Run("the file is a mono mix of both speakers", func(t *testing.T) {
+		rep, player := rep.BindTest(t), player.BindTest(t)
 		actual, err := wav.Decode(player.Get("%s", path).Body)
 
 		require.NoError(t, err)
@@ -45,20 +46,21 @@ func TestCallAudio(t *testing.T) {
 	})
 
 	t.Run("a range request returns that range", func(t *testing.T) {
-		actual := player.SendRequest(http.MethodGet, path, http.Header{"Range": {"bytes=8-11"}}, nil)
+		actual := player.BindTest(t).SendRequest(http.MethodGet, path, http.Header{"Range": {"bytes=8-11"}}, nil)
 
 		assert.Equal(t, http.StatusPartialContent, actual.Status)
 		assert.Equal(t, "WAVE", string(actual.Body))
 	})
 
-	t.Run("the token opens no other call", func(*testing.T) {
+	t.Run("the token opens no other call", func(t *testing.T) {
+		rep, player := rep.BindTest(t), player.BindTest(t)
 		otherID, _ := getAudioPath(rep)
 
 		player.Get("%s", strings.Replace(path, callID.String(), otherID.String(), 1)).RequireError(openapi.ErrorCodeUnauthorized)
 	})
 
-	t.Run("an access token is no audio token", func(*testing.T) {
-		player.Get("/calls/%s/audio?token=%s", callID, rep.Tokens.AccessToken).RequireError(openapi.ErrorCodeUnauthorized)
+	t.Run("an access token is no audio token", func(t *testing.T) {
+		player.BindTest(t).Get("/calls/%s/audio?token=%s", callID, rep.Tokens.AccessToken).RequireError(openapi.ErrorCodeUnauthorized)
 	})
 }
 

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ringside/server/dev/fake/script"
 	"ringside/server/internal/openapi"
@@ -29,17 +30,29 @@ func startTranscribedLiveCall(rep *testserver.Client) uuid.UUID {
 
 func addExtension(input *openapi.StartCallInput) { input.Extension = new("204") }
 
+func getActiveCall(rep *testserver.Client) *openapi.Call {
+	return testserver.Decode[openapi.ActiveCall](rep.Get("/active-call")).Call
+}
+
 func TestActiveCallIsReturnedUntilHangUp(t *testing.T) {
 	t.Parallel()
 	rep := testserver.Start(t).SignUp()
 	callID := rep.StartRecordedCall(script.NumberDiscovery)
+	require.Equal(t, callID, getActiveCall(rep).ID)
 
-	actual := testserver.Decode[openapi.ActiveCall](rep.Get("/active-call")).Call
-
-	assert.Equal(t, callID, actual.ID)
-	assert.Equal(t, 2*time.Hour, actual.TimeLimitAt.Sub(*actual.AnsweredAt))
 	rep.HangUp(callID)
-	assert.Nil(t, testserver.Decode[openapi.ActiveCall](rep.Get("/active-call")).Call)
+
+	assert.Nil(t, getActiveCall(rep))
+}
+
+func TestTimeLimitIsTwoHoursAfterTheAnswer(t *testing.T) {
+	t.Parallel()
+	rep := testserver.Start(t).SignUp()
+	rep.StartRecordedCall(script.NumberDiscovery)
+
+	actual := getActiveCall(rep)
+
+	assert.Equal(t, 2*time.Hour, actual.TimeLimitAt.Sub(*actual.AnsweredAt))
 }
 
 func TestHangUpWhileRingingCancelsTheCall(t *testing.T) {

@@ -3,6 +3,7 @@ package test
 import (
 	"context"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -19,15 +20,24 @@ func TestDeleteCallRemovesItsRowsAndObjects(t *testing.T) {
 	rep := server.SignUp()
 	callID := rep.CompleteCall(script.NumberPriceObjection).Call.ID
 	rep.WaitForAudio(callID)
+
+	rep.Delete("/calls/%s", callID).RequireSuccess()
+
+	rep.Get("/calls/%s", callID).RequireError(openapi.ErrorCodeNotFound)
+	server.WaitForPurges()
+	assert.Empty(t, server.ListObjectPaths())
+	assert.Zero(t, server.CountRows("transcript_segments"))
+}
+
+func TestDeleteCallPublishesCallDeleted(t *testing.T) {
+	t.Parallel()
+	rep := testserver.Start(t).SignUp()
+	callID := rep.InsertScoredCall(time.Now(), 70).ID
 	events := rep.OpenEventStream()
 
 	rep.Delete("/calls/%s", callID).RequireSuccess()
 
 	assert.Equal(t, &callID, events.WaitForEvent(openapi.EventTypeCallDeleted).CallID)
-	rep.Get("/calls/%s", callID).RequireError(openapi.ErrorCodeNotFound)
-	server.WaitForPurges()
-	assert.Empty(t, server.ListObjectPaths())
-	assert.Zero(t, server.CountRows("transcript_segments"))
 }
 
 func TestDeleteLiveCallHangsUp(t *testing.T) {

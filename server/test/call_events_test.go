@@ -23,6 +23,11 @@ func startAnsweredManualCall(t *testing.T, options ...testserver.Option) (*tests
 	return rep, call
 }
 
+func shortenRecoveryTimeouts(config *testserver.Config) {
+	config.Settings.Calls.LatePartTimeout = 100 * time.Millisecond
+	config.Settings.Calls.LeaseDuration = 2 * time.Second
+}
+
 func waitForSegmentCount(rep *testserver.Client, callID uuid.UUID, expected int) {
 	testenv.WaitUntil(rep.T, fmt.Sprintf("the transcript has %d segments", expected), func() bool {
 		return len(rep.GetTranscript(callID).Segments) == expected
@@ -109,10 +114,7 @@ func TestMediaThatNeverConnectsFailsTheCall(t *testing.T) {
 
 func TestRecoveryPurgesPartsOfCallWhoseAnswerWasNeverStored(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, testserver.UseManualProvider, func(config *testserver.Config) {
-		config.Settings.Calls.LatePartTimeout = 100 * time.Millisecond
-		config.Settings.Calls.LeaseDuration = 2 * time.Second
-	})
+	server := testserver.Start(t, testserver.UseManualProvider, shortenRecoveryTimeouts)
 	rep := server.SignUp()
 	call := rep.StartManualCall()
 	call.UploadPart(0)
@@ -126,10 +128,7 @@ func TestRecoveryPurgesPartsOfCallWhoseAnswerWasNeverStored(t *testing.T) {
 
 func TestHangUpThatProviderNeverConfirmsIsRecovered(t *testing.T) {
 	t.Parallel()
-	rep, call := startAnsweredManualCall(t, func(config *testserver.Config) {
-		config.Settings.Calls.LatePartTimeout = 100 * time.Millisecond
-		config.Settings.Calls.LeaseDuration = 2 * time.Second
-	})
+	rep, call := startAnsweredManualCall(t, shortenRecoveryTimeouts)
 	call.SendParts(0, 1)
 	waitForSegmentCount(rep, call.ID, 2)
 

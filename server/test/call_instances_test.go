@@ -46,22 +46,22 @@ func TestCallCommandsThroughAnotherInstance(t *testing.T) {
 	first.WaitForRecordingState(input.ID, openapi.RecordingStateRecording)
 
 	t.Run("digits reach the provider", func(t *testing.T) {
-		second.Post(openapi.DigitsInput{Digits: "12#"}, "/calls/%s/digits", input.ID).RequireSuccess()
+		second.BindTest(t).Post(openapi.DigitsInput{Digits: "12#"}, "/calls/%s/digits", input.ID).RequireSuccess()
 
 		assert.Equal(t, []string{"12#"}, first.Server.FakeCalls.GetHistory().SentDigits)
 	})
 
 	t.Run("a repeated start returns the first answer", func(t *testing.T) {
-		assert.Equal(t, started.AnswerSdp, testserver.Decode[openapi.StartedCall](second.Post(input, "/calls")).AnswerSdp)
+		assert.Equal(t, started.AnswerSdp, testserver.Decode[openapi.StartedCall](second.BindTest(t).Post(input, "/calls")).AnswerSdp)
 	})
 
 	t.Run("a new offer is answered", func(t *testing.T) {
-		response := second.Post(openapi.MediaOffer{OfferSdp: input.OfferSdp}, "/calls/%s/media", input.ID)
+		response := second.BindTest(t).Post(openapi.MediaOffer{OfferSdp: input.OfferSdp}, "/calls/%s/media", input.ID)
 
 		assert.Contains(t, testserver.Decode[openapi.MediaAnswer](response).AnswerSdp, "PCMU")
 	})
 
-	t.Run("a malformed offer is invalid input", func(*testing.T) {
-		second.Post(openapi.MediaOffer{OfferSdp: "x"}, "/calls/%s/media", input.ID).RequireError(openapi.ErrorCodeInvalidInput)
+	t.Run("a malformed offer is invalid input", func(t *testing.T) {
+		second.BindTest(t).Post(openapi.MediaOffer{OfferSdp: "x"}, "/calls/%s/media", input.ID).RequireError(openapi.ErrorCodeInvalidInput)
 	})
 }

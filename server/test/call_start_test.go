@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -18,12 +17,6 @@ import (
 func allowOnlyRegionUS(config *testserver.Config) {
 	config.Settings.Calls.AllowsAnyNumber = false
 	config.Settings.Calls.AllowedRegions = []string{"US"}
-}
-
-func createCalleeContact(rep *testserver.Client, name, phoneE164 string) uuid.UUID {
-	contactID := uuid.New()
-	rep.Post(map[string]any{"id": contactID, "name": name, "phoneE164": phoneE164}, "/contacts").RequireSuccess()
-	return contactID
 }
 
 func TestStartCallWithConcurrentRepeatsDialsOnce(t *testing.T) {
@@ -68,14 +61,14 @@ func TestStartCallRefusals(t *testing.T) {
 		"+18765230123":  openapi.ErrorCodeNumberNotAllowed,
 		"+870773111632": openapi.ErrorCodeNumberNotAllowed,
 	} {
-		t.Run(phoneE164+" is "+string(expected), func(*testing.T) {
-			rep := server.SignUp()
+		t.Run(phoneE164+" is "+string(expected), func(t *testing.T) {
+			rep := server.BindTest(t).SignUp()
 			rep.Post(rep.NewStartCallInput(phoneE164), "/calls").RequireError(expected)
 		})
 	}
 
 	t.Run("a second active call names the first", func(t *testing.T) {
-		rep := server.SignUp()
+		rep := server.BindTest(t).SignUp()
 		callID := rep.StartCall(script.NumberDiscovery)
 
 		response := rep.Post(rep.NewStartCallInput(script.NumberDiscovery), "/calls")
@@ -83,27 +76,29 @@ func TestStartCallRefusals(t *testing.T) {
 		assert.Equal(t, &callID, response.RequireError(openapi.ErrorCodeCallAlreadyActive).ResourceID)
 	})
 
-	t.Run("a user who has not onboarded", func(*testing.T) {
-		rep := server.SignUpWithoutOnboarding("new@example.com")
+	t.Run("a user who has not onboarded is refused", func(t *testing.T) {
+		rep := server.BindTest(t).SignUpWithoutOnboarding("new@example.com")
 		rep.Post(rep.NewStartCallInput(script.NumberDiscovery), "/calls").RequireError(openapi.ErrorCodeOnboardingRequired)
 	})
 
-	t.Run("a blocked number", func(t *testing.T) {
-		rep := server.SignUp()
+	t.Run("a blocked number is refused", func(t *testing.T) {
+		rep := server.BindTest(t).SignUp()
 		require.NoError(t, server.DB.Create(&model.BlockedNumber{OwnerID: rep.User.ID, PhoneE164: script.NumberDiscovery}).Error)
 
 		rep.Post(rep.NewStartCallInput(script.NumberDiscovery), "/calls").RequireError(openapi.ErrorCodeNumberBlocked)
 	})
 
-	t.Run("the contact of another user", func(*testing.T) {
-		rep, contactID := server.SignUp(), createCalleeContact(server.SignUp(), "Dana", script.NumberDiscovery)
+	t.Run("the contact of another user is not found", func(t *testing.T) {
+		server := server.BindTest(t)
+		rep, contactID := server.SignUp(), createContact(server.SignUp(), "Dana", script.NumberDiscovery).ID
 
 		input := rep.NewStartCallInput(script.NumberDiscovery, testserver.WithContact(contactID))
 
 		rep.Post(input, "/calls").RequireError(openapi.ErrorCodeNotFound)
 	})
 
-	t.Run("the call ID of another user", func(*testing.T) {
+	t.Run("the call ID of another user is invalid input", func(t *testing.T) {
+		server := server.BindTest(t)
 		rep := server.SignUp()
 		input := rep.NewStartCallInput(script.NumberDiscovery)
 		input.ID = server.SignUp().StartCall(script.NumberDiscovery)
@@ -112,12 +107,12 @@ func TestStartCallRefusals(t *testing.T) {
 	})
 
 	t.Run("a malformed offer leaves no call", func(t *testing.T) {
-		rep := server.SignUp()
+		rep := server.BindTest(t).SignUp()
 		input := rep.NewStartCallInput(script.NumberDiscovery)
 		input.OfferSdp = "not an offer"
 
 		assert.Equal(t, new("offerSdp"), rep.Post(input, "/calls").RequireError(openapi.ErrorCodeInvalidInput).Field)
-		assert.Empty(t, testserver.Decode[openapi.CallPage](rep.Get("/calls")).Items)
+		assert.Empty(t, listCalls(rep))
 	})
 }
 

@@ -163,11 +163,9 @@ func TestCoachModeAdvisesWithoutAnyCall(t *testing.T) {
 
 func TestCoachTimeoutFailsAsBusyAndStoresNothing(t *testing.T) {
 	t.Parallel()
-	analyst := &fake.Analyst{}
-	analyst.SetFailure(fake.FailureTimeout)
-	client := testserver.Start(t, useAnalyst(analyst), func(config *testserver.Config) {
-		config.Settings.Coach.Timeout = 50 * time.Millisecond
-	}).SignUp()
+	server := testserver.Start(t, func(config *testserver.Config) { config.Settings.Coach.Timeout = 50 * time.Millisecond })
+	server.FakeAnalyst.SetFailure(fake.FailureTimeout)
+	client := server.SignUp()
 
 	postCoachQuestion(client, uuid.New(), newCoachQuestion(openapi.CoachModeCoach, "Any advice?")).RequireError(openapi.ErrorCodeCoachBusy)
 

@@ -70,9 +70,9 @@ func getCitedQuotes(message openapi.CoachMessage) []string {
 	return quotes
 }
 
-func newBudgetCall(contactName, statement string, dayCountAgo int) testserver.TranscribedCall {
+func newBudgetCall(contactName, statement string, ageInDays int) testserver.TranscribedCall {
 	return testserver.TranscribedCall{
-		ContactName: contactName, StartedAt: time.Now().AddDate(0, 0, -dayCountAgo),
+		ContactName: contactName, StartedAt: time.Now().AddDate(0, 0, -ageInDays),
 		Lines: []string{"rep: What's your budget?", "contact: " + statement},
 		Facts: map[int]model.DealFactKind{1: model.FactBudget},
 	}

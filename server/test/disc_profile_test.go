@@ -58,7 +58,7 @@ func TestAcceptance11DeletingCallRemovesItAndRecomputesProfile(t *testing.T) {
 
 	client.Delete("/calls/%s", deleted.ID).RequireSuccess()
 
-	calls := testserver.Decode[openapi.CallPage](client.Get("/calls")).Items
+	calls := listCalls(client)
 	require.Len(t, calls, 1)
 	assert.Equal(t, kept.ID, calls[0].ID)
 	actual := waitUntilProfileIsCurrent(client, kept.ContactID)
@@ -73,7 +73,7 @@ func TestProfileIsRemovedWhenItsLastCallStopsCounting(t *testing.T) {
 			return client.Delete("/calls/%s", callID)
 		},
 		"unlinked": func(client *testserver.Client, callID uuid.UUID) *testserver.Response {
-			return client.Put(map[string]any{}, "/calls/%s/contact", callID)
+			return setCallContact(client, callID, nil)
 		},
 		"marked as voicemail": func(client *testserver.Client, callID uuid.UUID) *testserver.Response {
 			return client.Put(map[string]any{"outcome": "voicemail"}, "/calls/%s/outcome", callID)
@@ -100,7 +100,7 @@ func TestRelinkingCallRecomputesBothProfiles(t *testing.T) {
 	})
 	require.NotNil(t, waitUntilProfileIsCurrent(client, moved.ContactID))
 
-	client.Put(map[string]any{"contactId": other.ContactID}, "/calls/%s/contact", moved.ID).RequireSuccess()
+	setCallContact(client, moved.ID, other.ContactID).RequireSuccess()
 
 	assert.Nil(t, waitUntilProfileIsCurrent(client, moved.ContactID))
 	assert.Equal(t, []uuid.UUID{moved.ID, other.ID}, waitUntilProfileIsCurrent(client, other.ContactID).BasedOnCallIds)
@@ -114,9 +114,7 @@ func TestDeletingContactRemovesItsProfile(t *testing.T) {
 
 	client.Delete("/contacts/%s", call.ContactID).RequireSuccess()
 
-	var actual []model.DiscProfile
-	require.NoError(t, client.Server.DB.Find(&actual).Error)
-	assert.Empty(t, actual)
+	assert.Zero(t, client.Server.CountRows("disc_profiles"))
 }
 
 func TestRecomputationPublishesDiscUpdated(t *testing.T) {

@@ -30,9 +30,9 @@ func newGradeInput() openapi.GradeInput {
 	return openapi.GradeInput{ObjectionType: openapi.ObjectionTypePrice, Objection: "Too expensive.", Response: "Compared with what?"}
 }
 
-func newPriceObjectionCall(quote string, dayCountAgo int) testserver.TranscribedCall {
+func newPriceObjectionCall(quote string, ageInDays int) testserver.TranscribedCall {
 	return testserver.TranscribedCall{
-		ContactName: "Dana", StartedAt: time.Now().AddDate(0, 0, -dayCountAgo), Lines: []string{"contact: " + quote},
+		ContactName: "Dana", StartedAt: time.Now().AddDate(0, 0, -ageInDays), Lines: []string{"contact: " + quote},
 		Objections: map[int]model.ObjectionType{0: model.ObjectionPrice},
 	}
 }
@@ -42,8 +42,8 @@ func TestRecentObjectionsAreOwnLatestThreeDistinctQuotes(t *testing.T) {
 	server := testserver.Start(t)
 	client := server.SignUp()
 	server.SignUp().InsertTranscribedCall(newPriceObjectionCall("Another user's.", 0))
-	for dayCountAgo, quote := range []string{"First.", "First.", "Second.", "Third.", "Fourth."} {
-		client.InsertTranscribedCall(newPriceObjectionCall(quote, dayCountAgo))
+	for ageInDays, quote := range []string{"First.", "First.", "Second.", "Third.", "Fourth."} {
+		client.InsertTranscribedCall(newPriceObjectionCall(quote, ageInDays))
 	}
 
 	var actual []string
@@ -82,9 +82,8 @@ func TestGradeUsesDiscTypeOfOwnContactOnly(t *testing.T) {
 
 func TestGradeFailsAsBusyWhenModelFails(t *testing.T) {
 	t.Parallel()
-	analyst := &fake.Analyst{}
-	analyst.SetFailure(fake.FailureError)
-	client := testserver.Start(t, useAnalyst(analyst)).SignUp()
+	client := testserver.Start(t).SignUp()
+	client.Server.FakeAnalyst.SetFailure(fake.FailureError)
 
 	client.Post(newGradeInput(), "/drills/grades").RequireError(openapi.ErrorCodeCoachBusy)
 }

@@ -72,7 +72,7 @@ func TestCodeMailIsRetriedAfterMailerFailure(t *testing.T) {
 func TestSweepMailsCodeThatHasNoTaskLeft(t *testing.T) {
 	t.Parallel()
 	withoutRetries := func(config *testserver.Config) { config.Settings.RetryDelays = nil }
-	server, clock := startServerOnAuthClock(t, withoutRetries)
+	server, clock := startServerWithFakeClock(t, withoutRetries)
 	client := server.SignUp()
 	requestUndeliverableCode(t, client)
 

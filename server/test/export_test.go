@@ -11,9 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
-	"ringside/server/dev/fake/script"
 	"ringside/server/internal/model"
-	"ringside/server/internal/openapi"
 	"ringside/server/test/testserver"
 )
 
@@ -64,8 +62,7 @@ func TestExportHoldsOnlyTheUsersOwnData(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	client := server.SignUp()
-	contact := openapi.NewContact{ID: uuid.New(), Name: "Dana Whitfield", PhoneE164: script.NumberDiscovery}
-	client.Post(contact, "/contacts").RequireSuccess()
+	createContact(client, "Dana Whitfield", "+14155550132")
 	server.SignUp().InsertTranscribedCall(testserver.TranscribedCall{ContactName: "Marcus Lee", Lines: []string{"rep: Hi."}})
 
 	actual := exportData(client)

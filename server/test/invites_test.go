@@ -33,6 +33,7 @@ func TestRedeemingInvites(t *testing.T) {
 	lead := server.SignUpLead()
 
 	t.Run("the code and the email are case-insensitive", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		rep := server.SignUp()
 		_, code := lead.InviteByEmail(strings.ToUpper(rep.User.Email))
 
@@ -41,17 +42,19 @@ func TestRedeemingInvites(t *testing.T) {
 		assert.Equal(t, "West Coast", actual.Name)
 	})
 
-	t.Run("an unknown code is refused", func(*testing.T) {
-		redeemInviteCode(server.SignUp(), "AAAAAAAA").RequireError(openapi.ErrorCodeInviteNotFound)
+	t.Run("an unknown code is refused", func(t *testing.T) {
+		redeemInviteCode(server.BindTest(t).SignUp(), "AAAAAAAA").RequireError(openapi.ErrorCodeInviteNotFound)
 	})
 
-	t.Run("a code for another email is refused", func(*testing.T) {
+	t.Run("a code for another email is refused", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		_, code := lead.InviteByEmail("someone-else@example.com")
 
 		redeemInviteCode(server.SignUp(), code).RequireError(openapi.ErrorCodeInviteWrongEmail)
 	})
 
 	t.Run("a repeated join returns the team", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		rep := server.SignUp()
 		_, code := lead.InviteByEmail(rep.User.Email)
 		expected := testserver.Decode[openapi.Team](redeemInviteCode(rep, code))
@@ -61,7 +64,8 @@ func TestRedeemingInvites(t *testing.T) {
 		assert.Equal(t, expected, actual)
 	})
 
-	t.Run("a code that a teammate used is refused", func(*testing.T) {
+	t.Run("a code that a teammate used is refused", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		rep, teammate := server.SignUp(), lead.AddTeamMember()
 		_, code := lead.InviteByEmail(rep.User.Email)
 		redeemInviteCode(rep, code).RequireSuccess()
@@ -69,7 +73,8 @@ func TestRedeemingInvites(t *testing.T) {
 		redeemInviteCode(teammate, code).RequireError(openapi.ErrorCodeInviteUsed)
 	})
 
-	t.Run("a used code is refused after leaving the team", func(*testing.T) {
+	t.Run("a used code is refused after leaving the team", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		rep := server.SignUp()
 		_, code := lead.InviteByEmail(rep.User.Email)
 		redeemInviteCode(rep, code).RequireSuccess()
@@ -78,7 +83,8 @@ func TestRedeemingInvites(t *testing.T) {
 		redeemInviteCode(rep, code).RequireError(openapi.ErrorCodeInviteUsed)
 	})
 
-	t.Run("a revoked code is refused", func(*testing.T) {
+	t.Run("a revoked code is refused", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		rep := server.SignUp()
 		invite, code := lead.InviteByEmail(rep.User.Email)
 		lead.Delete("/team/invites/%s", invite.ID).RequireSuccess()
@@ -87,6 +93,7 @@ func TestRedeemingInvites(t *testing.T) {
 	})
 
 	t.Run("an expired code is refused", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		rep := server.SignUp()
 		invite, code := lead.InviteByEmail(rep.User.Email)
 		expireInvite(t, server, invite)
@@ -95,6 +102,7 @@ func TestRedeemingInvites(t *testing.T) {
 	})
 
 	t.Run("resending renews an expired code", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		rep := server.SignUp()
 		invite, code := lead.InviteByEmail(rep.User.Email)
 		expireInvite(t, server, invite)
@@ -104,7 +112,8 @@ func TestRedeemingInvites(t *testing.T) {
 		redeemInviteCode(rep, code).RequireSuccess()
 	})
 
-	t.Run("a member of another team is refused", func(*testing.T) {
+	t.Run("a member of another team is refused", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		otherLead := server.SignUpLead()
 		_, code := lead.InviteByEmail(otherLead.User.Email)
 
@@ -112,6 +121,7 @@ func TestRedeemingInvites(t *testing.T) {
 	})
 
 	t.Run("of concurrent redemptions by two users only those of the invited user succeed", func(t *testing.T) {
+		server, lead := server.BindTest(t), lead.BindTest(t)
 		invited, other := server.SignUp(), server.SignUp()
 		_, code := lead.InviteByEmail(invited.User.Email)
 
@@ -127,8 +137,8 @@ func TestRedeemingInvites(t *testing.T) {
 		assert.Nil(t, getTeamRole(other))
 	})
 
-	t.Run("the eleventh guess in a minute is rate limited", func(*testing.T) {
-		rep := server.SignUp()
+	t.Run("the eleventh guess in a minute is rate limited", func(t *testing.T) {
+		rep := server.BindTest(t).SignUp()
 		for range 10 {
 			redeemInviteCode(rep, "AAAAAAAA").RequireError(openapi.ErrorCodeInviteNotFound)
 		}
@@ -142,13 +152,13 @@ func TestCreatingInvites(t *testing.T) {
 	server := testserver.Start(t, func(config *testserver.Config) { config.Settings.RateLimits.InvitesPerDay = 2 })
 
 	t.Run("an invite expires after seven days", func(t *testing.T) {
-		invite, _ := server.SignUpLead().InviteByEmail("week@example.com")
+		invite, _ := server.BindTest(t).SignUpLead().InviteByEmail("week@example.com")
 
 		assert.WithinDuration(t, time.Now().Add(168*time.Hour), invite.ExpiresAt, time.Hour)
 	})
 
 	t.Run("each skipped email has its reason", func(t *testing.T) {
-		lead := server.SignUpLead()
+		lead := server.BindTest(t).SignUpLead()
 		lead.InviteByEmail("pending@example.com")
 		emails := []string{"not an email", lead.User.Email, "Pending@example.com"}
 
@@ -162,6 +172,7 @@ func TestCreatingInvites(t *testing.T) {
 	})
 
 	t.Run("the list shows an expired invite as expired", func(t *testing.T) {
+		server := server.BindTest(t)
 		lead := server.SignUpLead()
 		invite, _ := lead.InviteByEmail("late@example.com")
 		expireInvite(t, server, invite)
@@ -174,7 +185,7 @@ func TestCreatingInvites(t *testing.T) {
 	t.Run("a batch past the daily limit is refused with the limit", func(t *testing.T) {
 		input := openapi.InviteInput{Emails: []string{"a@example.com", "b@example.com", "c@example.com"}}
 
-		actual := server.SignUpLead().Post(input, "/team/invites").RequireError(openapi.ErrorCodeDailyInviteLimit)
+		actual := server.BindTest(t).SignUpLead().Post(input, "/team/invites").RequireError(openapi.ErrorCodeDailyInviteLimit)
 
 		assert.Equal(t, new(2), actual.Limit)
 	})

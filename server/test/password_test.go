@@ -27,6 +27,11 @@ func attemptPasswordReset(server *testserver.Server, email, code string) *testse
 	return server.NewClient().Post(input, "/auth/password-reset/confirm")
 }
 
+func attemptPasswordChange(client *testserver.Client, currentPassword string) *testserver.Response {
+	input := openapi.PasswordChangeInput{CurrentPassword: currentPassword, NewPassword: replacementPassword}
+	return client.Put(input, "/auth/password")
+}
+
 func getIncorrectCode(code string) string {
 	if code == "000000" {
 		return "111111"
@@ -83,7 +88,7 @@ func TestResetCodeWorksOnce(t *testing.T) {
 
 func TestResetCodeExpiresAfter15Minutes(t *testing.T) {
 	t.Parallel()
-	server, clock := startServerOnAuthClock(t)
+	server, clock := startServerWithFakeClock(t)
 	email := server.SignUp().User.Email
 	code := receiveResetCode(server, email)
 
@@ -124,18 +129,26 @@ func TestResetRequestsAreLimitedPerDay(t *testing.T) {
 	requestPasswordReset(server, "nobody@example.com").RequireError(openapi.ErrorCodeDailyCodeLimit)
 }
 
+func TestChangePasswordSetsTheNewPassword(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	client := server.SignUp()
+
+	attemptPasswordChange(client, testserver.Password).RequireSuccess()
+
+	server.AttemptSignIn(client.User.Email, replacementPassword).RequireSuccess()
+}
+
 func TestChangePasswordRevokesOnlyTheOtherSignIns(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	client := server.SignUp()
 	otherDevice := server.SignIn(client.User.Email)
 
-	input := openapi.PasswordChangeInput{CurrentPassword: testserver.Password, NewPassword: replacementPassword}
-	client.Put(input, "/auth/password").RequireSuccess()
+	attemptPasswordChange(client, testserver.Password).RequireSuccess()
 
 	client.Get("/me").RequireSuccess()
 	otherDevice.Get("/me").RequireError(openapi.ErrorCodeUnauthorized)
-	server.AttemptSignIn(client.User.Email, replacementPassword).RequireSuccess()
 }
 
 func TestChangePasswordRequiresTheCurrentPassword(t *testing.T) {
@@ -143,8 +156,7 @@ func TestChangePasswordRequiresTheCurrentPassword(t *testing.T) {
 	server := testserver.Start(t)
 	client := server.SignUp()
 
-	input := openapi.PasswordChangeInput{CurrentPassword: "incorrect", NewPassword: replacementPassword}
-	client.Put(input, "/auth/password").RequireError(openapi.ErrorCodeWrongPassword)
+	attemptPasswordChange(client, "incorrect").RequireError(openapi.ErrorCodeWrongPassword)
 
 	server.AttemptSignIn(client.User.Email, testserver.Password).RequireSuccess()
 }

@@ -31,7 +31,7 @@ func TestSharedInsights(t *testing.T) {
 	server := testserver.Start(t)
 
 	t.Run("a member sees the note and the one excerpt, and no call ID", func(t *testing.T) {
-		lead := server.SignUpLead()
+		lead := server.BindTest(t).SignUpLead()
 		member := lead.AddTeamMember()
 		call := lead.InsertScoredCall(time.Now(), 70)
 		segments := []model.TranscriptSegment{
@@ -50,8 +50,8 @@ func TestSharedInsights(t *testing.T) {
 		assert.NotContains(t, string(response.Body), call.ID.String())
 	})
 
-	t.Run("a lead cannot share a member's call", func(*testing.T) {
-		lead := server.SignUpLead()
+	t.Run("a lead cannot share a member's call", func(t *testing.T) {
+		lead := server.BindTest(t).SignUpLead()
 		call := lead.AddTeamMember().InsertScoredCall(time.Now(), 70)
 
 		lead.Post(openapi.SharedInsightInput{CallID: call.ID, Note: "Look."}, "/team/insights").
@@ -59,7 +59,7 @@ func TestSharedInsights(t *testing.T) {
 	})
 
 	t.Run("the feed is paginated, newest first", func(t *testing.T) {
-		lead := server.SignUpLead()
+		lead := server.BindTest(t).SignUpLead()
 		for _, note := range []string{"first", "second", "third"} {
 			shareNewCall(lead, note)
 		}
@@ -73,7 +73,7 @@ func TestSharedInsights(t *testing.T) {
 	})
 
 	t.Run("a lead can delete another lead's insight", func(t *testing.T) {
-		author := server.SignUpLead()
+		author := server.BindTest(t).SignUpLead()
 		otherLead := author.AddTeamMember()
 		setMemberRole(author, otherLead, openapi.RoleLead).RequireSuccess()
 		_, insight := shareNewCall(author, "note")
@@ -85,7 +85,7 @@ func TestSharedInsights(t *testing.T) {
 	})
 
 	t.Run("an author who has become a rep can delete their insight", func(t *testing.T) {
-		author := server.SignUpLead()
+		author := server.BindTest(t).SignUpLead()
 		_, insight := shareNewCall(author, "note")
 		setMemberRole(author, author.AddTeamMember(), openapi.RoleLead).RequireSuccess()
 		setMemberRole(author, author, openapi.RoleRep).RequireSuccess()
@@ -97,7 +97,7 @@ func TestSharedInsights(t *testing.T) {
 	})
 
 	t.Run("a lead can delete their own insight", func(t *testing.T) {
-		lead := server.SignUpLead()
+		lead := server.BindTest(t).SignUpLead()
 		_, insight := shareNewCall(lead, "note")
 
 		lead.Delete("/team/insights/%s", insight.ID).RequireSuccess()
@@ -107,7 +107,7 @@ func TestSharedInsights(t *testing.T) {
 	})
 
 	t.Run("deleting the call deletes its insights", func(t *testing.T) {
-		lead := server.SignUpLead()
+		lead := server.BindTest(t).SignUpLead()
 		call, _ := shareNewCall(lead, "note")
 
 		lead.Delete("/calls/%s", call.ID).RequireSuccess()
@@ -116,8 +116,8 @@ func TestSharedInsights(t *testing.T) {
 		assert.Empty(t, actual)
 	})
 
-	t.Run("a lead who leaves takes their insights along", func(t *testing.T) {
-		lead := server.SignUpLead()
+	t.Run("leaving the team deletes the author's insights", func(t *testing.T) {
+		lead := server.BindTest(t).SignUpLead()
 		member := lead.AddTeamMember()
 		shareNewCall(lead, "note")
 		setMemberRole(lead, member, openapi.RoleLead).RequireSuccess()

@@ -25,38 +25,44 @@ func TestTeamMembership(t *testing.T) {
 	server := testserver.Start(t)
 
 	t.Run("the creator becomes the lead", func(t *testing.T) {
-		assert.Equal(t, new(openapi.RoleLead), getTeamRole(server.SignUpLead()))
+		assert.Equal(t, new(openapi.RoleLead), getTeamRole(server.BindTest(t).SignUpLead()))
 	})
 
-	t.Run("a member cannot create a second team", func(*testing.T) {
-		server.SignUpLead().Post(openapi.TeamInput{Name: "East"}, "/team").RequireError(openapi.ErrorCodeAlreadyInTeam)
+	t.Run("a member cannot create a second team", func(t *testing.T) {
+		server.BindTest(t).SignUpLead().Post(openapi.TeamInput{Name: "East"}, "/team").RequireError(openapi.ErrorCodeAlreadyInTeam)
 	})
 
-	t.Run("a blank name is invalid", func(*testing.T) {
-		server.SignUp().Post(openapi.TeamInput{Name: "   "}, "/team").RequireError(openapi.ErrorCodeInvalidInput)
+	t.Run("a blank name is invalid", func(t *testing.T) {
+		server.BindTest(t).SignUp().Post(openapi.TeamInput{Name: "   "}, "/team").RequireError(openapi.ErrorCodeInvalidInput)
 	})
 
 	t.Run("a rename puts the name on one line", func(t *testing.T) {
-		response := server.SignUpLead().Patch(openapi.TeamInput{Name: " East\r\nCoast "}, "/team")
+		response := server.BindTest(t).SignUpLead().Patch(openapi.TeamInput{Name: " East\r\nCoast "}, "/team")
 
 		assert.Equal(t, "East Coast", testserver.Decode[openapi.Team](response).Name)
 	})
 
-	t.Run("the last lead cannot leave", func(*testing.T) {
-		lead := server.SignUpLead()
+	t.Run("the last lead cannot leave", func(t *testing.T) {
+		lead := server.BindTest(t).SignUpLead()
 		lead.AddTeamMember()
 
 		lead.Post(nil, "/team/leave").RequireError(openapi.ErrorCodeLastLead)
 	})
 
-	t.Run("the last lead cannot become a rep", func(*testing.T) {
-		lead := server.SignUpLead()
+	t.Run("the last lead cannot become a rep", func(t *testing.T) {
+		lead := server.BindTest(t).SignUpLead()
 
 		setMemberRole(lead, lead, openapi.RoleRep).RequireError(openapi.ErrorCodeLastLead)
 	})
 
-	t.Run("a lead can leave after handing over", func(t *testing.T) {
-		lead := server.SignUpLead()
+	t.Run("a rep cannot make themselves a lead", func(t *testing.T) {
+		rep := server.BindTest(t).SignUpLead().AddTeamMember()
+
+		setMemberRole(rep, rep, openapi.RoleLead).RequireError(openapi.ErrorCodeForbidden)
+	})
+
+	t.Run("a lead can leave after making another member a lead", func(t *testing.T) {
+		lead := server.BindTest(t).SignUpLead()
 		member := lead.AddTeamMember()
 		setMemberRole(lead, member, openapi.RoleLead).RequireSuccess()
 
@@ -65,14 +71,15 @@ func TestTeamMembership(t *testing.T) {
 		assert.Nil(t, getTeamRole(lead))
 	})
 
-	t.Run("a lead cannot remove a member of another team", func(*testing.T) {
+	t.Run("a lead cannot remove a member of another team", func(t *testing.T) {
+		server := server.BindTest(t)
 		outsider := server.SignUpLead().AddTeamMember()
 
 		server.SignUpLead().Delete("/team/members/%s", outsider.User.ID).RequireError(openapi.ErrorCodeNotFound)
 	})
 
-	t.Run("dissolving removes every member", func(*testing.T) {
-		lead := server.SignUpLead()
+	t.Run("dissolving removes every member", func(t *testing.T) {
+		lead := server.BindTest(t).SignUpLead()
 		member := lead.AddTeamMember()
 
 		lead.Delete("/team").RequireSuccess()
@@ -80,8 +87,8 @@ func TestTeamMembership(t *testing.T) {
 		member.Get("/team").RequireError(openapi.ErrorCodeNotInTeam)
 	})
 
-	t.Run("a removed member loses access at once", func(*testing.T) {
-		lead := server.SignUpLead()
+	t.Run("a removed member loses access at once", func(t *testing.T) {
+		lead := server.BindTest(t).SignUpLead()
 		member := lead.AddTeamMember()
 
 		lead.Delete("/team/members/%s", member.User.ID).RequireSuccess()
@@ -90,7 +97,7 @@ func TestTeamMembership(t *testing.T) {
 	})
 
 	t.Run("a removed member's open WebSocket gets no later team event", func(t *testing.T) {
-		lead := server.SignUpLead()
+		lead := server.BindTest(t).SignUpLead()
 		member := lead.AddTeamMember()
 		stream := member.OpenEventStream()
 		lead.Delete("/team/members/%s", member.User.ID).RequireSuccess()
@@ -130,9 +137,5 @@ func TestErasingTheOnlyMemberDeletesTheTeam(t *testing.T) {
 
 	server.SignUpLead().Delete("/me").RequireSuccess()
 
-	testenv.WaitUntil(t, "no team is left", func() bool {
-		var teamCount int64
-		require.NoError(t, server.DB.Model(&model.Team{}).Count(&teamCount).Error)
-		return teamCount == 0
-	})
+	testenv.WaitUntil(t, "no team is left", func() bool { return server.CountRows("teams") == 0 })
 }

@@ -30,6 +30,13 @@ func (s *Server) NewClient() *Client {
 	return &Client{Server: s, T: s.t}
 }
 
+// BindTest returns a copy of the client that reports failures to the subtest t.
+func (c *Client) BindTest(t testing.TB) *Client {
+	bound := *c
+	bound.Server, bound.T = c.Server.BindTest(t), t
+	return &bound
+}
+
 // UseInstance returns a copy of the client that calls another instance.
 func (c *Client) UseInstance(server *Server) *Client {
 	other := *c

@@ -90,6 +90,14 @@ func Prepare(t testing.TB, options ...Option) *Server {
 	return server
 }
 
+// BindTest returns a copy of the server that reports failures to the subtest t,
+// as do the clients that it creates.
+func (s *Server) BindTest(t testing.TB) *Server {
+	bound := *s
+	bound.t = t
+	return &bound
+}
+
 // StartSecondInstance runs another instance on the same database, Redis and fakes.
 func (s *Server) StartSecondInstance() *Server {
 	second := *s

@@ -2,7 +2,6 @@ package phraserules
 
 import (
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -58,38 +57,4 @@ func TestAnalyseCallDerivesNextStepsFromPromiseAndMeeting(t *testing.T) {
 		{Text: "Confirm the meeting on Tuesday at ten.", SegmentIndex: 2},
 	}
 	assert.Equal(t, expected, actual)
-}
-
-func askAboutBudgetCalls(question string) provider.Answer {
-	now := time.Date(2027, time.January, 10, 9, 0, 0, 0, time.UTC)
-	newEvidence := func(startedAt time.Time, speaker model.Speaker, text string) provider.Evidence {
-		segment := model.Segment{Speaker: speaker, Text: text}
-		return provider.Evidence{Segment: segment, CallStartedAt: startedAt, ContactName: "Dana Whitfield"}
-	}
-	return AnswerQuestion(provider.QuestionRequest{Question: question, IsMemoryMode: true, Now: now, Evidence: []provider.Evidence{
-		newEvidence(now, model.SpeakerRep, "What's your budget?"),
-		newEvidence(now, model.SpeakerContact, "Let me see. We set aside eighteen thousand."),
-		newEvidence(now.AddDate(0, 0, -6), model.SpeakerContact, "our budget is fifteen thousand"),
-	}})
-}
-
-func TestAnswerQuestionCitesConflictingFactsNewestFirst(t *testing.T) {
-	actual := askAboutBudgetCalls("What budget did Dana give?")
-
-	assert.Equal(t, []int{1, 2}, actual.EvidenceIndexes)
-	assert.Equal(t, "Today Dana said: “We set aside eighteen thousand.” "+
-		"On January 4, Dana said: “Our budget is fifteen thousand.”", actual.Text)
-}
-
-func TestAnswerQuestionWithoutMatchingEvidenceCitesNothing(t *testing.T) {
-	assert.Empty(t, askAboutBudgetCalls("Did Dana mention Salesforce?").EvidenceIndexes)
-}
-
-func TestGradeResponseScoresCriteriaAndPenalizesDiscount(t *testing.T) {
-	for response, expected := range map[string]int{
-		"That's fair. What are you comparing it with? Let's look together.": 90,
-		"I can give you a discount.":                                        5,
-	} {
-		assert.Equal(t, expected, GradeResponse(provider.GradeRequest{Response: response}).Score, response)
-	}
 }

@@ -76,17 +76,21 @@ func TestUnansweredRequestTimesOut(t *testing.T) {
 	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }
 
-func TestSchemaIsStrictAndKeepsFieldOrder(t *testing.T) {
+func recordGradeSchema(t *testing.T) string {
 	analyst, requests := startModelServer(t, replyWithValidContent)
-
 	_, err := analyst.GradeResponse(t.Context(), gradeRequest)
-
 	require.NoError(t, err)
-	actual := string((*requests)[0].ResponseFormat.JSONSchema.Schema)
+	return string((*requests)[0].ResponseFormat.JSONSchema.Schema)
+}
+
+func TestSchemaRequiresEachFieldAndAllowsNoOther(t *testing.T) {
 	assert.JSONEq(t, `{"type":"object","properties":{"feedback":{"type":"string"},`+
 		`"score":{"type":"integer","minimum":0,"maximum":100},"betterResponse":{"type":"string"}},`+
-		`"required":["feedback","score","betterResponse"],"additionalProperties":false}`, actual)
-	assert.Regexp(t, `"feedback":.*"score":.*"betterResponse":`, actual)
+		`"required":["feedback","score","betterResponse"],"additionalProperties":false}`, recordGradeSchema(t))
+}
+
+func TestSchemaKeepsFieldOrder(t *testing.T) {
+	assert.Regexp(t, `"feedback":.*"score":.*"betterResponse":`, recordGradeSchema(t))
 }
 
 func TestNewAnalystRejectsContextWithoutRoomForPrompt(t *testing.T) {

@@ -72,28 +72,37 @@ func TestTranscribeAudioRequestsBothChannelsInParallel(t *testing.T) {
 	}, actual)
 }
 
-func TestTranscribeAudioSendsSettingsAnd16kHzMonoFile(t *testing.T) {
+// recordRequest returns the request that transcribes repOnlyPart, with its form parsed.
+func recordRequest(t *testing.T, config speech.Config) *http.Request {
+	t.Helper()
 	requests := make(chan *http.Request, 1)
-	config := speech.Config{URL: "/v1/", APIKey: "key", Model: "base", Language: "en"}
-
 	_, err := transcribePart(t, repOnlyPart, config, func(writer http.ResponseWriter, request *http.Request) {
 		assert.NoError(t, request.ParseMultipartForm(1<<20))
 		requests <- request
 		respondWith(http.StatusOK, helloResponse)(writer, request)
 	})
-
 	require.NoError(t, err)
-	request := <-requests
-	assert.Equal(t, "/v1/audio/transcriptions", request.URL.Path)
-	assert.Equal(t, "Bearer key", request.Header.Get("Authorization"))
+	return <-requests
+}
+
+func TestTranscribeAudioSendsSettings(t *testing.T) {
+	actual := recordRequest(t, speech.Config{URL: "/v1/", APIKey: "key", Model: "base", Language: "en"})
+
+	assert.Equal(t, "/v1/audio/transcriptions", actual.URL.Path)
+	assert.Equal(t, "Bearer key", actual.Header.Get("Authorization"))
 	assert.Equal(t,
 		"language=en&max_len=10000&model=base&no_language_probabilities=true&response_format=verbose_json&split_on_word=true",
-		url.Values(request.MultipartForm.Value).Encode())
-	upload, _, err := request.FormFile("file")
+		url.Values(actual.MultipartForm.Value).Encode())
+}
+
+func TestTranscribeAudioSends16kHzMonoFile(t *testing.T) {
+	upload, _, err := recordRequest(t, speech.Config{}).FormFile("file")
 	require.NoError(t, err)
-	file, err := io.ReadAll(upload)
+
+	actual, err := io.ReadAll(upload)
+
 	require.NoError(t, err)
-	assert.Equal(t, wav.EncodeHeader(16000, 1, 80000), file[:wav.HeaderSize])
+	assert.Equal(t, wav.EncodeHeader(16000, 1, 80000), actual[:wav.HeaderSize])
 }
 
 func TestTranscribeAudioSendsNoRequestForSilence(t *testing.T) {
