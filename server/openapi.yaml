@@ -252,7 +252,7 @@ paths:
     get:
       operationId: exportUserData
       tags: [Account]
-      summary: Stream all data as JSON
+      summary: Stream the profile, contacts and calls as JSON
       responses:
         "200":
           description: Success.
