@@ -14,6 +14,7 @@ import (
 	"ringside/server/internal/media/vad"
 	"ringside/server/internal/provider/sip"
 	"ringside/server/test/testcert"
+	"ringside/server/test/testtrunk"
 )
 
 const baresipConfig = `sip_listen 127.0.0.1:%[1]d
@@ -45,7 +46,7 @@ type baresip struct {
 func startBaresip(t *testing.T, transport sip.Transport, codec, audioPath string) *baresip {
 	t.Helper()
 	directory, port, certificatePath := t.TempDir(), findFreePorts(), testcert.WriteLoopbackCertificate(t)
-	trunk := buildTrunkConfig(transport, port)
+	trunk := testtrunk.BuildConfig(transport, port)
 	account := fmt.Sprintf("<sip:%s@127.0.0.1>;regint=0;answermode=auto;audio_codecs=%s", contactNumber, codec)
 	if transport == sip.TransportTLS {
 		// baresip serves TLS on the port after sip_listen.

@@ -5,21 +5,17 @@ package interop
 import (
 	"net/http"
 	"net/http/httptest"
-	"net/netip"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"ringside/server/internal/media"
 	"ringside/server/internal/openapi"
-	"ringside/server/internal/provider/s3"
 	"ringside/server/internal/provider/sip"
 	"ringside/server/internal/provider/speech"
+	"ringside/server/test/testbucket"
 	"ringside/server/test/testserver"
 )
 
@@ -31,29 +27,16 @@ type phone interface {
 	AcceptAnswer(answerSDP string) error
 }
 
-func buildTrunkConfig(transport sip.Transport, port uint16) sip.Config {
-	return sip.Config{
-		Media: media.Config{ListenIP: netip.MustParseAddr("127.0.0.1")}, Host: "127.0.0.1", Port: port, Transport: transport,
-		Username: "ringside", Password: "secret", CallerID: "+14155550100", RTPPortMin: 10000, RTPPortMax: 19999,
-	}
-}
-
 // startServer runs the server with the production SIP, S3 and speech adapters
 // and the fake Analyst, and returns the client of a signed-in rep.
 func startServer(t *testing.T, trunk sip.Config, timing sip.Timing) *testserver.Client {
 	t.Helper()
-	buckets := s3mem.New()
-	require.NoError(t, buckets.CreateBucket("recordings"))
-	storeServer := httptest.NewServer(gofakes3.New(buckets).Server())
+	storeServer := httptest.NewServer(testbucket.NewHandler(t))
 	t.Cleanup(storeServer.Close)
 	speechServer := httptest.NewServer(http.HandlerFunc(serveTranscription))
 	t.Cleanup(speechServer.Close)
 
-	store, err := s3.New(s3.Config{
-		Endpoint: storeServer.URL, Region: "us-east-1", Bucket: "recordings",
-		AccessKeyID: "key", SecretAccessKey: "secret", Timeout: time.Minute,
-	})
-	require.NoError(t, err)
+	store := testbucket.NewStore(t, storeServer.URL, time.Minute)
 	callProvider, err := sip.New(trunk, timing, store)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, callProvider.Shutdown(t.Context())) })

@@ -15,6 +15,7 @@ import (
 	"ringside/server/internal/media"
 	"ringside/server/internal/openapi"
 	"ringside/server/internal/provider/sip"
+	"ringside/server/test/testtrunk"
 )
 
 // startSIPp plays the trunk for one call. It exits cleanly only if the server's
@@ -25,7 +26,7 @@ func startSIPp(t *testing.T, scenario string) (*process, sip.Config) {
 	sipp := startProcess(t, "sipp", "-sf", "testdata/"+scenario, "-m", "1", "-nostdin",
 		"-i", "127.0.0.1", "-bind_local", "-p", fmt.Sprint(port), "-ci", "127.0.0.1", "-cp", fmt.Sprint(port+1),
 		"-mi", "127.0.0.1", "-mp", fmt.Sprint(findFreePorts()))
-	return sipp, buildTrunkConfig(sip.TransportUDP, port)
+	return sipp, testtrunk.BuildConfig(sip.TransportUDP, port)
 }
 
 func startSoftphone(t *testing.T) *softphone.Phone {

@@ -13,32 +13,19 @@ import (
 	"testing/iotest"
 	"time"
 
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ringside/server/internal/provider"
 	"ringside/server/internal/provider/s3"
+	"ringside/server/test/testbucket"
 )
-
-func newBucketHandler(t *testing.T) http.Handler {
-	t.Helper()
-	backend := s3mem.New()
-	require.NoError(t, backend.CreateBucket("recordings"))
-	return gofakes3.New(backend).Server()
-}
 
 func startStore(t *testing.T, handler http.Handler, timeout time.Duration) *s3.Store {
 	t.Helper()
 	server := httptest.NewServer(handler)
 	t.Cleanup(server.Close)
-	store, err := s3.New(s3.Config{
-		Endpoint: server.URL, Region: "us-east-1", Bucket: "recordings",
-		AccessKeyID: "key", SecretAccessKey: "secret", Timeout: timeout,
-	})
-	require.NoError(t, err)
-	return store
+	return testbucket.NewStore(t, server.URL, timeout)
 }
 
 func putRandomObject(t *testing.T, store *s3.Store, size int) (content []byte, reader io.ReadSeeker) {
@@ -52,7 +39,7 @@ func putRandomObject(t *testing.T, store *s3.Store, size int) (content []byte, r
 }
 
 func TestOpenObjectReturnsStoredContentAcrossBlocks(t *testing.T) {
-	expected, reader := putRandomObject(t, startStore(t, newBucketHandler(t), time.Minute), 2_500_000)
+	expected, reader := putRandomObject(t, startStore(t, testbucket.NewHandler(t), time.Minute), 2_500_000)
 
 	actual, err := io.ReadAll(reader)
 
@@ -61,13 +48,13 @@ func TestOpenObjectReturnsStoredContentAcrossBlocks(t *testing.T) {
 }
 
 func TestObjectReaderFollowsReadAndSeekContracts(t *testing.T) {
-	content, reader := putRandomObject(t, startStore(t, newBucketHandler(t), time.Minute), 100)
+	content, reader := putRandomObject(t, startStore(t, testbucket.NewHandler(t), time.Minute), 100)
 
 	assert.NoError(t, iotest.TestReader(reader, content))
 }
 
 func TestObjectReaderRequestsOnlyRangeAfterSeek(t *testing.T) {
-	bucket, ranges := newBucketHandler(t), make(chan string, 10)
+	bucket, ranges := testbucket.NewHandler(t), make(chan string, 10)
 	store := startStore(t, http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if request.Method == http.MethodGet {
 			ranges <- request.Header.Get("Range")
@@ -86,13 +73,13 @@ func TestObjectReaderRequestsOnlyRangeAfterSeek(t *testing.T) {
 }
 
 func TestOpenObjectReportsMissingObject(t *testing.T) {
-	_, err := startStore(t, newBucketHandler(t), time.Minute).OpenObject(t.Context(), "missing.wav")
+	_, err := startStore(t, testbucket.NewHandler(t), time.Minute).OpenObject(t.Context(), "missing.wav")
 
 	assert.ErrorIs(t, err, provider.ErrObjectNotFound)
 }
 
 func TestDeleteObjectsRemovesEveryPageUnderPrefixOnly(t *testing.T) {
-	store := startStore(t, newBucketHandler(t), time.Minute)
+	store := startStore(t, testbucket.NewHandler(t), time.Minute)
 	for index := range 1001 {
 		require.NoError(t, store.PutObject(t.Context(), fmt.Sprintf("call/%04d", index), strings.NewReader("a")))
 	}
@@ -111,7 +98,7 @@ func TestDeleteObjectsRemovesEveryPageUnderPrefixOnly(t *testing.T) {
 }
 
 func TestDeleteObjectsRejectsEmptyPrefix(t *testing.T) {
-	err := startStore(t, newBucketHandler(t), time.Minute).DeleteObjects(t.Context(), "")
+	err := startStore(t, testbucket.NewHandler(t), time.Minute).DeleteObjects(t.Context(), "")
 
 	assert.EqualError(t, err, `prefix "" must end in a slash`)
 }

@@ -12,6 +12,7 @@ import (
 	"ringside/server/dev/fake"
 	"ringside/server/internal/model"
 	"ringside/server/internal/provider"
+	"ringside/server/test/testtrunk"
 )
 
 func isDTMF(packet *rtp.Packet) bool { return packet.PayloadType == 96 }
@@ -29,23 +30,23 @@ func TestEachSideIsRelayedAndRecordedOnItsChannel(t *testing.T) {
 func TestPCMAIsConvertedInBothDirections(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(8))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(8))
 	call.waitForEvent(provider.EventNoticePlayed)
 
 	// µ-law 0x10 and A-law 0x3A both encode about -16,000.
-	call.sendRepAudioUntil(&call.trunk.packets, 0x10, 0x3A)
+	call.sendRepAudioUntil(&call.trunk.Packets, 0x10, 0x3A)
 	call.sendContactAudioUntil(8, 0x3A, 0x10)
 
-	assert.EqualValues(t, 8, call.trunk.packets.filter(startsWith(0x3A))[0].PayloadType)
+	assert.EqualValues(t, 8, call.trunk.Packets.Filter(startsWith(0x3A))[0].PayloadType)
 }
 
 func TestEarlyMediaIsRelayedButNotRecorded(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
-	call.trunk.sendResponse(invite, 183, call.trunk.buildSDP(0))
+	call.trunk.SendResponse(invite, 183, call.trunk.BuildSDP(0))
 	call.relayContactAudio(otherSample)
 
-	call.trunk.sendResponse(invite, 200, "")
+	call.trunk.SendResponse(invite, 200, "")
 	call.waitForEvent(provider.EventNoticePlayed)
 	call.relayContactAudio(contactSample)
 
@@ -55,17 +56,17 @@ func TestEarlyMediaIsRelayedButNotRecorded(t *testing.T) {
 func TestRepAudioIsSilencedBeforeAnswer(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
-	call.trunk.sendResponse(invite, 183, call.trunk.buildSDP(0))
+	call.trunk.SendResponse(invite, 183, call.trunk.BuildSDP(0))
 
-	call.sendRepAudioUntil(&call.trunk.packets, repSample, 0xFF)
+	call.sendRepAudioUntil(&call.trunk.Packets, repSample, 0xFF)
 
-	assert.Empty(t, call.trunk.packets.filter(startsWith(repSample)))
+	assert.Empty(t, call.trunk.Packets.Filter(startsWith(repSample)))
 }
 
 func TestRTPFromAnotherAddressIsNeitherRelayedNorRecorded(t *testing.T) {
 	t.Parallel()
 	call, _ := recordCall(t)
-	otherSocket := listenUDP(t, func([]byte, func([]byte)) {})
+	otherSocket := testtrunk.ListenUDP(t, func([]byte, func([]byte)) {})
 
 	for range 10 {
 		call.sendRTP(otherSocket, 0, otherSample)
@@ -73,7 +74,7 @@ func TestRTPFromAnotherAddressIsNeitherRelayedNorRecorded(t *testing.T) {
 	time.Sleep(300 * time.Millisecond) // Later audio would overwrite these frames in the recording.
 	call.relayContactAudio(contactSample)
 
-	assert.NotContains(t, call.heardSamples.getAll(), otherSample)
+	assert.NotContains(t, call.heardSamples.GetAll(), otherSample)
 	assert.Equal(t, [2][]byte{nil, {contactSample}}, call.finishRecording())
 }
 
@@ -93,7 +94,7 @@ func TestDigitIsSentAsRFC4733Event(t *testing.T) {
 
 	require.NoError(t, call.provider.SendDigits(t.Context(), call.ProviderCallID, "#"))
 
-	packets := call.trunk.packets.waitForItems(t, "the event ends", 10, isDTMF)
+	packets := call.trunk.Packets.WaitForItems(t, "the event ends", 10, isDTMF)
 	assert.True(t, packets[0].Marker)
 	assert.Equal(t, []byte{11, 0x0A, 0x00, 0xA0}, packets[0].Payload)
 	for _, packet := range packets[7:] {
@@ -115,10 +116,10 @@ func TestNoticeDigitsAndAudioShareOneSSRCAndSequence(t *testing.T) {
 	t.Parallel()
 	call, _ := recordCall(t)
 	require.NoError(t, call.provider.SendDigits(t.Context(), call.ProviderCallID, "1"))
-	call.trunk.packets.waitForItems(t, "the event ends", 10, isDTMF)
+	call.trunk.Packets.WaitForItems(t, "the event ends", 10, isDTMF)
 	call.relayRepAudio(repSample)
 
-	packets := call.trunk.packets.getAll()
+	packets := call.trunk.Packets.GetAll()
 	for index, packet := range packets[1:] {
 		previous := packets[index]
 		assert.Equal(t, previous.SSRC, packet.SSRC)
@@ -132,7 +133,7 @@ func TestUnconnectedMediaFailsCallWithoutDialing(t *testing.T) {
 	call := prepareCall(t, func(s *callSetup) { s.timing.MediaConnectTimeout = 50 * time.Millisecond })
 
 	assert.Equal(t, provider.CallEnd{Failure: model.FailureMediaNotConnected}, call.waitForEnd())
-	assert.Empty(t, call.trunk.requests.getAll())
+	assert.Empty(t, call.trunk.Requests.GetAll())
 }
 
 func TestLostMediaHangsUpAndKeepsRecording(t *testing.T) {
@@ -143,7 +144,7 @@ func TestLostMediaHangsUpAndKeepsRecording(t *testing.T) {
 
 	expected := provider.CallEnd{Reason: model.EndConnectionLost, WasAnswered: true, WasNoticePlayed: true, PartCount: 1}
 	assert.Equal(t, expected, call.waitForEnd())
-	call.trunk.waitForRequest(sipmessage.BYE)
+	call.trunk.WaitForRequest(sipmessage.BYE)
 }
 
 func TestRestartMediaContinuesRecordingFromReopenedApp(t *testing.T) {

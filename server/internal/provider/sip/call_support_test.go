@@ -26,7 +26,9 @@ import (
 	"ringside/server/internal/model"
 	"ringside/server/internal/provider"
 	"ringside/server/internal/provider/sip"
+	"ringside/server/test/synclist"
 	"ringside/server/test/testenv"
+	"ringside/server/test/testtrunk"
 )
 
 // Test audio is frames of one repeated µ-law byte, which identifies the source.
@@ -57,14 +59,14 @@ type testCall struct {
 	t        *testing.T
 	setup    callSetup
 	provider *sip.Provider
-	trunk    *scriptedTrunk
+	trunk    *testtrunk.Trunk
 	store    *fake.ObjectStore
 	phone    *softphone.Phone
 	provider.DialResult
 
-	events list[provider.CallEvent]
+	events synclist.List[provider.CallEvent]
 	// heardSamples holds the first byte of each frame that the rep received.
-	heardSamples list[byte]
+	heardSamples synclist.List[byte]
 	frameCount   uint16
 }
 
@@ -82,30 +84,23 @@ func writeNoticeFile(t *testing.T, repetitionCount int) string {
 	return writeWAVFile(t, wav.Audio{SampleRate: 8000, Channels: [][]int16{slices.Repeat(samples, repetitionCount)}})
 }
 
-func buildConfig() sip.Config {
-	return sip.Config{
-		Media: media.Config{ListenIP: loopbackIP}, Host: "127.0.0.1", Transport: sip.TransportUDP,
-		Username: "ringside", Password: "secret", CallerID: "+14155550100", RTPPortMin: 10000, RTPPortMax: 19999,
-	}
-}
-
 // prepareCall dials, and leaves the phone's media unconnected.
 func prepareCall(t *testing.T, options ...func(*callSetup)) *testCall {
 	t.Helper()
 	c := &testCall{t: t, store: &fake.ObjectStore{Directory: t.TempDir()}}
-	c.setup = callSetup{config: buildConfig(), timing: sip.DefaultTiming()}
+	c.setup = callSetup{config: testtrunk.BuildConfig(sip.TransportUDP, 0), timing: sip.DefaultTiming()}
 	c.setup.config.NoticeFile = writeNoticeFile(t, 1)
 	c.setup.timing.ExtensionDelay = 0
 	for _, applyOption := range options {
 		applyOption(&c.setup)
 	}
-	c.trunk = startTrunk(t, c.setup.config.Transport, c.setup.trunkTLS)
-	c.setup.config.Port = c.trunk.port
+	c.trunk = testtrunk.Start(t, c.setup.config.Transport, c.setup.trunkTLS)
+	c.setup.config.Port = c.trunk.Port
 	c.provider = c.startProvider()
 
 	var err error
 	c.DialResult, err = c.provider.DialNumber(t.Context(), provider.DialRequest{
-		PhoneE164: "+14155550132", Extension: c.setup.extension, OfferSDP: c.startPhone(), StoragePrefix: "call/", OnEvent: c.events.add,
+		PhoneE164: "+14155550132", Extension: c.setup.extension, OfferSDP: c.startPhone(), StoragePrefix: "call/", OnEvent: c.events.Add,
 	})
 	require.NoError(t, err)
 	return c
@@ -121,7 +116,7 @@ func (c *testCall) startProvider() *sip.Provider {
 
 // startPhone replaces c.phone and returns its offer.
 func (c *testCall) startPhone() string {
-	phone, err := softphone.New(webrtc.NetworkTypeUDP4, func(frame media.Frame) { c.heardSamples.add(frame.Payload[0]) })
+	phone, err := softphone.New(webrtc.NetworkTypeUDP4, func(frame media.Frame) { c.heardSamples.Add(frame.Payload[0]) })
 	require.NoError(c.t, err)
 	c.t.Cleanup(func() { _ = phone.Close() })
 	c.phone = phone
@@ -141,14 +136,14 @@ func connectCall(t *testing.T, options ...func(*callSetup)) *testCall {
 func placeCall(t *testing.T, options ...func(*callSetup)) (*testCall, *sipmessage.Request) {
 	t.Helper()
 	c := connectCall(t, options...)
-	return c, c.trunk.waitForRequest(sipmessage.INVITE)
+	return c, c.trunk.WaitForRequest(sipmessage.INVITE)
 }
 
 // answerCall returns once the call is answered with PCMU.
 func answerCall(t *testing.T, options ...func(*callSetup)) (*testCall, *sipmessage.Request) {
 	t.Helper()
 	c, invite := placeCall(t, options...)
-	c.trunk.sendResponse(invite, 200, c.trunk.buildSDP(0))
+	c.trunk.SendResponse(invite, 200, c.trunk.BuildSDP(0))
 	c.waitForEvent(provider.EventAnswered)
 	return c, invite
 }
@@ -167,13 +162,13 @@ func hasType(eventType provider.CallEventType) func(provider.CallEvent) bool {
 
 func (c *testCall) waitForEvent(eventType provider.CallEventType) provider.CallEvent {
 	c.t.Helper()
-	return c.events.waitForItems(c.t, "event "+string(eventType), 1, hasType(eventType))[0]
+	return c.events.WaitForItems(c.t, "event "+string(eventType), 1, hasType(eventType))[0]
 }
 
 // listStateEvents omits the events whose order depends on timing.
 func (c *testCall) listStateEvents() []string {
 	var types []string
-	for _, event := range c.events.getAll() {
+	for _, event := range c.events.GetAll() {
 		if event.Type != provider.EventSpeechActivity && event.Type != provider.EventPartRecorded {
 			types = append(types, string(event.Type))
 		}
@@ -207,7 +202,7 @@ func (c *testCall) buildPacket(payloadType uint8, sample byte) *rtp.Packet {
 func (c *testCall) sendRTP(socket *net.UDPConn, payloadType uint8, sample byte) {
 	data, err := c.buildPacket(payloadType, sample).Marshal()
 	require.NoError(c.t, err)
-	_, err = socket.WriteToUDPAddrPort(data, findRTPAddress(c.trunk.waitForRequest(sipmessage.INVITE)))
+	_, err = socket.WriteToUDPAddrPort(data, testtrunk.FindRTPAddress(c.trunk.WaitForRequest(sipmessage.INVITE)))
 	require.NoError(c.t, err)
 }
 
@@ -216,26 +211,26 @@ func startsWith(sample byte) func(*rtp.Packet) bool {
 }
 
 // sendRepAudioUntil sends sample from the phone until packets holds expected.
-func (c *testCall) sendRepAudioUntil(packets *list[*rtp.Packet], sample, expected byte) {
+func (c *testCall) sendRepAudioUntil(packets *synclist.List[*rtp.Packet], sample, expected byte) {
 	c.t.Helper()
 	testenv.WaitUntil(c.t, "the trunk receives the rep's audio", func() bool {
 		// A write fails while ICE is connecting.
 		_ = c.phone.WriteFrame(media.NewFrame(c.buildPacket(0, sample)))
-		return len(packets.filter(startsWith(expected))) > 0
+		return len(packets.Filter(startsWith(expected))) > 0
 	})
 }
 
 func (c *testCall) relayRepAudio(sample byte) {
 	c.t.Helper()
-	c.sendRepAudioUntil(&c.trunk.packets, sample, sample)
+	c.sendRepAudioUntil(&c.trunk.Packets, sample, sample)
 }
 
 // sendContactAudioUntil sends sample from the trunk until the rep hears expected.
 func (c *testCall) sendContactAudioUntil(payloadType uint8, sample, expected byte) {
 	c.t.Helper()
 	testenv.WaitUntil(c.t, "the rep receives the contact's audio", func() bool {
-		c.sendRTP(c.trunk.rtpSocket, payloadType, sample)
-		return slices.Contains(c.heardSamples.getAll(), expected)
+		c.sendRTP(c.trunk.RTPSocket, payloadType, sample)
+		return slices.Contains(c.heardSamples.GetAll(), expected)
 	})
 }
 
@@ -247,7 +242,7 @@ func (c *testCall) relayContactAudio(sample byte) {
 // finishRecording hangs up and returns the distinct non-silent samples of each channel.
 func (c *testCall) finishRecording() (samples [2][]byte) {
 	c.t.Helper()
-	for _, event := range c.events.waitForItems(c.t, "all parts are reported", c.hangUp().PartCount, hasType(provider.EventPartRecorded)) {
+	for _, event := range c.events.WaitForItems(c.t, "all parts are reported", c.hangUp().PartCount, hasType(provider.EventPartRecorded)) {
 		object, err := c.store.OpenObject(c.t.Context(), provider.BuildPartPath("call/", event.Part.Index))
 		require.NoError(c.t, err)
 		file, err := io.ReadAll(object)

@@ -4,6 +4,8 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+
+	"ringside/server/test/testtrunk"
 )
 
 func TestUnsolicitedInviteIsRefused(t *testing.T) {
@@ -13,7 +15,7 @@ func TestUnsolicitedInviteIsRefused(t *testing.T) {
 	unsolicited.From().Params.Remove("tag")
 	*unsolicited.CallID() = "unsolicited"
 
-	assert.Equal(t, 403, call.trunk.exchangeRequest(unsolicited, "INVITE", 1, call.trunk.buildSDP(0)).StatusCode)
+	assert.Equal(t, 403, call.trunk.ExchangeRequest(unsolicited, "INVITE", 1, call.trunk.BuildSDP(0)).StatusCode)
 }
 
 func TestByeWithWrongTagDoesNotEndCall(t *testing.T) {
@@ -22,7 +24,7 @@ func TestByeWithWrongTagDoesNotEndCall(t *testing.T) {
 	wrongDialog := invite.Clone()
 	wrongDialog.From().Params.Add("tag", "wrong")
 
-	assert.Equal(t, 481, call.trunk.exchangeRequest(wrongDialog, "BYE", 1, "").StatusCode)
+	assert.Equal(t, 481, call.trunk.ExchangeRequest(wrongDialog, "BYE", 1, "").StatusCode)
 	call.relayContactAudio(contactSample)
 }
 
@@ -32,7 +34,7 @@ func TestRequestsInDialogAreAnswered(t *testing.T) {
 			t.Parallel()
 			call, invite := answerCall(t)
 
-			assert.Equal(t, expected, call.trunk.exchangeRequest(invite, method, 1, "").StatusCode)
+			assert.Equal(t, expected, call.trunk.ExchangeRequest(invite, method, 1, "").StatusCode)
 		})
 	}
 }
@@ -42,12 +44,12 @@ func TestOfferInDialogMovesAudio(t *testing.T) {
 		t.Run(method, func(t *testing.T) {
 			t.Parallel()
 			call, invite := recordCall(t)
-			gateway := startTrunk(t, "udp", nil)
+			gateway := testtrunk.Start(t, "udp", nil)
 
-			response := call.trunk.exchangeRequest(invite, method, 1, gateway.buildSDP(0))
+			response := call.trunk.ExchangeRequest(invite, method, 1, gateway.BuildSDP(0))
 
 			assert.Contains(t, string(response.Body()), "RTP/AVP 0 96\r\n")
-			call.sendRepAudioUntil(&gateway.packets, repSample, repSample)
+			call.sendRepAudioUntil(&gateway.Packets, repSample, repSample)
 		})
 	}
 }
@@ -55,29 +57,29 @@ func TestOfferInDialogMovesAudio(t *testing.T) {
 func TestReInviteWithoutSDPGetsOfferThatAckAnswers(t *testing.T) {
 	t.Parallel()
 	call, invite := recordCall(t)
-	gateway := startTrunk(t, "udp", nil)
+	gateway := testtrunk.Start(t, "udp", nil)
 
-	response := call.trunk.exchangeRequest(invite, "INVITE", 1, "")
-	call.trunk.sendRequest(invite, "ACK", 1, gateway.buildSDP(0))
+	response := call.trunk.ExchangeRequest(invite, "INVITE", 1, "")
+	call.trunk.SendRequest(invite, "ACK", 1, gateway.BuildSDP(0))
 
 	assert.Contains(t, string(response.Body()), "RTP/AVP 0 8 101\r\n")
-	call.sendRepAudioUntil(&gateway.packets, repSample, repSample)
+	call.sendRepAudioUntil(&gateway.Packets, repSample, repSample)
 }
 
 func TestReInviteResponseIsRetransmittedWithoutAck(t *testing.T) {
 	t.Parallel()
 	call, invite := answerCall(t)
 
-	call.trunk.sendRequest(invite, "INVITE", 1, call.trunk.buildSDP(0))
+	call.trunk.SendRequest(invite, "INVITE", 1, call.trunk.BuildSDP(0))
 
-	call.trunk.responses.waitForItems(t, "the response is retransmitted", 2, isFinalResponse(1))
+	call.trunk.Responses.WaitForItems(t, "the response is retransmitted", 2, testtrunk.IsFinalResponse(1))
 }
 
 func TestReInviteWithoutG711IsRefusedAndAudioContinues(t *testing.T) {
 	t.Parallel()
 	call, invite := recordCall(t)
 
-	assert.Equal(t, 488, call.trunk.exchangeRequest(invite, "INVITE", 1, call.trunk.buildSDP(18)).StatusCode)
+	assert.Equal(t, 488, call.trunk.ExchangeRequest(invite, "INVITE", 1, call.trunk.BuildSDP(18)).StatusCode)
 	call.relayRepAudio(repSample)
 }
 
@@ -85,7 +87,7 @@ func TestHoldIsAnsweredWithRecvOnly(t *testing.T) {
 	t.Parallel()
 	call, invite := recordCall(t)
 
-	response := call.trunk.exchangeRequest(invite, "INVITE", 1, call.trunk.buildSDP(0, "sendonly"))
+	response := call.trunk.ExchangeRequest(invite, "INVITE", 1, call.trunk.BuildSDP(0, "sendonly"))
 
 	assert.Contains(t, string(response.Body()), "a=recvonly\r\n")
 }

@@ -17,16 +17,16 @@ func TestNoticeIsSentInFullToBothSides(t *testing.T) {
 	t.Parallel()
 	call, _ := recordCall(t)
 
-	call.trunk.packets.waitForItems(t, "the contact hears the notice", noticeLoudFrameCount, startsWith(noticeSample))
-	call.heardSamples.waitForItems(t, "the rep hears the notice", noticeLoudFrameCount, func(sample byte) bool { return sample == noticeSample })
+	call.trunk.Packets.WaitForItems(t, "the contact hears the notice", noticeLoudFrameCount, startsWith(noticeSample))
+	call.heardSamples.WaitForItems(t, "the rep hears the notice", noticeLoudFrameCount, func(sample byte) bool { return sample == noticeSample })
 }
 
 func TestHangUpDuringNoticeReportsItMissingAndStoresNothing(t *testing.T) {
 	t.Parallel()
 	longNotice := writeNoticeFile(t, 60)
 	call, _ := answerCall(t, func(s *callSetup) { s.config.NoticeFile = longNotice })
-	call.sendRTP(call.trunk.rtpSocket, 0, contactSample)
-	call.trunk.packets.waitForItems(t, "the notice starts", 3, func(*rtp.Packet) bool { return true })
+	call.sendRTP(call.trunk.RTPSocket, 0, contactSample)
+	call.trunk.Packets.WaitForItems(t, "the notice starts", 3, func(*rtp.Packet) bool { return true })
 
 	assert.Equal(t, provider.CallEnd{Reason: model.EndHangup, WasAnswered: true}, call.hangUp())
 	assert.Equal(t, []string{"answered", "notice_started", "notice_missing", "ended"}, call.listStateEvents())
@@ -36,11 +36,11 @@ func TestHangUpDuringNoticeReportsItMissingAndStoresNothing(t *testing.T) {
 func TestRecordingWaitsUntilHoldEndsAndNoticeIsSent(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0, "sendonly"))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0, "sendonly"))
 	call.relayContactAudio(otherSample)
-	require.Empty(t, call.events.filter(hasType(provider.EventNoticePlayed)))
+	require.Empty(t, call.events.Filter(hasType(provider.EventNoticePlayed)))
 
-	call.trunk.exchangeRequest(invite, "UPDATE", 1, call.trunk.buildSDP(0))
+	call.trunk.ExchangeRequest(invite, "UPDATE", 1, call.trunk.BuildSDP(0))
 	call.waitForEvent(provider.EventNoticePlayed)
 	call.relayContactAudio(contactSample)
 
@@ -51,7 +51,7 @@ func TestExtensionIsDialedAfterAnswer(t *testing.T) {
 	t.Parallel()
 	call, _ := answerCall(t, withExtension)
 
-	packets := call.trunk.packets.waitForItems(t, "both digits start", 2, func(packet *rtp.Packet) bool { return isDTMF(packet) && packet.Marker })
+	packets := call.trunk.Packets.WaitForItems(t, "both digits start", 2, func(packet *rtp.Packet) bool { return isDTMF(packet) && packet.Marker })
 
 	assert.Equal(t, []byte{4, 2}, []byte{packets[0].Payload[0], packets[1].Payload[0]})
 }
@@ -81,12 +81,12 @@ func TestPlayNoticePausesRecordingUntilReplayEnds(t *testing.T) {
 	t.Parallel()
 	call, invite := recordCall(t)
 	// The hold keeps the replay pending for as long as the test needs.
-	call.trunk.exchangeRequest(invite, "UPDATE", 1, call.trunk.buildSDP(0, "sendonly"))
+	call.trunk.ExchangeRequest(invite, "UPDATE", 1, call.trunk.BuildSDP(0, "sendonly"))
 
 	require.NoError(t, call.provider.PlayNotice(t.Context(), call.ProviderCallID))
 	call.relayContactAudio(otherSample)
-	call.trunk.exchangeRequest(invite, "UPDATE", 2, call.trunk.buildSDP(0))
-	call.events.waitForItems(t, "the replay ends", 2, hasType(provider.EventNoticePlayed))
+	call.trunk.ExchangeRequest(invite, "UPDATE", 2, call.trunk.BuildSDP(0))
+	call.events.WaitForItems(t, "the replay ends", 2, hasType(provider.EventNoticePlayed))
 	call.relayContactAudio(contactSample)
 
 	assert.Equal(t, [2][]byte{nil, {contactSample}}, call.finishRecording())
@@ -95,7 +95,7 @@ func TestPlayNoticePausesRecordingUntilReplayEnds(t *testing.T) {
 func TestHangUpDuringReplayKeepsEarlierConsent(t *testing.T) {
 	t.Parallel()
 	call, invite := recordCall(t)
-	call.trunk.exchangeRequest(invite, "UPDATE", 1, call.trunk.buildSDP(0, "sendonly"))
+	call.trunk.ExchangeRequest(invite, "UPDATE", 1, call.trunk.BuildSDP(0, "sendonly"))
 	require.NoError(t, call.provider.PlayNotice(t.Context(), call.ProviderCallID))
 
 	assert.True(t, call.hangUp().WasNoticePlayed)

@@ -13,6 +13,7 @@ import (
 	"ringside/server/internal/model"
 	"ringside/server/internal/provider"
 	"ringside/server/internal/provider/sip"
+	"ringside/server/test/testtrunk"
 )
 
 func TestDefaultTimingPinsProductionValues(t *testing.T) {
@@ -43,7 +44,7 @@ func TestNewRejectsInvalidSetting(t *testing.T) {
 		"duration is 21000 ms, over the limit of 20000 ms":   withNotice(8000, make([]int16, 21*8000)),
 		"8000 Hz mono 16-bit WAV: level is under -50 dBFS":   withNotice(8000, make([]int16, 8000)),
 	} {
-		config := buildConfig()
+		config := testtrunk.BuildConfig(sip.TransportUDP, 0)
 		changeConfig(&config)
 
 		_, err := sip.New(config, sip.DefaultTiming(), nil)
@@ -85,9 +86,9 @@ func TestShutdownHangsUpAndWaitsForLastPart(t *testing.T) {
 	result := make(chan error)
 
 	go func() { result <- call.provider.Shutdown(t.Context()) }()
-	call.trunk.sendResponse(call.trunk.waitForRequest(sipmessage.BYE), 200, "")
+	call.trunk.SendResponse(call.trunk.WaitForRequest(sipmessage.BYE), 200, "")
 
 	require.NoError(t, <-result)
 	assert.Equal(t, model.EndConnectionLost, call.waitForEnd().Reason)
-	assert.Len(t, call.events.filter(hasType(provider.EventPartRecorded)), 1)
+	assert.Len(t, call.events.Filter(hasType(provider.EventPartRecorded)), 1)
 }

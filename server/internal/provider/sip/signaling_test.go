@@ -13,6 +13,7 @@ import (
 	"ringside/server/internal/model"
 	"ringside/server/internal/provider"
 	"ringside/server/internal/provider/sip"
+	"ringside/server/test/testtrunk"
 )
 
 func buildChallenge(name, nonce string) sipmessage.Header {
@@ -24,13 +25,13 @@ func TestAnsweredCallReportsEventsInOrder(t *testing.T) {
 		t.Run(string(transport), func(t *testing.T) {
 			t.Parallel()
 			call, invite := placeCall(t, func(s *callSetup) { s.config.Transport = transport })
-			call.trunk.sendResponse(invite, 180, "")
+			call.trunk.SendResponse(invite, 180, "")
 			call.waitForEvent(provider.EventRinging)
-			call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0))
+			call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0))
 			call.waitForEvent(provider.EventNoticePlayed)
 			call.relayContactAudio(contactSample)
 
-			assert.Equal(t, 200, call.trunk.exchangeRequest(invite, "BYE", 1, "").StatusCode)
+			assert.Equal(t, 200, call.trunk.ExchangeRequest(invite, "BYE", 1, "").StatusCode)
 
 			expected := provider.CallEnd{Reason: model.EndHangup, WasAnswered: true, WasNoticePlayed: true, PartCount: 1}
 			assert.Equal(t, expected, call.waitForEnd())
@@ -67,7 +68,7 @@ func TestFinalStatusDeterminesCallEnd(t *testing.T) {
 			t.Parallel()
 			call, invite := placeCall(t)
 
-			call.trunk.sendResponse(invite, status, "")
+			call.trunk.SendResponse(invite, status, "")
 
 			assert.Equal(t, expected, call.waitForEnd())
 		})
@@ -85,23 +86,23 @@ func TestAnswerTimeoutCancelsInvite(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t, func(s *callSetup) { s.timing.AnswerTimeout = time.Second })
 
-	call.trunk.sendResponse(invite, 180, "")
+	call.trunk.SendResponse(invite, 180, "")
 
 	assert.Equal(t, provider.CallEnd{Reason: model.EndNoAnswer}, call.waitForEnd())
-	assert.Equal(t, invite.Via().Value(), call.trunk.waitForRequest(sipmessage.CANCEL).Via().Value())
+	assert.Equal(t, invite.Via().Value(), call.trunk.WaitForRequest(sipmessage.CANCEL).Via().Value())
 }
 
 func TestAnswerThatCrossesCancelGetsAckAndBye(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
-	call.trunk.sendResponse(invite, 180, "")
+	call.trunk.SendResponse(invite, 180, "")
 	call.hangUp()
-	call.trunk.waitForRequest(sipmessage.CANCEL)
+	call.trunk.WaitForRequest(sipmessage.CANCEL)
 
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0))
 
-	assert.Equal(t, invite.CSeq().SeqNo, call.trunk.waitForRequest(sipmessage.ACK).CSeq().SeqNo)
-	assert.Equal(t, invite.CSeq().SeqNo+1, call.trunk.waitForRequest(sipmessage.BYE).CSeq().SeqNo)
+	assert.Equal(t, invite.CSeq().SeqNo, call.trunk.WaitForRequest(sipmessage.ACK).CSeq().SeqNo)
+	assert.Equal(t, invite.CSeq().SeqNo+1, call.trunk.WaitForRequest(sipmessage.BYE).CSeq().SeqNo)
 	assert.NotContains(t, call.listStateEvents(), "answered")
 }
 
@@ -111,21 +112,21 @@ func TestHangUpDoesNotWaitForProvisionalResponse(t *testing.T) {
 
 	assert.Equal(t, provider.CallEnd{Reason: model.EndCanceled}, call.hangUp())
 
-	assert.Empty(t, call.trunk.requests.filter(hasMethod(sipmessage.CANCEL)))
-	call.trunk.sendResponse(invite, 100, "")
-	call.trunk.waitForRequest(sipmessage.CANCEL)
+	assert.Empty(t, call.trunk.Requests.Filter(testtrunk.HasMethod(sipmessage.CANCEL)))
+	call.trunk.SendResponse(invite, 100, "")
+	call.trunk.WaitForRequest(sipmessage.CANCEL)
 }
 
 func TestCallSurvivesRepeatedProvisionalResponses(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
 	for range 30 {
-		call.trunk.sendResponse(invite, 180, "")
+		call.trunk.SendResponse(invite, 180, "")
 	}
-	call.trunk.sendResponse(invite, 183, call.trunk.buildSDP(0))
+	call.trunk.SendResponse(invite, 183, call.trunk.BuildSDP(0))
 	call.relayContactAudio(contactSample)
 
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0))
 
 	call.waitForEvent(provider.EventAnswered)
 }
@@ -134,19 +135,19 @@ func TestRetransmittedAnswerGetsAnotherAck(t *testing.T) {
 	t.Parallel()
 	call, invite := answerCall(t)
 
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0))
 
-	call.trunk.requests.waitForItems(t, "the second ACK arrives", 2, hasMethod(sipmessage.ACK))
+	call.trunk.Requests.WaitForItems(t, "the second ACK arrives", 2, testtrunk.HasMethod(sipmessage.ACK))
 }
 
 func TestAnswerWithoutG711FailsCallAndSendsBye(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
 
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(18))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(18))
 
 	assert.Equal(t, provider.CallEnd{Failure: model.FailureProviderUnreachable}, call.waitForEnd())
-	call.trunk.waitForRequest(sipmessage.BYE)
+	call.trunk.WaitForRequest(sipmessage.BYE)
 }
 
 func TestInviteOver1300BytesAnswersChallengeOverUDP(t *testing.T) {
@@ -154,9 +155,9 @@ func TestInviteOver1300BytesAnswersChallengeOverUDP(t *testing.T) {
 	call, invite := placeCall(t)
 	nonce := strings.Repeat("n", 900)
 
-	call.trunk.sendResponse(invite, 407, "", buildChallenge("Proxy-Authenticate", nonce))
+	call.trunk.SendResponse(invite, 407, "", buildChallenge("Proxy-Authenticate", nonce))
 
-	retry := call.trunk.waitForRetry(invite)
+	retry := call.trunk.WaitForRetry(invite)
 	assert.Contains(t, retry.GetHeader("Proxy-Authorization").Value(), nonce)
 	assert.Greater(t, len(retry.String()), 1300)
 }
@@ -165,11 +166,11 @@ func TestRejectedCredentialsFailCall(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
 	for range 2 {
-		call.trunk.sendResponse(invite, 401, "", buildChallenge("WWW-Authenticate", "n"))
-		invite = call.trunk.waitForRetry(invite)
+		call.trunk.SendResponse(invite, 401, "", buildChallenge("WWW-Authenticate", "n"))
+		invite = call.trunk.WaitForRetry(invite)
 	}
 
-	call.trunk.sendResponse(invite, 401, "", buildChallenge("WWW-Authenticate", "n"))
+	call.trunk.SendResponse(invite, 401, "", buildChallenge("WWW-Authenticate", "n"))
 
 	assert.Equal(t, provider.CallEnd{Failure: model.FailureProviderUnreachable}, call.waitForEnd())
 }
@@ -178,24 +179,24 @@ func TestByeAnswersDigestChallenge(t *testing.T) {
 	t.Parallel()
 	call, _ := answerCall(t)
 	call.hangUp()
-	bye := call.trunk.waitForRequest(sipmessage.BYE)
+	bye := call.trunk.WaitForRequest(sipmessage.BYE)
 
-	call.trunk.sendResponse(bye, 401, "", buildChallenge("WWW-Authenticate", "n"))
+	call.trunk.SendResponse(bye, 401, "", buildChallenge("WWW-Authenticate", "n"))
 
-	assert.Contains(t, call.trunk.waitForRetry(bye).GetHeader("Authorization").Value(), `username="ringside"`)
+	assert.Contains(t, call.trunk.WaitForRetry(bye).GetHeader("Authorization").Value(), `username="ringside"`)
 }
 
 func TestHangUpDialogSendsRoutedByeFromAnotherInstance(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t)
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0),
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0),
 		sipmessage.NewHeader("Record-Route", "<sip:127.0.0.3;lr>, <sip:127.0.0.2;lr>"))
 	dialog := call.waitForEvent(provider.EventAnswered).Dialog
 	secondInstance, result := call.startProvider(), make(chan error)
 
 	go func() { result <- secondInstance.HangUpDialog(t.Context(), dialog) }()
-	bye := call.trunk.waitForRequest(sipmessage.BYE)
-	call.trunk.sendResponse(bye, 200, "")
+	bye := call.trunk.WaitForRequest(sipmessage.BYE)
+	call.trunk.SendResponse(bye, 200, "")
 
 	require.NoError(t, <-result)
 	assert.Contains(t, bye.String(), fmt.Sprintf("Route: <sip:127.0.0.2;lr>\r\nRoute: <sip:127.0.0.3;lr>\r\n"+
@@ -207,5 +208,5 @@ func TestKeepAliveUsesAddressOfCalls(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t, func(s *callSetup) { s.timing.KeepAliveInterval = time.Second })
 
-	assert.Equal(t, invite.Contact().Address.Port, call.trunk.waitForRequest(sipmessage.OPTIONS).Via().Port)
+	assert.Equal(t, invite.Contact().Address.Port, call.trunk.WaitForRequest(sipmessage.OPTIONS).Via().Port)
 }

@@ -17,6 +17,7 @@ import (
 	"ringside/server/internal/provider/sip"
 	"ringside/server/test/testcert"
 	"ringside/server/test/testenv"
+	"ringside/server/test/testtrunk"
 )
 
 const trunkSRTPKey = "MDEyMzQ1Njc4OTAxMjM0NTY3ODkwMTIzNDU2Nzg5"
@@ -46,9 +47,9 @@ func TestTLSCallEncryptsAudioWithOfferedKey(t *testing.T) {
 	call, invite := placeCall(t, withTLS(t))
 	decrypter := createSRTPContext(t, string(regexp.MustCompile(`inline:(\S+)`).FindSubmatch(invite.Body())[1]))
 
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0, "crypto:1 AES_CM_128_HMAC_SHA1_80 inline:"+trunkSRTPKey))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0, "crypto:1 AES_CM_128_HMAC_SHA1_80 inline:"+trunkSRTPKey))
 
-	encrypted, err := call.trunk.packets.waitForItems(t, "the notice is sent", 15, func(*rtp.Packet) bool { return true })[14].Marshal()
+	encrypted, err := call.trunk.Packets.WaitForItems(t, "the notice is sent", 15, func(*rtp.Packet) bool { return true })[14].Marshal()
 	require.NoError(t, err)
 	decrypted, err := decrypter.DecryptRTP(nil, encrypted, nil)
 	require.NoError(t, err)
@@ -58,31 +59,31 @@ func TestTLSCallEncryptsAudioWithOfferedKey(t *testing.T) {
 func TestTLSCallRelaysOnlyAuthenticatedAudio(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t, withTLS(t))
-	call.trunk.sendResponse(invite, 183, call.trunk.buildSDP(0, "crypto:1 AES_CM_128_HMAC_SHA1_80 inline:"+trunkSRTPKey))
+	call.trunk.SendResponse(invite, 183, call.trunk.BuildSDP(0, "crypto:1 AES_CM_128_HMAC_SHA1_80 inline:"+trunkSRTPKey))
 	encrypter := createSRTPContext(t, trunkSRTPKey)
 
 	testenv.WaitUntil(t, "the rep receives the encrypted audio", func() bool {
-		call.sendRTP(call.trunk.rtpSocket, 0, otherSample)
+		call.sendRTP(call.trunk.RTPSocket, 0, otherSample)
 		plain, err := call.buildPacket(0, contactSample).Marshal()
 		require.NoError(t, err)
 		encrypted, err := encrypter.EncryptRTP(nil, plain, nil)
 		require.NoError(t, err)
-		_, err = call.trunk.rtpSocket.WriteToUDPAddrPort(encrypted, findRTPAddress(invite))
+		_, err = call.trunk.RTPSocket.WriteToUDPAddrPort(encrypted, testtrunk.FindRTPAddress(invite))
 		require.NoError(t, err)
-		return len(call.heardSamples.getAll()) >= 5
+		return len(call.heardSamples.GetAll()) >= 5
 	})
 
-	assert.Equal(t, []byte{contactSample}, slices.Compact(call.heardSamples.getAll()))
+	assert.Equal(t, []byte{contactSample}, slices.Compact(call.heardSamples.GetAll()))
 }
 
 func TestTLSCallFailsWhenAnswerLacksSRTP(t *testing.T) {
 	t.Parallel()
 	call, invite := placeCall(t, withTLS(t))
 
-	call.trunk.sendResponse(invite, 200, call.trunk.buildSDP(0))
+	call.trunk.SendResponse(invite, 200, call.trunk.BuildSDP(0))
 
 	assert.Equal(t, provider.CallEnd{Failure: model.FailureProviderUnreachable}, call.waitForEnd())
-	assert.Empty(t, call.trunk.packets.getAll())
+	assert.Empty(t, call.trunk.Packets.GetAll())
 }
 
 func TestTLSCallFailsWhenCertificateIsUntrusted(t *testing.T) {
@@ -90,5 +91,5 @@ func TestTLSCallFailsWhenCertificateIsUntrusted(t *testing.T) {
 	call := connectCall(t, withTLS(t), func(s *callSetup) { s.config.CAFile = "" })
 
 	assert.Equal(t, provider.CallEnd{Failure: model.FailureProviderUnreachable}, call.waitForEnd())
-	assert.Empty(t, call.trunk.requests.getAll())
+	assert.Empty(t, call.trunk.Requests.GetAll())
 }

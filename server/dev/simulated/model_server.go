@@ -1,4 +1,4 @@
-package feedback
+package simulated
 
 import (
 	"cmp"
@@ -44,14 +44,19 @@ type completionRequest struct {
 	} `json:"response_format"`
 }
 
-// modelServer charges every request for its whole prompt, with no prefix
+// ModelServer charges every request for its whole prompt, with no prefix
 // cache, and for a reply that uses each field's word limit.
-type modelServer struct {
+type ModelServer struct {
 	slots
-	promptTokens, outputTokens atomic.Int64
+	PromptTokens, OutputTokens atomic.Int64
 }
 
-func (s *modelServer) ServeHTTP(writer http.ResponseWriter, httpRequest *http.Request) {
+// NewModelServer returns a handler of POST /v1/chat/completions.
+func NewModelServer() *ModelServer {
+	return &ModelServer{slots: slots{occupied: make(chan struct{}, modelSlotCount)}}
+}
+
+func (s *ModelServer) ServeHTTP(writer http.ResponseWriter, httpRequest *http.Request) {
 	var request completionRequest
 	if err := json.NewDecoder(httpRequest.Body).Decode(&request); err != nil {
 		http.Error(writer, err.Error(), http.StatusBadRequest)
@@ -65,8 +70,8 @@ func (s *modelServer) ServeHTTP(writer http.ResponseWriter, httpRequest *http.Re
 	content, _ := json.Marshal(buildValue(request.ResponseFormat.JSONSchema.Schema, findContactIndex(prompt), 0, 0))
 
 	promptTokens, outputTokens := float64(len(prompt))/bytesPerToken, float64(len(content))/bytesPerToken
-	s.promptTokens.Add(int64(promptTokens))
-	s.outputTokens.Add(int64(outputTokens))
+	s.PromptTokens.Add(int64(promptTokens))
+	s.OutputTokens.Add(int64(outputTokens))
 	seconds := promptTokens/promptTokensPerSecond + outputTokens/outputTokensPerSecond
 	s.chargeTime(httpRequest.Context(), time.Duration(seconds*float64(time.Second)))
 

@@ -1,4 +1,4 @@
-package feedback
+package simulated
 
 import (
 	"encoding/json"
@@ -8,7 +8,6 @@ import (
 	"strings"
 	"time"
 
-	"ringside/server/internal/media/vad"
 	"ringside/server/internal/media/wav"
 )
 
@@ -17,8 +16,6 @@ const (
 	// speechSpeed is the multiple of real time at which one slot transcribes.
 	speechSpeed    = 10
 	wordsPerMinute = 150
-	partDuration   = 30 * time.Second
-	turnDuration   = 5 * time.Second
 )
 
 var vocabulary = strings.Fields(`Our dispatchers plan the routes every morning and then drivers call with
@@ -33,26 +30,15 @@ func buildText(wordCount int) string {
 	return strings.Join(words, " ")
 }
 
-// synthesizePart returns a recording part in which the speakers take turns. A
-// tone that swells four times a second passes voice activity detection.
-func synthesizePart() []byte {
-	sampleCount := int(partDuration.Seconds()) * vad.SampleRate
-	channels := [][]int16{make([]int16, sampleCount), make([]int16, sampleCount)}
-	for index := range sampleCount {
-		seconds := float64(index) / vad.SampleRate
-		turnIndex, turnFraction := math.Modf(seconds / turnDuration.Seconds())
-		if turnFraction < 0.9 {
-			envelope := math.Abs(math.Sin(4 * math.Pi * seconds))
-			channels[int(turnIndex)%2][index] = int16(8000 * envelope * math.Sin(2*math.Pi*220*seconds))
-		}
-	}
-	return wav.Encode(wav.Audio{SampleRate: vad.SampleRate, Channels: channels})
+// SpeechServer charges for all of the audio that it is sent, silence included.
+type SpeechServer struct{ slots }
+
+// NewSpeechServer returns a handler of POST /v1/audio/transcriptions.
+func NewSpeechServer() *SpeechServer {
+	return &SpeechServer{slots{occupied: make(chan struct{}, speechSlotCount)}}
 }
 
-// speechServer charges for all of the audio that it is sent, silence included.
-type speechServer struct{ slots }
-
-func (s speechServer) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+func (s *SpeechServer) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	audio, err := readUploadedAudio(request)
 	if err != nil {
 		http.Error(writer, err.Error(), http.StatusBadRequest)
