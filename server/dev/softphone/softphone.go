@@ -74,11 +74,21 @@ func (p *Phone) AcceptAnswer(answerSDP string) error {
 
 // WriteFrame sends frame with its own sequence number and timestamp.
 func (p *Phone) WriteFrame(frame media.Frame) error {
-	header := rtp.Header{Version: 2, SequenceNumber: frame.SequenceNumber, Timestamp: frame.Timestamp}
-	return p.track.WriteRTP(&rtp.Packet{Header: header, Payload: frame.Payload})
+	return p.track.WriteRTP(BuildPacket(frame))
 }
 
-// Close closes the peer connection.
+// BuildPacket returns the PCMU packet of frame.
+func BuildPacket(frame media.Frame) *rtp.Packet {
+	header := rtp.Header{Version: 2, SSRC: frame.SSRC, SequenceNumber: frame.SequenceNumber, Timestamp: frame.Timestamp}
+	return &rtp.Packet{Header: header, Payload: frame.Payload}
+}
+
+// Disconnect stops all traffic without telling the server, as a killed app does.
+func (p *Phone) Disconnect() error {
+	return p.connection.GetSenders()[0].Transport().ICETransport().Stop()
+}
+
+// Close closes the peer connection and tells the server, as the app's hang-up does.
 func (p *Phone) Close() error {
 	return p.connection.Close()
 }

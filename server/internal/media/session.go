@@ -20,8 +20,10 @@ type Session struct {
 	api     *webrtc.API
 	onFrame func(Frame)
 	peer    atomic.Pointer[peer]
-	// stateChanged holds a signal when IsConnected may have changed.
+	// stateChanged holds a signal when the connection state may have changed.
 	stateChanged chan struct{}
+	// peerClosed holds a signal when the phone may have closed its peer connection.
+	peerClosed chan struct{}
 
 	negotiationMutex sync.Mutex
 	isClosed         bool
@@ -33,7 +35,10 @@ type Session struct {
 // NewSession returns a session that passes the rep's audio to onFrame, which
 // must not block. The session holds no resources until AnswerOffer succeeds.
 func (e *Engine) NewSession(onFrame func(Frame)) *Session {
-	return &Session{api: e.api, onFrame: onFrame, stateChanged: make(chan struct{}, 1), sequencer: NewSequencer()}
+	return &Session{
+		api: e.api, onFrame: onFrame, sequencer: NewSequencer(),
+		stateChanged: make(chan struct{}, 1), peerClosed: make(chan struct{}, 1),
+	}
 }
 
 // AnswerOffer answers the first offer, an ICE restart, or the offer of a peer
@@ -63,12 +68,7 @@ func (s *Session) replacePeer(ctx context.Context, originID uint64, offerSDP str
 	replacement.connection.OnTrack(func(track *webrtc.TrackRemote, _ *webrtc.RTPReceiver) {
 		ReadFrames(track, s.onFrame)
 	})
-	replacement.connection.OnConnectionStateChange(func(webrtc.PeerConnectionState) {
-		select {
-		case s.stateChanged <- struct{}{}:
-		default:
-		}
-	})
+	replacement.connection.OnConnectionStateChange(s.handleStateChange)
 	answerSDP, err := replacement.answerOffer(ctx, offerSDP)
 	if err != nil {
 		return "", errors.Join(err, replacement.connection.Close())
@@ -78,45 +78,6 @@ func (s *Session) replacePeer(ctx context.Context, originID uint64, offerSDP str
 		_ = previous.connection.Close()
 	}
 	return answerSDP, nil
-}
-
-// IsConnected reports whether audio can flow.
-func (s *Session) IsConnected() bool {
-	current := s.peer.Load()
-	return current != nil && current.connection.ConnectionState() == webrtc.PeerConnectionStateConnected
-}
-
-// WaitUntilConnected returns nil once audio can flow, or the error of ctx.
-// Only one goroutine at a time may call it or WaitUntilLost.
-func (s *Session) WaitUntilConnected(ctx context.Context) error {
-	return s.waitForState(ctx, true)
-}
-
-// WaitUntilLost returns nil once the session has been disconnected for timeout
-// without interruption, or the error of ctx.
-func (s *Session) WaitUntilLost(ctx context.Context, timeout time.Duration) error {
-	for {
-		if err := s.waitForState(ctx, false); err != nil {
-			return err
-		}
-		reconnectCtx, cancel := context.WithTimeout(ctx, timeout)
-		isReconnected := s.WaitUntilConnected(reconnectCtx) == nil
-		cancel()
-		if !isReconnected {
-			return ctx.Err()
-		}
-	}
-}
-
-func (s *Session) waitForState(ctx context.Context, isConnected bool) error {
-	for s.IsConnected() != isConnected {
-		select {
-		case <-s.stateChanged:
-		case <-ctx.Done():
-			return ctx.Err()
-		}
-	}
-	return nil
 }
 
 // WriteFrame sends frame to the rep. As on any RTP path, a frame that cannot be

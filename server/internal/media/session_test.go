@@ -155,6 +155,43 @@ func TestAnswerOfferFailsAfterClose(t *testing.T) {
 	assert.ErrorIs(t, err, media.ErrSessionClosed)
 }
 
+// assertNotClosedByPhone follows the event that must not count as a close.
+func assertNotClosedByPhone(t *testing.T, session *media.Session) {
+	t.Helper()
+	ctx, cancel := context.WithTimeout(t.Context(), 200*time.Millisecond)
+	defer cancel()
+	assert.ErrorIs(t, session.WaitUntilClosedByPhone(ctx, 0), context.DeadlineExceeded)
+}
+
+func TestDisconnectedPhoneIsLostAndNotClosed(t *testing.T) {
+	for _, network := range []webrtc.NetworkType{webrtc.NetworkTypeUDP4, webrtc.NetworkTypeTCP4} {
+		t.Run(network.String(), func(t *testing.T) {
+			t.Parallel()
+			session, phone := startEchoSession(t, loopbackConfig), startPhone(t, network)
+			phone.connect(t, session)
+			phone.waitForEcho(t, 1)
+
+			require.NoError(t, phone.Disconnect())
+
+			require.NoError(t, session.WaitUntilLost(t.Context(), 0))
+			assertNotClosedByPhone(t, session)
+		})
+	}
+}
+
+func TestClosedPeerConnectionThatIsReplacedDoesNotCloseSession(t *testing.T) {
+	t.Parallel()
+	session, phone := startEchoSession(t, loopbackConfig), startPhone(t, webrtc.NetworkTypeUDP4)
+	phone.connect(t, session)
+	phone.waitForEcho(t, 1)
+	require.NoError(t, phone.Close())
+	require.NoError(t, session.WaitUntilLost(t.Context(), 0))
+
+	startPhone(t, webrtc.NetworkTypeUDP4).connect(t, session)
+
+	assertNotClosedByPhone(t, session)
+}
+
 func TestWaitUntilLostReturnsAfterPhoneCloses(t *testing.T) {
 	t.Parallel()
 	session, phone := startEchoSession(t, loopbackConfig), startPhone(t, webrtc.NetworkTypeUDP4)

@@ -48,7 +48,7 @@ func TestChromiumCallToBaresipYieldsPriceObjection(t *testing.T) {
 	))
 	rep := startServer(t, contact.trunk, sip.DefaultTiming())
 
-	callID := placeCall(t, rep, startRepChromium(t))
+	callID := rep.StartCallFromPhone(startRepChromium(t), contactNumber)
 	heardFirst, heardLast := contact.recognizeHeardSpeech()
 	detail := waitForResult(t, rep, callID)
 
@@ -76,7 +76,7 @@ func TestBaresipCallCarriesSpeechBothWays(t *testing.T) {
 			contact := startBaresip(t, test.transport, test.codec, writeContactAudio(t, 3))
 			rep := startServer(t, contact.trunk, sip.DefaultTiming())
 
-			callID := placeCall(t, rep, startRepChromium(t))
+			callID := rep.StartCallFromPhone(startRepChromium(t), contactNumber)
 			_, heard := contact.recognizeHeardSpeech()
 			detail := waitForResult(t, rep, callID)
 
@@ -138,6 +138,17 @@ func TestICERestartKeepsCall(t *testing.T) {
 	waitForContactSpeech(t, chromium)
 	_, heard := contact.recognizeHeardSpeech()
 	assert.Contains(t, heard, "many people")
+	assert.Equal(t, new(openapi.EndReasonHangup), rep.WaitForCall(callID, "the call ends", hasEnded).Call.EndReason)
+}
+
+func TestChromiumThatClosesItsPeerConnectionHangsUp(t *testing.T) {
+	contact := startBaresip(t, sip.TransportUDP, "PCMU", writeAudioFile(t, buildSilence(120_000)))
+	rep, chromium := startServer(t, contact.trunk, sip.DefaultTiming()), startRepChromium(t)
+	callID := placeRecordedCall(t, rep, chromium)
+
+	require.NoError(t, chromium.sendCommand("close", "", nil))
+
+	contact.waitForLog("terminated")
 	assert.Equal(t, new(openapi.EndReasonHangup), rep.WaitForCall(callID, "the call ends", hasEnded).Call.EndReason)
 }
 

@@ -21,12 +21,6 @@ import (
 
 const contactNumber = "+14155550132"
 
-// phone is the WebRTC side of the rep's app.
-type phone interface {
-	CreateOffer() (string, error)
-	AcceptAnswer(answerSDP string) error
-}
-
 // startServer runs the server with the production SIP, S3 and speech adapters
 // and the fake Analyst, and returns the client of a signed-in rep.
 func startServer(t *testing.T, trunk sip.Config, timing sip.Timing) *testserver.Client {
@@ -47,19 +41,9 @@ func startServer(t *testing.T, trunk sip.Config, timing sip.Timing) *testserver.
 	}).SignUp()
 }
 
-func placeCall(t *testing.T, rep *testserver.Client, repPhone phone) uuid.UUID {
+func placeRecordedCall(t *testing.T, rep *testserver.Client, repPhone testserver.Phone) uuid.UUID {
 	t.Helper()
-	offerSDP, err := repPhone.CreateOffer()
-	require.NoError(t, err)
-	input := openapi.StartCallInput{ID: uuid.New(), PhoneE164: contactNumber, OfferSdp: offerSDP}
-	started := testserver.Decode[openapi.StartedCall](rep.Post(input, "/calls"))
-	require.NoError(t, repPhone.AcceptAnswer(*started.AnswerSdp))
-	return input.ID
-}
-
-func placeRecordedCall(t *testing.T, rep *testserver.Client, repPhone phone) uuid.UUID {
-	t.Helper()
-	callID := placeCall(t, rep, repPhone)
+	callID := rep.StartCallFromPhone(repPhone, contactNumber)
 	rep.WaitForRecordingState(callID, openapi.RecordingStateRecording)
 	return callID
 }

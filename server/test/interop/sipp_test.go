@@ -7,14 +7,13 @@ import (
 	"testing"
 	"time"
 
-	"github.com/pion/webrtc/v4"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"ringside/server/dev/softphone"
 	"ringside/server/internal/media"
 	"ringside/server/internal/openapi"
 	"ringside/server/internal/provider/sip"
+	"ringside/server/test/testserver"
 	"ringside/server/test/testtrunk"
 )
 
@@ -31,10 +30,7 @@ func startSIPp(t *testing.T, scenario string) (*process, sip.Config) {
 
 func startSoftphone(t *testing.T) *softphone.Phone {
 	t.Helper()
-	repPhone, err := softphone.New(webrtc.NetworkTypeUDP4, func(media.Frame) {})
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = repPhone.Close() })
-	return repPhone
+	return testserver.StartSoftphone(t, func(media.Frame) {})
 }
 
 func TestSIPpAcceptsDigestAuthentication(t *testing.T) {
@@ -51,7 +47,7 @@ func TestSIPpRejectionOfWrongPasswordFailsCall(t *testing.T) {
 	trunk.Password = "wrong"
 	rep := startServer(t, trunk, sip.DefaultTiming())
 
-	detail := waitForResult(t, rep, placeCall(t, rep, startSoftphone(t)))
+	detail := waitForResult(t, rep, rep.StartCallFromPhone(startSoftphone(t), contactNumber))
 
 	assert.Equal(t, new(openapi.FailureReasonProviderUnreachable), detail.Call.FailureReason)
 	sipp.requireCleanExit()
@@ -68,7 +64,7 @@ func TestSIPpLeavesCallUnanswered(t *testing.T) {
 			timing.AnswerTimeout = 5 * time.Second
 			rep := startServer(t, trunk, timing)
 
-			detail := waitForResult(t, rep, placeCall(t, rep, startSoftphone(t)))
+			detail := waitForResult(t, rep, rep.StartCallFromPhone(startSoftphone(t), contactNumber))
 
 			assert.Equal(t, openapi.CallStatusUnanswered, detail.Call.Status)
 			assert.Equal(t, &expected, detail.Call.EndReason)

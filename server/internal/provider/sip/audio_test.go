@@ -140,10 +140,20 @@ func TestLostMediaHangsUpAndKeepsRecording(t *testing.T) {
 	t.Parallel()
 	call, _ := recordCall(t, func(s *callSetup) { s.timing.MediaLossTimeout = 50 * time.Millisecond })
 
-	require.NoError(t, call.phone.Close())
+	require.NoError(t, call.phone.Disconnect())
 
 	expected := provider.CallEnd{Reason: model.EndConnectionLost, WasAnswered: true, WasNoticePlayed: true, PartCount: 1}
 	assert.Equal(t, expected, call.waitForEnd())
+	call.trunk.WaitForRequest(sipmessage.BYE)
+}
+
+func TestClosedPeerConnectionHangsUp(t *testing.T) {
+	t.Parallel()
+	call, _ := recordCall(t, func(s *callSetup) { s.timing.MediaCloseTimeout = 0 })
+
+	require.NoError(t, call.phone.Close())
+
+	assert.Equal(t, model.EndHangup, call.waitForEnd().Reason)
 	call.trunk.WaitForRequest(sipmessage.BYE)
 }
 
@@ -151,7 +161,7 @@ func TestRestartMediaContinuesRecordingFromReopenedApp(t *testing.T) {
 	t.Parallel()
 	call, _ := recordCall(t)
 	call.relayRepAudio(repSample)
-	require.NoError(t, call.phone.Close())
+	require.NoError(t, call.phone.Disconnect())
 
 	answerSDP, err := call.provider.RestartMedia(t.Context(), call.ProviderCallID, call.startPhone())
 	require.NoError(t, err)

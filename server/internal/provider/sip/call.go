@@ -87,6 +87,7 @@ func (c *call) run(ctx context.Context) {
 		group.Go(func() { c.runSignaling(ctx) })
 		group.Go(func() { c.leg.readFrames(c.relayContactFrame) })
 		group.Go(c.runPlaybacks)
+		group.Go(c.hangUpWhenPhoneCloses)
 		if c.session.WaitUntilLost(c.ctx, c.timing.MediaLossTimeout) == nil {
 			c.end(provider.CallEnd{Reason: model.EndConnectionLost})
 		}
@@ -105,6 +106,14 @@ func (c *call) waitForMedia() bool {
 		c.end(provider.CallEnd{Failure: model.FailureMediaNotConnected})
 	}
 	return c.ctx.Err() == nil
+}
+
+// hangUpWhenPhoneCloses frees the contact's line when the app's hang-up request
+// fails, as it does during a database outage.
+func (c *call) hangUpWhenPhoneCloses() {
+	if c.session.WaitUntilClosedByPhone(c.ctx, c.timing.MediaCloseTimeout) == nil {
+		c.end(provider.CallEnd{Reason: model.EndHangup})
+	}
 }
 
 func (c *call) handleAnswer(d dialog) {

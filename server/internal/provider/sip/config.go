@@ -52,6 +52,9 @@ type Timing struct {
 	MediaConnectTimeout time.Duration
 	// MediaLossTimeout limits the wait for the phone's media to come back.
 	MediaLossTimeout time.Duration
+	// MediaCloseTimeout limits the wait for a new peer connection after the phone
+	// has closed its own.
+	MediaCloseTimeout time.Duration
 	// ResponseTimeout limits the wait for the trunk's first response.
 	ResponseTimeout time.Duration
 	// AnswerTimeout limits the wait for the contact to answer.
@@ -68,6 +71,7 @@ func DefaultTiming() Timing {
 	return Timing{
 		MediaConnectTimeout: 15 * time.Second,
 		MediaLossTimeout:    20 * time.Second,
+		MediaCloseTimeout:   3 * time.Second,
 		ResponseTimeout:     10 * time.Second,
 		AnswerTimeout:       60 * time.Second,
 		ExtensionDelay:      2 * time.Second,

@@ -21,6 +21,7 @@ func TestDefaultTimingPinsProductionValues(t *testing.T) {
 
 	assert.Equal(t, 15*time.Second, timing.MediaConnectTimeout)
 	assert.Equal(t, 20*time.Second, timing.MediaLossTimeout)
+	assert.Equal(t, 3*time.Second, timing.MediaCloseTimeout)
 	assert.Equal(t, 60*time.Second, timing.AnswerTimeout)
 }
 
