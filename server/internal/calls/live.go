@@ -2,7 +2,6 @@ package calls
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"time"
 
@@ -13,7 +12,6 @@ import (
 )
 
 const (
-	providerTimeout = 5 * time.Second
 	writeTimeout    = 10 * time.Second
 	writeRetryDelay = 500 * time.Millisecond
 	// writeRetryLimit is how long one event is retried before the call is abandoned.
@@ -100,16 +98,19 @@ func (s *Service) storeEvents(live *liveCall) bool {
 func retryWrite(ctx context.Context, write func(context.Context) error) bool {
 	ctx, cancel := context.WithTimeout(ctx, writeRetryLimit)
 	defer cancel()
-	for {
+	for attempt := 1; ; attempt++ {
 		attemptContext, cancelAttempt := context.WithTimeout(ctx, writeTimeout)
 		err := write(attemptContext)
 		cancelAttempt()
 		if err == nil {
 			return true
 		}
-		slog.WarnContext(ctx, "call write failed", "error", err)
+		if attempt == 1 {
+			slog.WarnContext(ctx, "call write failed; retrying", "error", err)
+		}
 		select {
 		case <-ctx.Done():
+			slog.ErrorContext(ctx, "call write abandoned", "attempt_count", attempt, "error", err)
 			return false
 		case <-time.After(writeRetryDelay):
 		}
@@ -130,34 +131,4 @@ func (s *Service) enforceTimeLimit(live *liveCall) {
 		s.hangUpProviderCall(live, model.EndTimeLimit)
 	case <-live.done:
 	}
-}
-
-func (s *Service) hangUpProviderCall(live *liveCall, reason model.EndReason) {
-	if !live.hasEnded.Load() {
-		callProvider(live, "hang up", func(ctx context.Context, providerCallID string) error {
-			return s.Provider.HangUpCall(ctx, providerCallID, reason)
-		})
-	}
-}
-
-func (s *Service) discardProviderRecording(live *liveCall) {
-	if !live.isDiscarded.Load() && callProvider(live, "discard", s.Provider.DiscardRecording) {
-		live.isDiscarded.Store(true)
-	}
-}
-
-// callProvider reports whether the command took effect. The next poll repeats
-// one that did not.
-func callProvider(live *liveCall, commandName string, send func(context.Context, string) error) bool {
-	providerCallID, isDialled := live.getProviderCallID()
-	if !isDialled {
-		return false
-	}
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(live.ctx), providerTimeout)
-	defer cancel()
-	if err := send(ctx, providerCallID); err != nil && !errors.Is(err, provider.ErrCallNotFound) {
-		slog.WarnContext(ctx, "provider command failed", "command", commandName, "error", err)
-		return false
-	}
-	return true
 }

@@ -3,8 +3,10 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"log/slog"
 	"sync"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -15,6 +17,8 @@ const (
 	outboxSize           = 4096
 )
 
+var errOutboxFull = errors.New("event outbox is full")
+
 // Hub delivers events to the subscribers of every instance. Local delivery does
 // not depend on Redis.
 type Hub struct {
@@ -22,6 +26,8 @@ type Hub struct {
 	channel    string
 	instanceID uuid.UUID
 	outbox     chan envelope
+	// isDroppingEvents is true from a dropped event until one is published.
+	isDroppingEvents atomic.Bool
 
 	mutex       sync.Mutex
 	subscribers map[uuid.UUID]map[chan Event]struct{}
@@ -51,7 +57,7 @@ func (h *Hub) Publish(event Event, userIDs ...uuid.UUID) {
 	select {
 	case h.outbox <- envelope{InstanceID: h.instanceID, UserIDs: userIDs, Event: event}:
 	default:
-		slog.Warn("event outbox is full", "event", event.Type)
+		h.reportDroppedEvent(errOutboxFull)
 	}
 }
 
@@ -93,10 +99,20 @@ func (h *Hub) sendEvents(ctx context.Context) {
 			if err == nil {
 				err = h.redis.Publish(ctx, h.channel, encoded).Err()
 			}
-			if err != nil && ctx.Err() == nil {
-				slog.WarnContext(ctx, "publish failed", "event", message.Event.Type, "error", err)
+			if err == nil {
+				h.isDroppingEvents.Store(false)
+			} else if ctx.Err() == nil {
+				h.reportDroppedEvent(err)
 			}
 		}
+	}
+}
+
+// reportDroppedEvent logs once per outage, because each live call has an event
+// every second.
+func (h *Hub) reportDroppedEvent(err error) {
+	if !h.isDroppingEvents.Swap(true) {
+		slog.Warn("events are not reaching other instances", "error", err)
 	}
 }
 

@@ -82,8 +82,9 @@ func (w *Worker) Run(ctx context.Context) error {
 	var group sync.WaitGroup
 	defer w.waitForTasks()
 	defer group.Wait()
+	logger := newQueueLogger(slog.Default())
 	for _, queue := range jobs.Queues {
-		server := w.newQueueServer(queue)
+		server := w.newQueueServer(queue, logger)
 		if err := server.Start(w.tasks); err != nil {
 			return fmt.Errorf("start queue %s: %w", queue, err)
 		}
@@ -105,14 +106,14 @@ func (w *Worker) waitForTasks() {
 	defer w.runningTasks.Unlock()
 }
 
-func (w *Worker) newQueueServer(queue jobs.Queue) *asynq.Server {
+func (w *Worker) newQueueServer(queue jobs.Queue, logger asynq.Logger) *asynq.Server {
 	return asynq.NewServerFromRedisClient(w.Redis, asynq.Config{
 		Concurrency:              w.Settings.Concurrency[queue],
 		Queues:                   map[string]int{w.Jobs.GetQueueName(queue): 1},
 		TaskCheckInterval:        w.Settings.PollInterval,
 		DelayedTaskCheckInterval: 4 * w.Settings.PollInterval,
 		ShutdownTimeout:          w.Settings.ShutdownTimeout,
-		Logger:                   queueLogger{},
+		Logger:                   logger,
 		LogLevel:                 asynq.WarnLevel,
 		RetryDelayFunc: func(retryCount int, _ error, _ *asynq.Task) time.Duration {
 			delay, _ := w.Jobs.GetRetryDelay(retryCount + 1)
@@ -151,24 +152,4 @@ func isLastAttempt(ctx context.Context) bool {
 	retryCount, _ := asynq.GetRetryCount(ctx)
 	maxRetryCount, _ := asynq.GetMaxRetry(ctx)
 	return retryCount >= maxRetryCount
-}
-
-// registerSweep adds a function that every instance runs at each SweepInterval.
-func (w *Worker) registerSweep(name string, sweep func(context.Context) error) {
-	w.sweeps[name] = sweep
-}
-
-func (w *Worker) repeatSweep(ctx context.Context, name string, sweep func(context.Context) error) {
-	ticker := time.NewTicker(w.Settings.SweepInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticker.C:
-			if err := sweep(ctx); err != nil && ctx.Err() == nil {
-				slog.WarnContext(ctx, "sweep failed", "sweep", name, "error", err)
-			}
-		}
-	}
 }
