@@ -9,7 +9,12 @@ import (
 	"ringside/server/internal/calls"
 )
 
-const probeTimeout = time.Second
+const (
+	databaseProbeTimeout = time.Second
+	// redisProbeTimeout is short, so that a prober with a timeout of 1 s still gets
+	// its response while Redis is down.
+	redisProbeTimeout = 250 * time.Millisecond
+)
 
 func serveHealth(writer http.ResponseWriter, _ *http.Request) {
 	writer.WriteHeader(http.StatusOK)
@@ -29,12 +34,10 @@ type readinessHandler struct {
 }
 
 func (h readinessHandler) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	ctx, cancel := context.WithTimeout(request.Context(), probeTimeout)
-	defer cancel()
 	status := readiness{
 		IsDraining:     h.calls.IsDraining(),
-		IsPostgreSQLUp: h.dependencies.DB.WithContext(ctx).Exec("SELECT 1").Error == nil,
-		IsRedisUp:      h.dependencies.Redis.Ping(ctx).Err() == nil,
+		IsPostgreSQLUp: h.isPostgreSQLUp(request.Context()),
+		IsRedisUp:      h.isRedisUp(request.Context()),
 	}
 	writer.Header().Set("Content-Type", "application/json")
 	if status.IsDraining || !status.IsPostgreSQLUp {
@@ -42,4 +45,16 @@ func (h readinessHandler) ServeHTTP(writer http.ResponseWriter, request *http.Re
 	}
 	// This fails only when the prober has gone.
 	_ = json.NewEncoder(writer).Encode(status)
+}
+
+func (h readinessHandler) isPostgreSQLUp(ctx context.Context) bool {
+	ctx, cancel := context.WithTimeout(ctx, databaseProbeTimeout)
+	defer cancel()
+	return h.dependencies.DB.WithContext(ctx).Exec("SELECT 1").Error == nil
+}
+
+func (h readinessHandler) isRedisUp(ctx context.Context) bool {
+	ctx, cancel := context.WithTimeout(ctx, redisProbeTimeout)
+	defer cancel()
+	return h.dependencies.Redis.Ping(ctx).Err() == nil
 }
