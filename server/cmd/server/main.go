@@ -73,7 +73,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
-	slog.Info("listening", "address", listener.Addr().String())
+	slog.Info("listening", "address", listener.Addr().String(), "metrics_address", metricsServer.Addr)
 	return instance.Run(ctx, listener)
 }
 

@@ -10,7 +10,6 @@ import (
 
 	"ringside/server/internal/openapi"
 	"ringside/server/internal/provider"
-	"ringside/server/test/testenv"
 	"ringside/server/test/testserver"
 )
 
@@ -31,7 +30,7 @@ func deliverEvents(t *rapid.T, rep *testserver.Client, call *testserver.ManualCa
 		}
 		call.SendEvent(event)
 	}
-	testenv.WaitUntil(rep.T, "the lease is released", func() bool { return rep.Server.CountRows("call_leases") == 0 })
+	waitForLeaseRelease(rep.T, rep.Server)
 }
 
 func listEvents(call *testserver.ManualCall, noticeResult provider.CallEventType) []provider.CallEvent {

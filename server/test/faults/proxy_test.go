@@ -2,7 +2,6 @@ package faults
 
 import (
 	"context"
-	"errors"
 	"io"
 	"net"
 	"net/url"
@@ -17,9 +16,14 @@ import (
 	"ringside/server/test/testserver"
 )
 
+// maxConnectionCount is that of any other test's pool.
+const maxConnectionCount = 5
+
 // databaseProxy forwards to the developer's PostgreSQL. While it is cut it drops
 // every connection, as a restart of PostgreSQL does.
 type databaseProxy struct {
+	url string
+	// network and address are those of PostgreSQL.
 	network, address string
 
 	mutex sync.Mutex
@@ -28,25 +32,36 @@ type databaseProxy struct {
 	endSession context.CancelFunc
 }
 
-// routeThroughProxy makes the server's next instance reach its database through a proxy.
-func routeThroughProxy(t *testing.T, server *testserver.Server) *databaseProxy {
+func startDatabaseProxy(t *testing.T, databaseURL string) *databaseProxy {
 	t.Helper()
-	config, err := pgconn.ParseConfig(server.DatabaseURL)
+	config, err := pgconn.ParseConfig(databaseURL)
 	require.NoError(t, err)
 	proxy := &databaseProxy{}
 	proxy.network, proxy.address = pgconn.NetworkAddress(config.Host, config.Port)
 	proxy.endOutage()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, listener.Close()) })
 	go proxy.acceptConnections(listener)
 
 	address := url.URL{
 		Scheme: "postgres", User: url.UserPassword(config.User, config.Password),
 		Host: listener.Addr().String(), Path: config.Database,
 	}
-	db, err := database.Open(address.String())
+	proxy.url = address.String()
+	return proxy
+}
+
+// routeThroughProxy makes the server's next instance reach its database through a proxy.
+func routeThroughProxy(t *testing.T, server *testserver.Server) *databaseProxy {
+	t.Helper()
+	proxy := startDatabaseProxy(t, server.DatabaseURL)
+	db, err := database.Open(proxy.url)
 	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, errors.Join(database.Close(db), listener.Close())) })
+	t.Cleanup(func() { assert.NoError(t, database.Close(db)) })
+	pool, err := db.DB()
+	require.NoError(t, err)
+	pool.SetMaxOpenConns(maxConnectionCount)
 	server.DB = db
 	return proxy
 }

@@ -1,72 +1,34 @@
 package faults
 
 import (
-	"errors"
-	"os"
-	"os/exec"
-	"path/filepath"
+	"net/http"
 	"slices"
 	"testing"
 	"time"
 
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ringside/server/dev/fake"
 	"ringside/server/dev/fake/script"
-	"ringside/server/internal/database"
 	"ringside/server/test/testenv"
 	"ringside/server/test/testserver"
 )
 
-// redisProcess is a Redis server of the test's own, which persists nothing.
-type redisProcess struct {
-	client     *redis.Client
-	socketPath string
-	process    *exec.Cmd
-	t          *testing.T
-}
-
-func startRedisProcess(t *testing.T) *redisProcess {
-	t.Helper()
-	// The path of t.TempDir can exceed the length limit of a socket path.
-	directory, err := os.MkdirTemp("", "redis")
-	require.NoError(t, err)
-	server := &redisProcess{socketPath: filepath.Join(directory, "socket"), t: t}
-	server.client, err = database.OpenRedis("unix://" + server.socketPath)
-	require.NoError(t, err)
-	server.start()
-	t.Cleanup(func() {
-		killProcess(t, server.process)
-		assert.NoError(t, errors.Join(server.client.Close(), os.RemoveAll(directory)))
-	})
-	return server
-}
-
-func (r *redisProcess) start() {
-	r.process = exec.Command("redis-server", "--port", "0", "--unixsocket", r.socketPath, "--save", "")
-	r.process.Dir = filepath.Dir(r.socketPath)
-	require.NoError(r.t, r.process.Start())
-	testenv.WaitUntil(r.t, "Redis answers", func() bool { return r.client.Ping(r.t.Context()).Err() == nil })
-}
-
-func (r *redisProcess) install(config *testserver.Config) {
-	config.Redis = r.client
-}
-
 func TestRedisRestartDuringCallLosesNothing(t *testing.T) {
 	t.Parallel()
-	redisServer := startRedisProcess(t)
-	rep := testserver.Start(t, shortenRecovery, redisServer.install).SignUp()
-	callID, frameCount := startCallWithAudio(t, rep, 20)
+	redisServer, backends := startRedisProcess(t), startBackends(t)
+	server := testserver.Start(t, shortenRecovery, redisServer.install, backends.installAdapters)
+	rep := server.SignUp()
+	call := startRelayedCall(t, rep, backends.trunk)
 
 	killProcess(t, redisServer.process)
-	waitForAudio(t, frameCount, 2*time.Second)
-	rep.HangUp(callID)
+	call.exchangeAudio(longSpeech)
+	call.hangUp(rep)
+	waitForLeaseRelease(t, server)
 	redisServer.start()
 
-	assertAnalysedInFull(t, rep, callID)
+	call.assertAnalysedInFull(rep, longSpeech)
 }
 
 func TestHangUpThroughAnotherInstanceWorksWithoutRedis(t *testing.T) {
@@ -91,28 +53,32 @@ func TestInstanceStaysReadyWithoutRedis(t *testing.T) {
 	killProcess(t, redisServer.process)
 	defer redisServer.start()
 
-	waitForReadyStatus(t, server)
+	waitForReadiness(t, server, http.StatusOK)
 
-	_, body := getReadiness(t, server)
+	_, body := fetchURL(t, server.URL+"/readyz")
 	assert.Contains(t, body, `"isRedisUp":false`)
 }
 
-func TestRedisFlushLosesNoScheduledRetry(t *testing.T) {
+func TestRedisFlushDuringCallLosesNoScheduledRetry(t *testing.T) {
 	t.Parallel()
-	redisServer := startRedisProcess(t)
-	server := testserver.Start(t, shortenRecovery, redisServer.install, func(config *testserver.Config) {
-		config.Settings.RetryDelays = slices.Repeat([]time.Duration{3 * time.Second}, 10)
+	redisServer, backends := startRedisProcess(t), startBackends(t)
+	server := testserver.Start(t, shortenRecovery, redisServer.install, backends.installAdapters, func(config *testserver.Config) {
+		config.Settings.RetryDelays = slices.Repeat([]time.Duration{2 * time.Second}, 10)
 	})
-	server.FakeAnalyst.SetFailure(fake.FailureError)
+	backends.speech.setFailure(fake.FailureError)
 	rep := server.SignUp()
-	callID := rep.StartRecordedCall(script.NumberDiscovery)
-	rep.HangUp(callID)
+	call := startRelayedCall(t, rep, backends.trunk)
+	call.exchangeAudio(longSpeech)
 	testenv.WaitUntil(t, "a retry is scheduled in Redis", func() bool {
-		return len(redisServer.client.Keys(t.Context(), "*analysis*scheduled").Val()) > 0
+		return len(redisServer.client.Keys(t.Context(), "*transcription*scheduled").Val()) > 0
 	})
 
 	require.NoError(t, redisServer.client.FlushAll(t.Context()).Err())
-	server.FakeAnalyst.SetFailure(fake.FailureNone)
+	backends.speech.setFailure(fake.FailureNone)
 
-	assertAnalysedInFull(t, rep, callID)
+	call.exchangeAudio(shortSpeech)
+	// The hang-up would enqueue the part again by itself.
+	waitForTranscribedPart(t, server)
+	call.hangUp(rep)
+	call.assertAnalysedInFull(rep, longSpeech+shortSpeech)
 }

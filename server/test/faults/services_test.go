@@ -21,6 +21,34 @@ var failures = []fake.Failure{fake.FailureRefuse, fake.FailureError, fake.Failur
 // hangTimeout lets four hanging attempts pass in a few seconds.
 const hangTimeout = 2 * time.Second
 
+func TestBackendThatHangsAndFailsDuringCallLosesNothing(t *testing.T) {
+	t.Parallel()
+	for _, backendName := range []string{"store", "speech", "model"} {
+		t.Run(backendName, func(t *testing.T) {
+			t.Parallel()
+			backends := startBackends(t)
+			rep := testserver.Start(t, backends.installAdapters, func(config *testserver.Config) {
+				// The first part then reaches the model during the call.
+				config.Settings.Analysis.WindowSpeechDuration = time.Second
+			}).SignUp()
+			call, backend := startRelayedCall(t, rep, backends.trunk), backends.getHTTPBackend(backendName)
+			backend.setFailure(fake.FailureTimeout)
+			call.exchangeAudio(longSpeech)
+
+			backend.waitForFailedRequest(fake.FailureTimeout)
+			backend.setFailure(fake.FailureError)
+			// The first request hangs on until adapterTimeout, and its retry fails.
+			call.exchangeAudio(shortSpeech)
+			backend.waitForFailedRequest(fake.FailureError)
+			call.exchangeAudio(shortSpeech)
+			backend.setFailure(fake.FailureNone)
+
+			call.hangUp(rep)
+			call.assertAnalysedInFull(rep, longSpeech+2*shortSpeech)
+		})
+	}
+}
+
 // assertFailsUntilRetry places a call while service fails in the given way.
 func assertFailsUntilRetry(
 	t *testing.T, server *testserver.Server, service *fake.Behavior, failure fake.Failure, expected openapi.FailureReason,
@@ -34,7 +62,7 @@ func assertFailsUntilRetry(
 	service.SetFailure(fake.FailureNone)
 	rep.Post(nil, "/calls/%s/retry-analysis", failed.ID).RequireSuccess()
 
-	assertAnalysedInFull(t, rep, failed.ID)
+	assertDiscoveryCallIsAnalysed(t, rep, failed.ID)
 }
 
 func TestFailingSpeechServerFailsTheCallUntilRetry(t *testing.T) {

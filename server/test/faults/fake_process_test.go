@@ -27,17 +27,19 @@ import (
 	"ringside/server/test/testserver"
 )
 
+// processConfigVariable makes the test binary run as a server process.
+const processConfigVariable = "FAULT_TEST_SERVER_CONFIG"
+
 // processConfig is what a server process needs to join a test's stores.
 type processConfig struct {
-	DatabaseURL        string
-	Namespace          string
-	StoreDirectory     string
-	TranscriberFailure fake.Failure
-	AnalystFailure     fake.Failure
+	DatabaseURL    string
+	Namespace      string
+	StoreDirectory string
+	AnalystFailure fake.Failure
 }
 
-// runServerProcess prints its address and serves until SIGTERM.
-func runServerProcess(encodedConfig string) error {
+// runFakeProcess prints its address and serves until SIGTERM.
+func runFakeProcess(encodedConfig string) error {
 	var config processConfig
 	if err := json.Unmarshal([]byte(encodedConfig), &config); err != nil {
 		return err
@@ -52,7 +54,6 @@ func runServerProcess(encodedConfig string) error {
 	store := &fake.ObjectStore{Directory: config.StoreDirectory}
 	callProvider, transcriber, analyst := &fake.CallProvider{Engine: engine, Store: store}, &fake.Transcriber{Store: store}, &fake.Analyst{}
 	callProvider.SetScript(numberFastDiscovery, fastDiscovery)
-	transcriber.SetFailure(config.TranscriberFailure)
 	analyst.SetFailure(config.AnalystFailure)
 
 	server := testserver.Config{Settings: testserver.NewSettings(config.Namespace)}
@@ -71,9 +72,10 @@ func runServerProcess(encodedConfig string) error {
 	return instance.Run(ctx, listener)
 }
 
-// startServerProcess returns a server whose URL is that of a separate process.
-// RunInstance then starts its successor, in the test's process.
-func startServerProcess(t *testing.T, config processConfig) (*testserver.Server, *exec.Cmd) {
+// startFakeProcess returns a server whose URL is that of a separate process on
+// the fakes, whose calls take no real time. RunInstance then starts its successor,
+// in the test's process.
+func startFakeProcess(t *testing.T, config processConfig) (*testserver.Server, *exec.Cmd) {
 	t.Helper()
 	server := testserver.Prepare(t, shortenRecovery)
 	config.DatabaseURL, config.Namespace = server.DatabaseURL, server.Settings.Namespace
@@ -94,15 +96,9 @@ func startServerProcess(t *testing.T, config processConfig) (*testserver.Server,
 	return server, process
 }
 
-func killProcess(t *testing.T, process *exec.Cmd) {
+func waitForRunningAnalysis(t *testing.T, server *testserver.Server) {
 	t.Helper()
-	require.NoError(t, process.Process.Kill())
-	require.ErrorContains(t, process.Wait(), "signal: killed")
-}
-
-func waitForRunningTask(t *testing.T, server *testserver.Server, taskType string) {
-	t.Helper()
-	testenv.WaitUntil(t, "an attempt at "+taskType+" runs", func() bool {
-		return server.CountRows("call_tasks WHERE type = ? AND attempt_id IS NOT NULL", taskType) > 0
+	testenv.WaitUntil(t, "an attempt at analyse_call runs", func() bool {
+		return server.CountRows("call_tasks WHERE type = 'analyse_call' AND attempt_id IS NOT NULL") > 0
 	})
 }
