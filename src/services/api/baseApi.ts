@@ -12,6 +12,7 @@ export const tagTypes = [
   "CoachThreadList",
   "Contact",
   "ContactList",
+  "ContactPages",
   "DiscProfile",
   "Insights",
   "SharedInsight",

@@ -47,7 +47,7 @@ export const api = taggedApi.injectEndpoints({
       ),
       contactPages: buildPages<Contact, Filters<ListContactsApiArg>>(
         "/contacts",
-        "ContactList"
+        "ContactPages"
       ),
       blockedNumberPages: buildPages<BlockedNumber>(
         "/blocked-numbers",

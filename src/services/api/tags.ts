@@ -2,8 +2,9 @@ import type { Tag } from "./baseApi"
 import { generatedApi } from "./endpoints.generated"
 
 /**
- * The data that is computed from a user's calls. The paged lists are absent,
- * because store/listeners/callPages.ts refetches only their changed page.
+ * The data that is computed from a user's calls. The paged lists are absent:
+ * store/listeners/callPages.ts updates only the changed page of calls, and a
+ * page of contacts shows nothing that a call changes.
  */
 export const callSummaryTags: Tag[] = [
   "CallList",
@@ -16,7 +17,6 @@ export const callSummaryTags: Tag[] = [
 
 export const callDeletionTags: Tag[] = [
   ...callSummaryTags,
-  "CallPages",
   "CoachThread",
   "CoachThreadList",
   "SharedInsight",
@@ -26,6 +26,7 @@ export const callDeletionTags: Tag[] = [
 export const contactTags: Tag[] = [
   "Contact",
   "ContactList",
+  "ContactPages",
   "BlockedNumber",
   "CoachThread",
   "Call",
@@ -91,6 +92,7 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     updateContact: changesContacts,
     deleteContact: invalidateOnSuccess(() => [
       "ContactList",
+      "ContactPages",
       "Call",
       "CallList",
       "CallPages",

@@ -4,7 +4,7 @@ import { holdResponse } from "test/support/fakeServer"
 import { buildCallDetail } from "test/support/fixtures"
 import { runTimers, startRuntime } from "test/support/startRuntime"
 
-const { getCall, getTranscript, getTeam } = api.endpoints
+const { contactPages, getCall, getTranscript, getTeam } = api.endpoints
 const callId = "call-1"
 const callRoute = "GET /calls/:callId"
 const transcriptRoute = "GET /calls/:callId/transcript"
@@ -46,3 +46,19 @@ test("an event refetches its call while another request is pending", async () =>
 
   expect(server.getRequests(callRoute)).toHaveLength(2)
 })
+
+test.each([
+  ["call_ready", 1],
+  ["contacts_updated", 2],
+] as const)(
+  "%s makes %i requests in all for a page of contacts",
+  async (type, expected) => {
+    const { store, server } = await startRuntime()
+    await store.dispatch(contactPages.initiate({}))
+
+    store.dispatch(eventReceived({ type, callId }))
+    await runTimers()
+
+    expect(server.getRequests("GET /contacts")).toHaveLength(expected)
+  }
+)
