@@ -21,18 +21,49 @@ import {
   useGetTeamBenchmarksQuery,
   useGetTeamQuery,
   useSharedInsightPagesInfiniteQuery,
+  type MemberBenchmark,
+  type SharedInsight,
 } from "services/api"
 
 import { DeleteInsightSheet } from "./components/DeleteInsightSheet"
 import { FeedHeader } from "./components/FeedHeader"
 import { InsightCard } from "./components/InsightCard"
-import { MemberTable } from "./components/MemberTable"
+import { MemberRow } from "./components/MemberRow"
+import { MemberTableFooter, MemberTableHeader } from "./components/MemberTable"
 import { OwnBenchmark } from "./components/OwnBenchmark"
 import { styles } from "./styles"
+import { useMemberTable } from "./useMemberTable"
+
+type ListItem =
+  | { kind: "member"; key: string; member: MemberBenchmark }
+  | { kind: "feedHeader"; key: string }
+  | { kind: "insight"; key: string; insight: SharedInsight }
+
+function buildListItems(
+  members: MemberBenchmark[],
+  insights: SharedInsight[]
+): ListItem[] {
+  return [
+    // FlashList does not reorder mounted rows, so a key by rank keeps the
+    // screen reader's order equal to the sorted one.
+    ...members.map((member, index): ListItem => ({
+      kind: "member",
+      key: String(index),
+      member,
+    })),
+    { kind: "feedHeader", key: "feedHeader" },
+    ...insights.map((insight): ListItem => ({
+      kind: "insight",
+      key: insight.id,
+      insight,
+    })),
+  ]
+}
 
 export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
   const { t } = useTranslation()
-  const isLead = useSignedInUser().teamRole === "lead"
+  const user = useSignedInUser()
+  const isLead = user.teamRole === "lead"
   // Two buttons would cover the period chips on a narrow phone. Settings has the same link.
   const hasSettingsButton = !useIsCompactLayout() || !isLead
   const { period, setDays } = usePeriod()
@@ -40,6 +71,12 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
   const benchmarks = useGetTeamBenchmarksQuery(period)
   const feed = useSharedInsightPagesInfiniteQuery()
   const [insightIdToDelete, setInsightIdToDelete] = useState<string>()
+  // As in the `QueryView` below, the table stays while another period loads.
+  const shownBenchmarks = benchmarks.isFetching
+    ? benchmarks.data
+    : benchmarks.currentData
+  const leadBenchmarks = isLead ? shownBenchmarks : undefined
+  const table = useMemberTable(leadBenchmarks?.members ?? [])
 
   // No live update reports the calls of other members.
   const refetchBenchmarks = benchmarks.refetch
@@ -53,31 +90,55 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
   }
 
   const header = (
-    <>
-      <QueryView
-        isCompact
-        // A change of period keeps the table mounted, with its order and columns.
-        keepsPreviousData
-        query={benchmarks}
-        skeleton={
-          <SkeletonRows
-            rowCount={4}
-            hasAvatar={false}
-            style={styles.skeleton}
-          />
-        }
-      >
-        {(data) =>
-          isLead ? (
-            <MemberTable benchmarks={data} days={period.days} />
-          ) : (
-            <OwnBenchmark benchmarks={data} />
-          )
-        }
-      </QueryView>
-      <FeedHeader feed={feed} isLead={isLead} />
-    </>
+    <QueryView
+      isCompact
+      keepsPreviousData
+      query={benchmarks}
+      skeleton={
+        <SkeletonRows rowCount={4} hasAvatar={false} style={styles.skeleton} />
+      }
+    >
+      {(data) =>
+        isLead ? (
+          <MemberTableHeader benchmarks={data} table={table} />
+        ) : (
+          <OwnBenchmark benchmarks={data} />
+        )
+      }
+    </QueryView>
   )
+
+  function renderItem({ item }: { item: ListItem }) {
+    switch (item.kind) {
+      case "member":
+        return (
+          <MemberRow
+            member={item.member}
+            keys={table.keys}
+            days={period.days}
+          />
+        )
+      case "feedHeader":
+        return (
+          <>
+            {leadBenchmarks && (
+              <MemberTableFooter benchmarks={leadBenchmarks} table={table} />
+            )}
+            <FeedHeader feed={feed} isLead={isLead} />
+          </>
+        )
+      case "insight": {
+        const { id, authorId } = item.insight
+        const canDelete = isLead || authorId === user.id
+        return (
+          <InsightCard
+            insight={item.insight}
+            onDelete={canDelete ? () => setInsightIdToDelete(id) : undefined}
+          />
+        )
+      }
+    }
+  }
 
   return (
     <Screen header={<TabHeader title={team?.name ?? t("common.tabs.Team")} />}>
@@ -104,17 +165,13 @@ export function TeamScreen({ navigation }: TabScreenProps<"Team">) {
       </View>
       <PagedList
         query={{ ...feed, refetch: refetchAll }}
-        data={flattenPages(feed.data)}
-        keyExtractor={({ id }) => id}
+        data={buildListItems(table.shownMembers, flattenPages(feed.data))}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
         contentContainerStyle={styles.list}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <InsightCard
-            insight={item}
-            onDelete={isLead ? () => setInsightIdToDelete(item.id) : undefined}
-          />
-        )}
+        renderItem={renderItem}
       />
       <DeleteInsightSheet
         insightId={insightIdToDelete}

@@ -3,7 +3,11 @@ import { screen } from "@testing-library/react-native"
 import { pressControl } from "test/support/formActions"
 import { getCurrentRoute } from "test/support/renderScreen"
 import { renderTeamScreen, teamLead } from "test/support/renderTeamScreen"
-import { buildBenchmarks, buildInsights } from "test/support/teamFixtures"
+import {
+  buildBenchmarks,
+  buildInsights,
+  buildSharedInsight,
+} from "test/support/teamFixtures"
 
 const listMemberNames = () =>
   screen
@@ -66,6 +70,39 @@ test("a rep gets neither the member table nor the lead's controls", async () => 
   expect(
     screen.queryByRole("button", { name: /Invite reps|Delete insight/ })
   ).toBeNull()
+})
+
+test("an author who is no longer a lead can delete their own insight", async () => {
+  const insight = { ...buildSharedInsight(), authorId: teamLead.id }
+  const { server } = await renderTeamScreen("Team", {
+    user: { ...teamLead, teamRole: "rep" },
+    handlers: {
+      "GET /team/insights": { items: [insight] },
+      "DELETE /team/insights/insight": undefined,
+    },
+  })
+
+  await pressControl("Delete insight")
+  await pressControl("Delete")
+
+  expect(server.getRequests("DELETE /team/insights/insight")).toHaveLength(1)
+})
+
+test("an expanded table of 200 members mounts fewer than 50 rows", async () => {
+  const benchmarks = buildBenchmarks(teamLead.id)
+  const members = Array.from({ length: 200 }, (_, index) => ({
+    ...benchmarks.members[0]!,
+    userId: String(index),
+    displayName: `Rep ${index}`,
+  }))
+  await renderTeamScreen("Team", {
+    handlers: { "GET /team/benchmarks": { ...benchmarks, members } },
+  })
+
+  await pressControl(/^Show all/)
+
+  expect(screen.getByText("Rep 8")).toBeOnTheScreen()
+  expect(screen.getAllByText(/^Rep \d+$/).length).toBeLessThan(50)
 })
 
 test("a deleted insight leaves the feed", async () => {

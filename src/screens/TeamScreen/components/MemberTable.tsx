@@ -1,69 +1,37 @@
-import { useNavigation } from "@react-navigation/native"
 import Columns3 from "lucide-react-native/icons/columns-3"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "components/Button/Button"
-import { useIsCompactLayout } from "hooks/useIsCompactLayout"
-import type { PeriodDays } from "hooks/usePeriod"
-import type { MetricKey, TeamBenchmarks } from "services/api"
+import type { TeamBenchmarks } from "services/api"
 import { formatAverageLabel } from "utils/formatAverageLabel"
 
-import { sortMembers, type MemberSort } from "../sortMembers"
 import { styles } from "../styles"
-import { MemberRow } from "./MemberRow"
+import type { MemberTable } from "../useMemberTable"
 import { MissingMedianNotice } from "./MissingMedianNotice"
 import { SortButton } from "./SortButton"
 import { TableText } from "./TableText"
 import { ValueCells } from "./ValueCells"
 
-const COLLAPSED_ROW_COUNT = 8
+type MemberTableProps = { benchmarks: TeamBenchmarks; table: MemberTable }
 
-// A phone is too narrow for ten columns, so the table shows one group at a time.
-const COLUMN_GROUPS: MetricKey[][] = [
-  ["overall", "talkRatio", "questionQuality", "commitmentLanguage"],
-  ["questionCount", "openQuestionRatio", "longestMonologueSec"],
-  ["repWordsPerMinute", "interruptionCount", "responseLatencyMs"],
-]
-const COMPACT_COLUMN_GROUPS: MetricKey[][] = [
-  ["overall", "talkRatio"],
-  ["questionQuality", "commitmentLanguage"],
-  ["questionCount", "openQuestionRatio"],
-  ["longestMonologueSec", "repWordsPerMinute"],
-  ["interruptionCount", "responseLatencyMs"],
-]
-
-type MemberTableProps = { benchmarks: TeamBenchmarks; days: PeriodDays }
-
-export function MemberTable({ benchmarks, days }: MemberTableProps) {
+/** What precedes the members, whose rows the screen's list virtualizes. */
+export function MemberTableHeader({ benchmarks, table }: MemberTableProps) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const groups = useIsCompactLayout() ? COMPACT_COLUMN_GROUPS : COLUMN_GROUPS
-  const [groupIndex, setGroupIndex] = useState(0)
-  const [sort, setSort] = useState<MemberSort>({
-    key: "overall",
-    isDescending: true,
-  })
-  const [isExpanded, setIsExpanded] = useState(false)
-  const keys = groups[groupIndex % groups.length] ?? []
-  const members = sortMembers(benchmarks.members, sort)
-  const shownMembers = isExpanded
-    ? members
-    : members.slice(0, COLLAPSED_ROW_COUNT)
+  const { keys, sort, setSort } = table
 
   return (
     <>
       <View style={styles.tableActions}>
         <TableText variant="label" color="textMuted">
-          {t("team.settings.members", { count: members.length })}
+          {t("team.settings.members", { count: benchmarks.members.length })}
         </TableText>
         <Button
           variant="link"
           isInBar
           icon={Columns3}
           label={t("team.benchmarks.moreMetrics")}
-          onPress={() => setGroupIndex(groupIndex + 1)}
+          onPress={table.showNextColumns}
         />
       </View>
       <View style={styles.row}>
@@ -92,21 +60,21 @@ export function MemberTable({ benchmarks, days }: MemberTableProps) {
         </TableText>
         <ValueCells keys={keys} values={benchmarks.median} />
       </View>
-      {shownMembers.map((member) => (
-        <MemberRow
-          key={member.userId}
-          member={member}
-          keys={keys}
-          onPress={() =>
-            navigation.navigate("MemberTrend", { userId: member.userId, days })
-          }
-        />
-      ))}
-      {shownMembers.length < members.length && (
+    </>
+  )
+}
+
+export function MemberTableFooter({ benchmarks, table }: MemberTableProps) {
+  const { t } = useTranslation()
+  const { members } = benchmarks
+
+  return (
+    <>
+      {table.shownMembers.length < members.length && (
         <Button
           variant="link"
           label={t("team.benchmarks.showAll", { count: members.length })}
-          onPress={() => setIsExpanded(true)}
+          onPress={table.showAllMembers}
         />
       )}
       {benchmarks.median.length === 0 && (
