@@ -3,6 +3,7 @@ import { Profiler, type ReactNode } from "react"
 
 import * as textModule from "components/Text/Text"
 import { navigationRef } from "navigation/navigationRef"
+import type { Call } from "services/api"
 import { buildReadyDetail, buildTranscript } from "test/support/callFixtures"
 import { createFakeCall } from "test/support/fakeCall"
 import { advanceTime, renderApp, renderScreen } from "test/support/renderScreen"
@@ -20,8 +21,8 @@ beforeAll(() => {
   ))
 })
 
-async function renderActiveCall() {
-  const { fakeCall, handlers } = createFakeCall()
+async function renderActiveCall(fields?: Partial<Call>) {
+  const { fakeCall, handlers } = createFakeCall(fields)
   const { callController, server } = await renderApp({ handlers })
   await act(() => callController.startCall({ phoneE164: "+14155550132" }))
   act(() => navigationRef.navigate("ActiveCall"))
@@ -38,6 +39,15 @@ test("three timer ticks and a poll of the call render only the timer", async () 
   await advanceTime(1000)
 
   expect(renderedTexts).toEqual(["00:04", "00:05", "00:06"])
+})
+
+test("a timer tick does not render the notice of a call to an extension", async () => {
+  await renderActiveCall({ extension: "204", recordingState: "off" })
+  renderedTexts = []
+
+  await advanceTime(1000)
+
+  expect(renderedTexts).toEqual(["00:04"])
 })
 
 test("a talk time event renders only the meter", async () => {

@@ -2,6 +2,7 @@ import Info from "lucide-react-native/icons/info"
 import PhoneIncoming from "lucide-react-native/icons/phone-incoming"
 import Timer from "lucide-react-native/icons/timer"
 import WifiOff from "lucide-react-native/icons/wifi-off"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -17,51 +18,59 @@ import { CallCue } from "./CallCue"
 
 const timeLimitWarningMs = 5 * 60_000
 
-export function CallNotices({ session }: { session: CallSession }) {
+type NoticeCardProps = { timeLimitAt?: string; children: ReactNode[] }
+
+/** Holds the clock, so that a tick renders only the warning and not `children`. */
+function NoticeCard({ timeLimitAt, children }: NoticeCardProps) {
   const { t } = useTranslation()
-  const { call, mediaState, isInterrupted } = session
-  const { playNotice, isLoading } = usePlayNotice(call.id)
   const currentTimeMs = useCurrentTime()
-
-  const remainingMs = call.timeLimitAt
-    ? Math.max(0, Date.parse(call.timeLimitAt) - currentTimeMs)
+  const remainingMs = timeLimitAt
+    ? Math.max(0, Date.parse(timeLimitAt) - currentTimeMs)
     : Infinity
-  const isAwaitingNotice = getRecordingStatus(call) === "awaitingNotice"
+  const hasWarning = remainingMs <= timeLimitWarningMs
 
-  const cues = [
-    mediaState === "reconnecting" && {
-      icon: WifiOff,
-      message: t("activeCall.reconnectingHint"),
-    },
-    isInterrupted && {
-      icon: PhoneIncoming,
-      message: t("activeCall.interrupted"),
-    },
-    remainingMs <= timeLimitWarningMs && {
-      icon: Timer,
-      message: t("activeCall.timeLimitWarning", {
-        time: formatTimestamp(remainingMs),
-      }),
-    },
-    isAwaitingNotice && { icon: Info, message: t("activeCall.extension.hint") },
-  ].filter((cue) => cue !== false)
-
-  if (cues.length === 0) {
+  if (!hasWarning && !children.some(Boolean)) {
     return null
   }
   return (
     <View style={styles.card}>
-      {cues.map((cue, index) => (
-        <CallCue key={index} {...cue} />
-      ))}
-      {isAwaitingNotice && (
-        <Button
-          variant="tinted"
-          label={t("activeCall.extension.playNotice")}
-          isLoading={isLoading}
-          onPress={playNotice}
+      {hasWarning && (
+        <CallCue
+          icon={Timer}
+          message={t("activeCall.timeLimitWarning", {
+            time: formatTimestamp(remainingMs),
+          })}
         />
       )}
+      {children}
     </View>
+  )
+}
+
+export function CallNotices({ session }: { session: CallSession }) {
+  const { t } = useTranslation()
+  const { call, mediaState, isInterrupted } = session
+  const { playNotice, isLoading } = usePlayNotice(call.id)
+
+  return (
+    <NoticeCard timeLimitAt={call.timeLimitAt}>
+      {mediaState === "reconnecting" && (
+        <CallCue icon={WifiOff} message={t("activeCall.reconnectingHint")} />
+      )}
+      {isInterrupted && (
+        <CallCue icon={PhoneIncoming} message={t("activeCall.interrupted")} />
+      )}
+      {getRecordingStatus(call) === "awaitingNotice" && (
+        <>
+          <CallCue icon={Info} message={t("activeCall.extension.hint")} />
+          <Button
+            variant="tinted"
+            label={t("activeCall.extension.playNotice")}
+            isLoading={isLoading}
+            onPress={playNotice}
+          />
+        </>
+      )}
+    </NoticeCard>
   )
 }
