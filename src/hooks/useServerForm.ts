@@ -15,6 +15,13 @@ type ServerFormOptions<Values extends FieldValues> = {
   errorFields?: Partial<Record<ApiError["code"], FieldPath<Values>>>
 }
 
+/** The part of `useServerForm`'s result that a submit button and its error need. */
+export type FormSubmission = {
+  submit: () => void
+  isSubmitting: boolean
+  errorText?: string
+}
+
 /** A react-hook-form form that shows why the server refused it. */
 export function useServerForm<Values extends FieldValues>({
   defaultValues,

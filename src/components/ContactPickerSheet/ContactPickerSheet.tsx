@@ -5,24 +5,20 @@ import { useRef, useState, type ReactNode, type Ref } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Avatar } from "components/Avatar/Avatar"
+import { ContactOption } from "components/ContactOption/ContactOption"
 import { EmptyState } from "components/EmptyState/EmptyState"
 import { Icon } from "components/Icon/Icon"
-import { ListRow } from "components/ListRow/ListRow"
 import { PagedList } from "components/PagedList/PagedList"
 import { QueryView } from "components/QueryView/QueryView"
 import { SearchField } from "components/SearchField/SearchField"
 import { Sheet, type SheetProps } from "components/Sheet/Sheet"
 import { SkeletonRows } from "components/Skeleton/Skeleton"
 import { useDebouncedValue } from "hooks/useDebouncedValue"
-import { useRegion } from "hooks/useRegion"
 import {
   flattenPages,
   useContactPagesInfiniteQuery,
   type Contact,
 } from "services/api"
-import { formatPhoneNumber } from "utils/formatPhoneNumber"
-import { joinDetails } from "utils/joinDetails"
 
 import { styles } from "./styles"
 
@@ -40,7 +36,6 @@ function ContactPicker({
   children,
 }: ContactPickerProps & { listRef: Ref<FlashListRef<Contact>> }) {
   const { t } = useTranslation()
-  const region = useRegion()
   const [searchText, setSearchText] = useState("")
   const searchQuery = useDebouncedValue(searchText.trim())
   const query = useContactPagesInfiniteQuery({
@@ -89,19 +84,14 @@ function ContactPicker({
             onRefresh={undefined}
             ListEmptyComponent={empty}
             renderItem={({ item: contact }) => (
-              <ListRow
-                title={contact.name}
-                subtitle={joinDetails(
-                  contact.company,
-                  formatPhoneNumber(contact, region)
-                )}
-                leading={<Avatar name={contact.name} />}
+              <ContactOption
+                contact={contact}
                 trailing={
                   contact.id === selectedId && (
                     <Icon glyph={Check} color="accent" />
                   )
                 }
-                onPress={() => onSelect(contact)}
+                onSelect={onSelect}
               />
             )}
           />

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next"
 
 import { ConfirmRequestSheet } from "components/ConfirmRequestSheet/ConfirmRequestSheet"
-import { useRegion } from "hooks/useRegion"
+import { useCallName } from "hooks/useCallName"
 import { useDeleteCallMutation, type Call } from "services/api"
-import { formatPhoneNumber } from "utils/formatPhoneNumber"
 
 type DeleteCallSheetProps = {
   /** The sheet is open while this is set. */
@@ -19,16 +18,14 @@ export function DeleteCallSheet({
   onDeleted,
 }: DeleteCallSheetProps) {
   const { t } = useTranslation()
-  const region = useRegion()
+  const name = useCallName(call)
   const [deleteCall] = useDeleteCallMutation()
 
   return (
     <ConfirmRequestSheet
       isOpen={!!call}
       title={t("calls.delete.title")}
-      message={t("calls.delete.message", {
-        name: call && (call.contact?.name ?? formatPhoneNumber(call, region)),
-      })}
+      message={t("calls.delete.message", { name })}
       confirmLabel={t("calls.delete.action")}
       successText={t("calls.delete.done")}
       sendRequest={async () => call && deleteCall({ callId: call.id }).unwrap()}

@@ -7,13 +7,14 @@ import { FormScreen } from "components/FormScreen/FormScreen"
 import { Notice } from "components/Notice/Notice"
 import { ScreenIntro } from "components/ScreenIntro/ScreenIntro"
 import { StackHeader } from "components/StackHeader/StackHeader"
+import type { FormSubmission } from "hooks/useServerForm"
 
 type TeamSetupFormProps = {
   title: string
   message: string
   submitLabel: string
   isSkippable?: boolean
-  form: { submit: () => void; isSubmitting: boolean; errorText?: string }
+  form: FormSubmission
   children: ReactNode
 }
 

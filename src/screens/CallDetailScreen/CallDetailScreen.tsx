@@ -8,11 +8,10 @@ import { IconButton } from "components/IconButton/IconButton"
 import { QueryView } from "components/QueryView/QueryView"
 import { Screen } from "components/Screen/Screen"
 import { StackHeader } from "components/StackHeader/StackHeader"
-import { useRegion } from "hooks/useRegion"
+import { useCallName } from "hooks/useCallName"
 import type { StackScreenProps } from "navigation/routes"
 import { useGetCallQuery } from "services/api"
 import { toApiError } from "services/api/errors"
-import { formatPhoneNumber } from "utils/formatPhoneNumber"
 
 import { CallFooter } from "./components/CallFooter/CallFooter"
 import { CallMenu } from "./components/CallMenu/CallMenu"
@@ -28,13 +27,13 @@ export function CallDetailScreen({
 }: StackScreenProps<"CallDetail">) {
   const { t } = useTranslation()
   const { callId, startMs } = route.params
-  const region = useRegion()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const query = useGetCallQuery({ callId })
 
   const isDeleted = toApiError(query.error).code === "not_found"
   const detail = isDeleted ? undefined : query.currentData
   const call = detail?.call
+  const name = useCallName(call)
 
   // The WebSocket can drop the event that ends the wait.
   const isWaiting =
@@ -55,11 +54,7 @@ export function CallDetailScreen({
         <Screen
           header={
             <StackHeader
-              title={
-                call
-                  ? (call.contact?.name ?? formatPhoneNumber(call, region))
-                  : t("callDetail.title")
-              }
+              title={name || t("callDetail.title")}
               actions={
                 call && (
                   <IconButton

@@ -1,14 +1,13 @@
 import Info from "lucide-react-native/icons/info"
 import { useTranslation } from "react-i18next"
 
+import { AuthFooter } from "components/AuthFooter/AuthFooter"
 import { Button } from "components/Button/Button"
 import { FormField } from "components/FormField/FormField"
 import { FormScreen } from "components/FormScreen/FormScreen"
 import { Logo } from "components/Logo/Logo"
 import { Notice } from "components/Notice/Notice"
-import { PromptLink } from "components/PromptLink/PromptLink"
 import { ScreenIntro } from "components/ScreenIntro/ScreenIntro"
-import { SocialButtons } from "components/SocialButtons/SocialButtons"
 import { useDevice } from "hooks/useDevice"
 import { useServerForm } from "hooks/useServerForm"
 import type { StackScreenProps } from "navigation/routes"
@@ -76,17 +75,14 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
         }
         style={styles.forgotPassword}
       />
-      {!!form.errorText && <Notice message={form.errorText} />}
-      <Button
-        label={t("auth.signIn.submit")}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
-      <SocialButtons />
-      <PromptLink
-        prompt={t("auth.signIn.noAccount")}
-        label={t("auth.signIn.createAccount")}
-        onPress={() => navigation.navigate("SignUp")}
+      <AuthFooter
+        form={form}
+        submitLabel={t("auth.signIn.submit")}
+        link={{
+          prompt: t("auth.signIn.noAccount"),
+          label: t("auth.signIn.createAccount"),
+          onPress: () => navigation.navigate("SignUp"),
+        }}
       />
     </FormScreen>
   )

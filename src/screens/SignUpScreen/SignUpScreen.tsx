@@ -1,12 +1,9 @@
 import { useTranslation } from "react-i18next"
 
-import { Button } from "components/Button/Button"
+import { AuthFooter } from "components/AuthFooter/AuthFooter"
 import { FormField } from "components/FormField/FormField"
 import { FormScreen } from "components/FormScreen/FormScreen"
-import { Notice } from "components/Notice/Notice"
-import { PromptLink } from "components/PromptLink/PromptLink"
 import { ScreenIntro } from "components/ScreenIntro/ScreenIntro"
-import { SocialButtons } from "components/SocialButtons/SocialButtons"
 import { StackHeader } from "components/StackHeader/StackHeader"
 import { useDevice } from "hooks/useDevice"
 import { useServerForm } from "hooks/useServerForm"
@@ -63,17 +60,14 @@ export function SignUpScreen({ navigation }: StackScreenProps<"SignUp">) {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {!!form.errorText && <Notice message={form.errorText} />}
-      <Button
-        label={t("auth.signUp.submit")}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
-      <SocialButtons />
-      <PromptLink
-        prompt={t("auth.signUp.hasAccount")}
-        label={t("auth.signIn.submit")}
-        onPress={() => navigation.popTo("SignIn")}
+      <AuthFooter
+        form={form}
+        submitLabel={t("auth.signUp.submit")}
+        link={{
+          prompt: t("auth.signUp.hasAccount"),
+          label: t("auth.signIn.submit"),
+          onPress: () => navigation.popTo("SignIn"),
+        }}
       />
     </FormScreen>
   )

@@ -2,22 +2,18 @@ import { useNavigation } from "@react-navigation/native"
 import UserSearch from "lucide-react-native/icons/user-search"
 import { useTranslation } from "react-i18next"
 
-import { Avatar } from "components/Avatar/Avatar"
+import { ContactOption } from "components/ContactOption/ContactOption"
 import { EmptyState } from "components/EmptyState/EmptyState"
-import { ListRow } from "components/ListRow/ListRow"
 import { PagedList } from "components/PagedList/PagedList"
 import { QueryView } from "components/QueryView/QueryView"
 import { SkeletonRows } from "components/Skeleton/Skeleton"
 import { Tag } from "components/Tag/Tag"
 import { useDebouncedValue } from "hooks/useDebouncedValue"
-import { useRegion } from "hooks/useRegion"
 import {
   flattenPages,
   useContactPagesInfiniteQuery,
   type Contact,
 } from "services/api"
-import { formatPhoneNumber } from "utils/formatPhoneNumber"
-import { joinDetails } from "utils/joinDetails"
 
 import { styles } from "../styles"
 
@@ -26,25 +22,19 @@ type ContactResultsProps = { query: string; onSelect(contact: Contact): void }
 export function ContactResults({ query, onSelect }: ContactResultsProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const region = useRegion()
   const pages = useContactPagesInfiniteQuery({
     query: useDebouncedValue(query),
   })
 
   const renderContact = ({ item: contact }: { item: Contact }) => (
-    <ListRow
-      title={contact.name}
-      subtitle={joinDetails(
-        contact.company,
-        formatPhoneNumber(contact, region)
-      )}
-      leading={<Avatar name={contact.name} />}
+    <ContactOption
+      contact={contact}
       trailing={
         contact.doNotCall && (
           <Tag tone="poor" label={t("keypad.match.doNotCall")} />
         )
       }
-      onPress={() => onSelect(contact)}
+      onSelect={onSelect}
     />
   )
 

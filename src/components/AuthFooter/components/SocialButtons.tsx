@@ -16,7 +16,7 @@ import { useServices } from "services/device/ServicesContext"
 import { signedIn } from "store/auth"
 import { useAppDispatch } from "store/hooks"
 
-import { styles } from "./styles"
+import { styles } from "../styles"
 
 /** One button for each provider that the operator has configured, or nothing. */
 export function SocialButtons() {

@@ -3,9 +3,13 @@ import { View } from "react-native"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 
-import { styles } from "./styles"
+import { styles } from "../styles"
 
-type PromptLinkProps = { prompt: string; label: string; onPress: () => void }
+export type PromptLinkProps = {
+  prompt: string
+  label: string
+  onPress: () => void
+}
 
 /** A question and the link that answers it, at the bottom of a form. */
 export function PromptLink({ prompt, label, onPress }: PromptLinkProps) {

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native"
 import { sizes, spacing } from "styles/theme"
 
 export const styles = StyleSheet.create({
+  buttons: { gap: spacing.md, marginTop: -spacing.sm },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
