@@ -53,7 +53,7 @@ async function generateApi() {
     exportName: "generatedApi",
     hooks: { queries: true, lazyQueries: true, mutations: true },
     useUnknown: true,
-    // These do not exchange JSON. See fileEndpoints.ts and services/events.
+    // These return files. See fileEndpoints.ts and the AudioPlayer service.
     filterEndpoints: (name) =>
       !["streamAudio", "exportUserData"].includes(name),
   })

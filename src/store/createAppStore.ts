@@ -24,6 +24,7 @@ import { listenToAccount } from "./listeners/account"
 import { listenToCallPages } from "./listeners/callPages"
 import { listenToDeletions } from "./listeners/deletions"
 import { listenToEvents } from "./listeners/events"
+import { listenToFeedback } from "./listeners/feedbackNotifications"
 import { listenToSyncQueue } from "./listeners/syncQueue"
 import {
   addPersistence,
@@ -57,6 +58,7 @@ function createListeners(dependencies: Dependencies) {
   listenToCallPages(startListening)
   listenToDeletions(startListening)
   listenToEvents(startListening)
+  listenToFeedback(startListening)
   listenToSyncQueue(startListening)
   return listeners.middleware
 }

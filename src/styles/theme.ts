@@ -13,7 +13,6 @@ export const colors = {
 
   accent: "#1F45D6",
   accentTint: "#EBEFFF",
-  accentHalo: "#F5F7FF",
   contact: "#0B8793",
   contactText: "#086A74",
   contactTint: "#E3F5F6",

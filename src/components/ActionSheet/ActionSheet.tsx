@@ -4,7 +4,7 @@ import type { IconGlyph } from "components/Icon/Icon"
 import { ListRow } from "components/ListRow/ListRow"
 import { Sheet, type SheetProps } from "components/Sheet/Sheet"
 
-export type SheetAction = {
+type SheetAction = {
   label: string
   description?: string
   icon: IconGlyph

@@ -12,8 +12,9 @@ import { useAppSelector } from "store/hooks"
 
 import { ReturnToCallBar } from "./components/ReturnToCallBar"
 import { SignedInEffects } from "./components/SignedInEffects"
-import { SyncBanner, useSyncStatus } from "./components/SyncBanner"
+import { SyncBanner } from "./components/SyncBanner"
 import { styles } from "./styles"
+import { useSyncStatus } from "./useSyncStatus"
 
 const subscribeToRoute = (listener: () => void) =>
   navigationRef.addListener("state", listener)

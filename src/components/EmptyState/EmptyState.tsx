@@ -8,7 +8,7 @@ import { colors, tones, type Tone } from "styles/theme"
 
 import { styles } from "./styles"
 
-export type EmptyStateProps = {
+type EmptyStateProps = {
   icon: IconGlyph
   title: string
   message?: string

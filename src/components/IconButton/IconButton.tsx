@@ -11,7 +11,6 @@ const ICON_COLORS = {
   surface: "text",
   tinted: "accent",
   primary: "textInverse",
-  call: "textInverse",
 } as const satisfies Record<string, ColorName>
 
 type IconButtonProps = Omit<TouchableProps, "children" | "disabled"> & {

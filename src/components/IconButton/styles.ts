@@ -22,5 +22,4 @@ export const styles = StyleSheet.create({
     borderColor: colors.accent,
   },
   primary: { backgroundColor: colors.accent },
-  call: { backgroundColor: colors.goodText },
 })

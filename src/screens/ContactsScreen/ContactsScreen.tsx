@@ -1,29 +1,25 @@
 import { useNavigation } from "@react-navigation/native"
 import BookUser from "lucide-react-native/icons/book-user"
-import Ellipsis from "lucide-react-native/icons/ellipsis"
 import FileUp from "lucide-react-native/icons/file-up"
-import PhoneOff from "lucide-react-native/icons/phone-off"
 import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { ActionSheet } from "components/ActionSheet/ActionSheet"
 import { EmptyState } from "components/EmptyState/EmptyState"
-import { IconButton } from "components/IconButton/IconButton"
 import { PagedList } from "components/PagedList/PagedList"
 import { QueryView } from "components/QueryView/QueryView"
 import { Screen } from "components/Screen/Screen"
 import { SearchField } from "components/SearchField/SearchField"
 import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { SkeletonRows } from "components/Skeleton/Skeleton"
-import { StackHeader } from "components/StackHeader/StackHeader"
 import { useDebouncedValue } from "hooks/useDebouncedValue"
 import { useQueuedContacts } from "hooks/useQueuedContacts"
 import { useStartCall } from "hooks/useStartCall"
 import { flattenPages, useContactPagesInfiniteQuery } from "services/api"
 
 import { ContactRow } from "./components/ContactRow"
+import { ContactsHeader } from "./components/ContactsHeader"
 import { QueuedContacts } from "./components/QueuedContacts"
 import { getSectionLetter } from "./sectionLetter"
 import { styles } from "./styles"
@@ -132,52 +128,5 @@ export function ContactsScreen() {
         />
       )}
     </Screen>
-  )
-}
-
-function ContactsHeader() {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
-
-  return (
-    <>
-      <StackHeader
-        title={t("common.contacts")}
-        actions={
-          <>
-            <IconButton
-              icon={Plus}
-              label={t("contacts.new")}
-              onPress={() => navigation.navigate("ContactForm")}
-            />
-            <IconButton
-              icon={Ellipsis}
-              label={t("common.actions.more")}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          </>
-        }
-      />
-      <ActionSheet
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={t("common.contacts")}
-        actions={[
-          {
-            icon: FileUp,
-            label: t("contacts.import.title"),
-            description: t("contacts.list.importHint"),
-            onPress: () => navigation.navigate("ContactImport"),
-          },
-          {
-            icon: PhoneOff,
-            label: t("contacts.blocked.title"),
-            description: t("contacts.list.blockedHint"),
-            onPress: () => navigation.navigate("BlockedNumbers"),
-          },
-        ]}
-      />
-    </>
   )
 }

@@ -17,7 +17,9 @@ import { DeviceRow } from "./components/DeviceRow"
 import { styles } from "./styles"
 
 function sortCurrentFirst(sessions: AuthSession[]) {
-  return [...sessions].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent))
+  return [...sessions].sort(
+    (first, second) => Number(second.isCurrent) - Number(first.isCurrent)
+  )
 }
 
 export function DevicesScreen() {

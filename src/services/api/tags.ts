@@ -97,7 +97,6 @@ export const taggedApi = generatedApi.enhanceEndpoints({
       "CallList",
       "CallPages",
     ]),
-    listBlockedNumbers: { providesTags: ["BlockedNumber"] },
     blockNumber: changesContacts,
     unblockNumber: changesContacts,
     getDiscProfile: provideTags(({ contactId }: ContactArgument) => [
@@ -120,7 +119,6 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     retryAnalysis: changesCall,
     deleteCall: invalidateOnSuccess(() => callDeletionTags),
 
-    listCoachThreads: { providesTags: ["CoachThreadList"] },
     getCoachThread: provideTags(({ threadId }: ThreadArgument) => [
       { type: "CoachThread", id: threadId },
     ]),
@@ -142,7 +140,6 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     createInvites: changesTeam,
     resendInvite: changesTeam,
     revokeInvite: changesTeam,
-    listSharedInsights: { providesTags: ["SharedInsight"] },
     shareInsight: changesFeed,
     deleteSharedInsight: changesFeed,
   },

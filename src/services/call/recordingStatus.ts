@@ -1,6 +1,6 @@
 import type { Call } from "services/api"
 
-export type RecordingStatus =
+type RecordingStatus =
   "notStarted" | "awaitingNotice" | "noticePlaying" | "recording" | "discarded"
 
 /** Derives the recording indicator from the server's state alone. */

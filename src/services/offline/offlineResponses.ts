@@ -30,7 +30,7 @@ function getCacheKey({ url, params = {} }: ApiRequest) {
   return `${url}?${query.join("&")}`
 }
 
-/** Stores a response of the server, or forgets a resource that is gone. */
+/** Stores a response of the server, or evicts it after a 403 or 404. */
 export function recordResponse(
   cache: ResponseCache,
   request: ApiRequest,

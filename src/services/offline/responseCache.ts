@@ -16,37 +16,40 @@ export function createResponseCache(
   openStorage: () => KeyValueStorage,
   { maxEntryCount, maxTotalLength } = defaultLimits
 ) {
-  let loaded: { storage: KeyValueStorage; index: CacheIndex } | undefined
+  let openedCache: { storage: KeyValueStorage; index: CacheIndex } | undefined
 
-  function load() {
-    if (!loaded) {
+  function openCache() {
+    if (!openedCache) {
       const storage = openStorage()
       const index = new Map(JSON.parse(storage.getString(indexKey) ?? "[]"))
-      loaded = { storage, index: index as CacheIndex }
+      openedCache = { storage, index: index as CacheIndex }
     }
-    return loaded
+    return openedCache
   }
 
   function saveIndex() {
-    const { storage, index } = load()
+    const { storage, index } = openCache()
     storage.set(indexKey, JSON.stringify([...index]))
   }
 
   function readEntry(key: string): unknown {
-    const text = load().storage.getString(key)
+    const text = openCache().storage.getString(key)
     return text === undefined ? undefined : JSON.parse(text)
   }
 
   function removeEntry(key: string) {
-    const { storage, index } = load()
+    const { storage, index } = openCache()
     storage.remove(key)
     index.delete(key)
     saveIndex()
   }
 
   function evictEntries() {
-    const { index } = load()
-    let totalLength = [...index.values()].reduce((sum, n) => sum + n, 0)
+    const { index } = openCache()
+    let totalLength = [...index.values()].reduce(
+      (sum, length) => sum + length,
+      0
+    )
     for (const [key, length] of index) {
       if (index.size <= maxEntryCount && totalLength <= maxTotalLength) {
         return
@@ -57,7 +60,7 @@ export function createResponseCache(
   }
 
   function writeEntry(key: string, value: unknown) {
-    const { storage, index } = load()
+    const { storage, index } = openCache()
     const text = JSON.stringify(value)
     index.delete(key)
     index.set(key, text.length)
@@ -67,16 +70,16 @@ export function createResponseCache(
   }
 
   /** Returns the keys, least recently written first. */
-  const listKeys = () => [...load().index.keys()]
+  const listKeys = () => [...openCache().index.keys()]
 
-  const findKeysMentioning = (text: string) =>
+  const findKeysContaining = (text: string) =>
     listKeys().filter(
       (key) =>
-        key.includes(text) || load().storage.getString(key)?.includes(text)
+        key.includes(text) || openCache().storage.getString(key)?.includes(text)
     )
 
   function clearEntries() {
-    const { storage, index } = load()
+    const { storage, index } = openCache()
     storage.clearAll()
     index.clear()
   }
@@ -86,7 +89,7 @@ export function createResponseCache(
     writeEntry,
     removeEntry,
     listKeys,
-    findKeysMentioning,
+    findKeysContaining,
     clearEntries,
   }
 }

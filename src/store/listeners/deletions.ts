@@ -1,12 +1,12 @@
 import { api } from "services/api"
-import { forgetResource } from "services/offline/forgetResource"
+import { evictResource } from "services/offline/evictResource"
 import type { ResponseCache } from "services/offline/responseCache"
 import { eventReceived } from "../connection"
 import type { AppDispatch, StartListening } from "../createAppStore"
 import { changeRemoved } from "../syncQueue"
 
-function forgetCall(dispatch: AppDispatch, cache: ResponseCache, id: string) {
-  forgetResource(cache, id)
+function evictCall(dispatch: AppDispatch, cache: ResponseCache, id: string) {
+  evictResource(cache, id)
   // A shared insight quotes its call without naming it.
   cache
     .listKeys()
@@ -23,14 +23,14 @@ export function listenToDeletions(startListening: StartListening) {
   startListening({
     matcher: deleteCall.matchFulfilled,
     effect: ({ meta }, { dispatch, extra }) =>
-      forgetCall(dispatch, extra.responseCache, meta.arg.originalArgs.callId),
+      evictCall(dispatch, extra.responseCache, meta.arg.originalArgs.callId),
   })
 
   startListening({
     actionCreator: eventReceived,
     effect({ payload: { type, callId } }, { dispatch, extra }) {
       if (type === "call_deleted" && callId) {
-        forgetCall(dispatch, extra.responseCache, callId)
+        evictCall(dispatch, extra.responseCache, callId)
       }
     },
   })
@@ -40,7 +40,7 @@ export function listenToDeletions(startListening: StartListening) {
     matcher: getCall.matchRejected,
     effect({ payload, meta }, { dispatch, extra }) {
       if (payload?.code === "not_found") {
-        forgetCall(dispatch, extra.responseCache, meta.arg.originalArgs.callId)
+        evictCall(dispatch, extra.responseCache, meta.arg.originalArgs.callId)
       }
     },
   })
@@ -49,13 +49,13 @@ export function listenToDeletions(startListening: StartListening) {
     matcher: deleteContact.matchFulfilled,
     effect({ meta }, { extra }) {
       const { contactId } = meta.arg.originalArgs
-      forgetResource(extra.responseCache, contactId, "/contacts")
+      evictResource(extra.responseCache, contactId, "/contacts")
     },
   })
 
   startListening({
     matcher: deleteCoachThread.matchFulfilled,
     effect: ({ meta }, { extra }) =>
-      forgetResource(extra.responseCache, meta.arg.originalArgs.threadId),
+      evictResource(extra.responseCache, meta.arg.originalArgs.threadId),
   })
 }

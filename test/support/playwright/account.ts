@@ -14,7 +14,7 @@ import type {
 import { scriptNumbers } from "./scriptNumbers"
 
 export type Account = Awaited<ReturnType<typeof createAccount>>
-export type Mail = { to: string; subject: string; body: string }
+type Mail = { to: string; subject: string; body: string }
 
 // A valid offer whose media never connects. The fake provider does not need it to.
 const offerSdp = [

@@ -13,8 +13,8 @@ import { colors, fontScaleLimits, typography } from "styles/theme"
 import type { ChatTopic } from "./StarterQuestions"
 import { INPUT_PADDING, styles } from "./styles"
 
-const limit = limits.QuestionInput.text.maxLength
-const COUNTER_THRESHOLD = 0.8 * limit
+const MAX_LENGTH = limits.QuestionInput.text.maxLength
+const COUNTER_THRESHOLD = 0.8 * MAX_LENGTH
 
 type ComposerProps = {
   topic: ChatTopic
@@ -41,12 +41,12 @@ export function Composer({
 
   // The server counts code points, and `length` counts UTF-16 units.
   const length = [...value.trim()].length
-  const isTooLong = length > limit
+  const isTooLong = length > MAX_LENGTH
   const hasCounter = length >= COUNTER_THRESHOLD
   const statusColor = isTooLong ? "poorText" : "textMuted"
   const offlineText = isOnline ? "" : t("coach.composer.offline")
   const statusText = isTooLong
-    ? t("coach.composer.tooLong", { limit })
+    ? t("coach.composer.tooLong", { limit: MAX_LENGTH })
     : offlineText
   useAnnouncement(isTooLong && statusText)
   const oneLineHeight =
@@ -61,7 +61,7 @@ export function Composer({
           </Text>
           {hasCounter && (
             <Text variant="captionStrong" color={statusColor}>
-              {t("coach.composer.counter", { length, limit })}
+              {t("coach.composer.counter", { length, limit: MAX_LENGTH })}
             </Text>
           )}
         </View>

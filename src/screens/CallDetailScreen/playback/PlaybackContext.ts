@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react"
 
-export type PlaybackControls = {
+type PlaybackControls = {
   /** Plays from `positionMs`, or resumes without it. */
   startPlayback: (positionMs?: number) => void
   pausePlayback: () => void
@@ -8,7 +8,7 @@ export type PlaybackControls = {
   cycleRate: () => void
 }
 
-export type PlaybackStatus = {
+type PlaybackStatus = {
   isPlaying: boolean
   isLoading: boolean
   rate: number

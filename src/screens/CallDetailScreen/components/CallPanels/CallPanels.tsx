@@ -37,7 +37,7 @@ export function CallPanels({ detail, opensTranscript }: CallPanelsProps) {
   const canPlay = detail.audioStatus === "ready" && isOnline
 
   /** Plays the evidence at `startMs`, or shows its text while there is no audio. */
-  function openMoment(startMs: number) {
+  function openTimestamp(startMs: number) {
     if (canPlay) return startPlayback(startMs)
     seekTo(startMs)
     setChosenPanel("transcript")
@@ -52,14 +52,14 @@ export function CallPanels({ detail, opensTranscript }: CallPanelsProps) {
           <FeedbackPanel
             call={call}
             analysis={analysis}
-            onOpenMoment={openMoment}
+            onOpenTimestamp={openTimestamp}
           />
         ) : (
           <ProcessingPanel call={call} />
         )
       case "scorecard":
         return detail.metrics.length > 0 ? (
-          <ScorecardPanel detail={detail} onOpenMoment={openMoment} />
+          <ScorecardPanel detail={detail} onOpenTimestamp={openTimestamp} />
         ) : (
           <PanelSkeleton />
         )
@@ -68,7 +68,7 @@ export function CallPanels({ detail, opensTranscript }: CallPanelsProps) {
           <SummaryPanel
             callId={call.id}
             analysis={analysis}
-            onOpenMoment={openMoment}
+            onOpenTimestamp={openTimestamp}
           />
         ) : (
           <PanelSkeleton />

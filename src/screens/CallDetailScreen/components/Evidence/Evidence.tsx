@@ -34,20 +34,23 @@ export function EvidenceSection({
 
 type EvidenceRowProps = {
   startMs: number
-  onOpenMoment: (startMs: number) => void
+  onOpenTimestamp: (startMs: number) => void
   children: ReactNode
 }
 
 /** A statement about the call, next to the timestamp that supports it. */
 export function EvidenceRow({
   startMs,
-  onOpenMoment,
+  onOpenTimestamp,
   children,
 }: EvidenceRowProps) {
   return (
     <View style={styles.row}>
       <View style={styles.statement}>{children}</View>
-      <TimestampChip startMs={startMs} onPress={() => onOpenMoment(startMs)} />
+      <TimestampChip
+        startMs={startMs}
+        onPress={() => onOpenTimestamp(startMs)}
+      />
     </View>
   )
 }

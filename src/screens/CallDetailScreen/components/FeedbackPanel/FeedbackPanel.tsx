@@ -37,13 +37,13 @@ const ITEM_SECTIONS = [
 type FeedbackPanelProps = {
   call: Call
   analysis: Analysis
-  onOpenMoment: (startMs: number) => void
+  onOpenTimestamp: (startMs: number) => void
 }
 
 export function FeedbackPanel({
   call,
   analysis,
-  onOpenMoment,
+  onOpenTimestamp,
 }: FeedbackPanelProps) {
   const { t } = useTranslation()
   const { practiceObjection } = useCallActions(call)
@@ -79,7 +79,7 @@ export function FeedbackPanel({
             <EvidenceRow
               key={index}
               startMs={item.startMs}
-              onOpenMoment={onOpenMoment}
+              onOpenTimestamp={onOpenTimestamp}
             >
               <IconTextRow icon={icon} color={color} text={item.text} />
             </EvidenceRow>
@@ -95,7 +95,7 @@ export function FeedbackPanel({
           <ObjectionCard
             key={index}
             objection={objection}
-            onPlay={() => onOpenMoment(objection.startMs)}
+            onPlay={() => onOpenTimestamp(objection.startMs)}
             onPractice={() => practiceObjection(objection.type)}
           />
         ))}
@@ -109,7 +109,7 @@ export function FeedbackPanel({
           <EvidenceRow
             key={index}
             startMs={step.startMs}
-            onOpenMoment={onOpenMoment}
+            onOpenTimestamp={onOpenTimestamp}
           >
             <NextStepCheckbox
               step={step}

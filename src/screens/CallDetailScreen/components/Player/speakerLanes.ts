@@ -4,7 +4,7 @@ const BUCKET_COUNT = 40
 const MIN_SPEECH_SHARE = 0.4
 
 /** Fractions of the recording, from 0 to 1. */
-export type LaneSpan = { start: number; end: number }
+type LaneSpan = { start: number; end: number }
 
 /**
  * The spans in which `speaker` does much of the talking. Fixed buckets keep a

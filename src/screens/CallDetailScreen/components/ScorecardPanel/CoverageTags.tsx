@@ -14,13 +14,13 @@ import { styles } from "./styles"
 type CoverageTagsProps = {
   methodology: Methodology
   coverage: CoverageItem[]
-  onOpenMoment: (startMs: number) => void
+  onOpenTimestamp: (startMs: number) => void
 }
 
 export function CoverageTags({
   methodology,
   coverage,
-  onOpenMoment,
+  onOpenTimestamp,
 }: CoverageTagsProps) {
   const { t } = useTranslation()
 
@@ -45,7 +45,7 @@ export function CoverageTags({
       <Touchable
         key={key}
         aria-label={t("callDetail.scorecard.covered", { element, time })}
-        onPress={() => onOpenMoment(startMs)}
+        onPress={() => onOpenTimestamp(startMs)}
         style={styles.coverageItem}
       >
         <Tag label={joinDetails(element, time)} tone="good" icon={Check} />

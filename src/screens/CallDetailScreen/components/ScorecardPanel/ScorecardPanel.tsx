@@ -27,10 +27,13 @@ const SECONDARY_METRICS: MetricKey[] = [
 
 type ScorecardPanelProps = {
   detail: CallDetail
-  onOpenMoment: (startMs: number) => void
+  onOpenTimestamp: (startMs: number) => void
 }
 
-export function ScorecardPanel({ detail, onOpenMoment }: ScorecardPanelProps) {
+export function ScorecardPanel({
+  detail,
+  onOpenTimestamp,
+}: ScorecardPanelProps) {
   const { t } = useTranslation()
   const { call, analysis, metrics } = detail
 
@@ -62,7 +65,7 @@ export function ScorecardPanel({ detail, onOpenMoment }: ScorecardPanelProps) {
         <CoverageTags
           methodology={call.methodology}
           coverage={analysis.coverage}
-          onOpenMoment={onOpenMoment}
+          onOpenTimestamp={onOpenTimestamp}
         />
       )}
       {SECONDARY_METRICS.map(renderMetric)}

@@ -13,13 +13,13 @@ import { styles } from "./styles"
 type SummaryPanelProps = {
   callId: string
   analysis: Analysis
-  onOpenMoment: (startMs: number) => void
+  onOpenTimestamp: (startMs: number) => void
 }
 
 export function SummaryPanel({
   callId,
   analysis,
-  onOpenMoment,
+  onOpenTimestamp,
 }: SummaryPanelProps) {
   const { t } = useTranslation()
 
@@ -45,7 +45,7 @@ export function SummaryPanel({
           <EvidenceRow
             key={index}
             startMs={fact.startMs}
-            onOpenMoment={onOpenMoment}
+            onOpenTimestamp={onOpenTimestamp}
           >
             <View style={styles.fact}>
               <Text variant="smallStrong" color="contactText">

@@ -4,16 +4,16 @@ const isPage = (entry: unknown): entry is { items: unknown[] } =>
   typeof entry === "object" && entry !== null && "items" in entry
 
 /**
- * Removes what mentions a deleted resource from the entries whose key starts
+ * Removes what refers to a deleted resource from the entries whose key starts
  * with `urlPrefix`: a list loses those items, and any other entry is removed.
  */
-export function forgetResource(
+export function evictResource(
   cache: ResponseCache,
   resourceId: string,
   urlPrefix = "/"
 ) {
   const keys = cache
-    .findKeysMentioning(resourceId)
+    .findKeysContaining(resourceId)
     .filter((key) => key.startsWith(urlPrefix))
 
   for (const key of keys) {
