@@ -1,12 +1,14 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { act } from "@testing-library/react-native"
 import { Profiler, type ReactNode } from "react"
 
 import * as textModule from "components/Text/Text"
 import { navigationRef } from "navigation/navigationRef"
 import type { Call } from "services/api"
-import { buildReadyDetail, buildTranscript } from "test/support/callFixtures"
+import { buildReadyDetail } from "test/support/callFixtures"
 import { createFakeCall } from "test/support/fakeCall"
-import { advanceTime, renderApp, renderScreen } from "test/support/renderScreen"
+import { pressControl } from "test/support/formActions"
+import { renderCallDetail } from "test/support/renderCallDetail"
+import { advanceTime, renderApp } from "test/support/renderScreen"
 
 const { Text } = textModule
 
@@ -66,18 +68,10 @@ test("a talk time event renders only the meter", async () => {
 })
 
 test("a player tick inside one segment renders only the seek bar", async () => {
-  const detail = buildReadyDetail()
-  const { device } = await renderScreen("CallDetail", {
-    params: { callId: detail.call.id, startMs: 341_000 },
-    handlers: {
-      "GET /calls/:callId": detail,
-      "GET /calls/:callId/transcript": buildTranscript(),
-      "GET /calls/:callId/audio-address": { path: "/audio" },
-    },
+  const { device } = await renderCallDetail(buildReadyDetail(), {
+    startMs: 341_000,
   })
-  await advanceTime()
-  fireEvent.press(screen.getByRole("button", { name: "Play recording" }))
-  await advanceTime()
+  await pressControl("Play recording")
   act(() => device.player.props?.onLoad())
   renderedTexts = []
 

@@ -1,14 +1,14 @@
 import { readFile } from "node:fs/promises"
 
 import {
+  clickButton,
   createAccount,
   createEmail,
   expect,
+  getField,
   test,
 } from "test/support/playwright"
 import {
-  clickButton,
-  getField,
   readMailedCode,
   submitSignIn,
 } from "test/support/playwright/accountSteps"
@@ -37,19 +37,23 @@ test("sign-up leads through Onboarding and the team step to the Keypad", async (
   ).toBeVisible()
 })
 
-test("a sign-in survives a restart, and a sign-out does too", async ({
-  page,
-  app,
-}) => {
+test("a sign-in survives a restart", async ({ page, app }) => {
   const { email, password } = await createAccount()
   await app.launch()
   await submitSignIn(page, email, password)
   await expect(page.getByRole("tab", { name: "Calls" })).toBeVisible()
 
   await page.reload()
+
+  await expect(page.getByRole("tab", { name: "Calls" })).toBeVisible()
+})
+
+test("a sign-out survives a restart", async ({ page, app }) => {
+  await app.launch(await createAccount())
   await clickButton(page, "Settings")
   await clickButton(page, "Sign out")
   await expect(page.getByText("Sign in to Ringside.")).toBeVisible()
+
   await page.reload()
 
   await expect(page.getByText("Sign in to Ringside.")).toBeVisible()

@@ -4,19 +4,17 @@ import type { CallDetail } from "services/api"
 import { buildLongTranscript } from "test/support/callFixtures"
 import {
   callWithoutContact,
+  clickButton,
+  clickTab,
   createAccount,
   expect,
+  getButton,
   hangUp,
   scriptNumbers,
   test,
   waitUntilRecording,
   type PreviewApp,
 } from "test/support/playwright"
-
-const openPanel = (page: Page, name: string) =>
-  page.getByRole("tab", { name }).click()
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true })
 
 async function getPlaybackSeconds(page: Page) {
   return Number(await page.getByRole("slider").getAttribute("aria-valuenow"))
@@ -25,7 +23,7 @@ async function getPlaybackSeconds(page: Page) {
 /** Dials from the Keypad and hangs up, which leads to Call Detail. */
 async function completeCall(app: PreviewApp, page: Page, phoneE164: string) {
   await app.launch(await createAccount())
-  await openPanel(page, "Keypad")
+  await clickTab(page, "Keypad")
   await callWithoutContact(page, phoneE164)
   await waitUntilRecording(page)
   await hangUp(page)
@@ -49,11 +47,11 @@ test("acceptance 3: a 3-minute call shows Processing, then four filled panels", 
   await expect(page.getByRole("heading", { name: "Processing" })).toBeVisible()
   await expect(page.getByText("Focus for next call")).toBeVisible()
   await expect(getButton(page, /^Play from/).first()).toBeVisible()
-  await openPanel(page, "Scorecard")
+  await clickTab(page, "Scorecard")
   await expect(page.getByLabel(/^Question quality, \d+/)).toBeVisible()
-  await openPanel(page, "Summary")
+  await clickTab(page, "Summary")
   await expect(page.getByText(/^Hi\b/)).toBeVisible()
-  await openPanel(page, "Transcript")
+  await clickTab(page, "Transcript")
   await expect(getButton(page, /^You 0:/).first()).toBeVisible()
   await expect(getButton(page, /^Contact 0:/).first()).toBeVisible()
 })
@@ -74,7 +72,7 @@ test("acceptance 5: 60 s of the rep and 40 s of the contact is 60% in the warn b
 }) => {
   await openCall(app, scriptNumbers.talkRatio)
 
-  await openPanel(page, "Scorecard")
+  await clickTab(page, "Scorecard")
 
   await expect(page.getByLabel(/^Talk-to-listen, 60%, Watch/)).toBeVisible()
 })
@@ -96,11 +94,11 @@ test("acceptance 9: a follow-up edited offline persists after the sync", async (
 }) => {
   const expected = "Hi Dana, the pilot plan is attached."
   const { account, callId } = await openCall(app)
-  await openPanel(page, "Summary")
+  await clickTab(page, "Summary")
   await app.setOffline(true)
-  await getButton(page, "Edit").click()
+  await clickButton(page, "Edit")
   await page.getByRole("textbox", { name: "Message" }).fill(expected)
-  await getButton(page, "Save").click()
+  await clickButton(page, "Save")
   await expect(page.getByText("Saved, will sync")).toBeVisible()
 
   await app.setOffline(false)
@@ -152,7 +150,7 @@ test("a press on the seek bar scrolls the transcript to that position", async ({
   page,
 }) => {
   await openCall(app)
-  await openPanel(page, "Transcript")
+  await clickTab(page, "Transcript")
 
   await page.getByRole("slider").click()
 
@@ -174,12 +172,8 @@ test("a two-hour transcript opens at a late segment with fewer than 60 rows moun
   expect(await page.getByText(/^Sentence/).count()).toBeLessThan(60)
 })
 
-test("a ticked next step and the outcome survive a restart", async ({
-  app,
-  page,
-}) => {
+test("a ticked next step survives a restart", async ({ app, page }) => {
   const { account, callId } = await openCall(app)
-  await page.getByRole("radio", { name: "Follow up" }).click()
   await page.getByRole("checkbox").first().click()
   await expect
     .poll(
@@ -192,6 +186,18 @@ test("a ticked next step and the outcome survive a restart", async ({
   await page.reload()
   await app.openScreen("CallDetail", { callId })
 
-  await expect(page.getByRole("radio", { name: "Follow up" })).toBeChecked()
   await expect(page.getByRole("checkbox").first()).toBeChecked()
+})
+
+test("an outcome survives a restart", async ({ app, page }) => {
+  const { account, callId } = await openCall(app)
+  await page.getByRole("radio", { name: "Follow up" }).click()
+  await expect
+    .poll(() => account.send(`GET /calls/${callId}`))
+    .toMatchObject({ call: { outcome: "follow_up" } })
+
+  await page.reload()
+  await app.openScreen("CallDetail", { callId })
+
+  await expect(page.getByRole("radio", { name: "Follow up" })).toBeChecked()
 })

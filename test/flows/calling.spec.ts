@@ -3,8 +3,10 @@ import type { Page } from "@playwright/test"
 import type { CallPage, ContactPage } from "services/api"
 import {
   callWithoutContact,
+  clickButton,
   createAccount,
   expect,
+  getButton,
   hangUp,
   pressCall,
   scriptNumbers,
@@ -42,9 +44,6 @@ async function openKeypad(app: PreviewApp) {
   return account
 }
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true })
-
 test.beforeEach(({ page }) => page.addInitScript(packetCounterScript))
 
 test("acceptance 2: an invalid number shows a message and starts no call", async ({
@@ -54,7 +53,7 @@ test("acceptance 2: an invalid number shows a message and starts no call", async
   const account = await openKeypad(app)
 
   for (const name of ["1", "2", "Call"]) {
-    await getButton(page, name).click()
+    await clickButton(page, name)
   }
 
   await expect(page.getByText("Invalid number")).toBeVisible()
@@ -83,9 +82,9 @@ test("a contact that is created from the Keypad is linked to the call", async ({
   const account = await openKeypad(app)
 
   await pressCall(page, scriptNumbers.discovery)
-  await getButton(page, "Create a new contact").click()
+  await clickButton(page, "Create a new contact")
   await page.getByRole("textbox", { name: "Name" }).fill("Dana Whitfield")
-  await getButton(page, "Save and call").click()
+  await clickButton(page, "Save and call")
   await waitUntilRecording(page)
 
   const contacts = await account.send<ContactPage>("GET /contacts")
@@ -138,7 +137,7 @@ test("a call to an extension records only after Play notice and record", async (
   await callWithoutContact(page, `${scriptNumbers.discovery} ext. 204`)
   await expect(page.getByText("Not recording", { exact: true })).toBeVisible()
 
-  await getButton(page, "Play notice and record").click()
+  await clickButton(page, "Play notice and record")
 
   await waitUntilRecording(page)
 })
@@ -156,7 +155,7 @@ test("a discarded recording leaves the call not recorded", async ({
     /^Stop and discard recording/,
     "Stop and discard",
   ]) {
-    await getButton(page, name).click()
+    await clickButton(page, name)
   }
   await expect(page.getByText("Not recording · discarded")).toBeVisible()
   await hangUp(page)
@@ -173,10 +172,10 @@ test("the return bar leads from another screen back to the call", async ({
   await openKeypad(app)
   await callWithoutContact(page, scriptNumbers.discovery)
   await waitUntilRecording(page)
-  await getButton(page, "Minimize call").click()
-  await getButton(page, "Contacts").click()
+  await clickButton(page, "Minimize call")
+  await clickButton(page, "Contacts")
 
-  await getButton(page, /^Return to call.*Recording$/).click()
+  await clickButton(page, /^Return to call.*Recording$/)
 
   await expect(getButton(page, "Hang up")).toBeVisible()
 })

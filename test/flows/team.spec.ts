@@ -1,9 +1,12 @@
-import { createAccount, expect, test } from "test/support/playwright"
 import {
   clickButton,
+  clickTab,
+  createAccount,
+  expect,
   getField,
-  submitSignIn,
-} from "test/support/playwright/accountSteps"
+  test,
+} from "test/support/playwright"
+import { submitSignIn } from "test/support/playwright/accountSteps"
 import {
   addMember,
   createLead,
@@ -33,15 +36,9 @@ test("acceptance 10: a rep with two calls shows Not enough calls, and the lead h
   )
 })
 
-test("a lead creates a team and shares an insight, which a rep reads after joining with the mailed code", async ({
-  page,
-  app,
-}) => {
-  const lead = await createAccount()
+test("a rep joins a new team with the mailed code", async ({ page, app }) => {
   const rep = await createAccount({ displayName: "Rae Patel" })
-  const { call } = await lead.placeCall()
-  await app.launch(lead)
-
+  await app.launch(await createAccount())
   await clickButton(page, "Settings")
   await clickButton(page, "Create a team")
   await getField(page, "Team name").fill("West Coast")
@@ -50,17 +47,6 @@ test("a lead creates a team and shares an insight, which a rep reads after joini
   await clickButton(page, "Send invites")
   await expect(page.getByRole("button", { name: rep.email })).toBeVisible()
 
-  await app.openScreen("CallDetail", { callId: call.id })
-  await clickButton(page, "Call actions")
-  await clickButton(page, "Share insight with team")
-  await getField(page, "Note").fill("Ask what the problem costs.")
-  await clickButton(page, "Add an excerpt")
-  await page
-    .getByRole("button", { name: /What does that cost you in a month/ })
-    .click()
-  await clickButton(page, "Share with team")
-  await expect(page.getByText("Shared with your team")).toBeVisible()
-
   await app.openScreen("Settings")
   await clickButton(page, "Sign out")
   await submitSignIn(page, rep.email, rep.password)
@@ -68,9 +54,31 @@ test("a lead creates a team and shares an insight, which a rep reads after joini
   await clickButton(page, "Join with a code")
   await getField(page, "Invite code").fill(await readInviteCode(rep.email))
   await clickButton(page, "Join team")
+
   await expect(page.getByRole("button", { name: "Leave team" })).toBeVisible()
   await clickButton(page, "Back")
-  await page.getByRole("tab", { name: "Team" }).click()
+  await expect(page.getByRole("tab", { name: "Team" })).toBeVisible()
+})
+
+test("a rep reads the note and the excerpt that a lead shares", async ({
+  page,
+  app,
+}) => {
+  const lead = await createLead()
+  const rep = await addMember(lead, "Rae Patel")
+  const { call } = await lead.placeCall()
+  await app.launch(lead)
+  await app.openScreen("CallDetail", { callId: call.id })
+  await clickButton(page, "Call actions")
+  await clickButton(page, "Share insight with team")
+  await getField(page, "Note").fill("Ask what the problem costs.")
+  await clickButton(page, "Add an excerpt")
+  await clickButton(page, /What does that cost you in a month/)
+  await clickButton(page, "Share with team")
+  await expect(page.getByText("Shared with your team")).toBeVisible()
+
+  await app.launch(rep)
+  await clickTab(page, "Team")
 
   await expect(page.getByText("Ask what the problem costs.")).toBeVisible()
   await expect(
@@ -106,21 +114,4 @@ test("dissolving the team closes its settings", async ({ page, app }) => {
 
   await expect(page.getByRole("tab", { name: "Calls" })).toBeVisible()
   await expect(page.getByRole("tab", { name: "Team" })).toHaveCount(0)
-})
-
-test("Insights charts two calls and shows the day's value on touch", async ({
-  page,
-  app,
-}) => {
-  const rep = await createAccount()
-  await rep.placeCall()
-  const { call } = await rep.placeCall()
-  await app.launch(rep)
-  await page.getByRole("tab", { name: "Insights" }).click()
-  const chart = page.getByRole("img", { name: /Overall score by day/ })
-  const { width, height } = (await chart.boundingBox())!
-
-  await chart.click({ position: { x: width - 20, y: height / 2 } })
-
-  await expect(chart).toContainText(`Overall score: ${call.overall}`)
 })

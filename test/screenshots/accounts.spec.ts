@@ -1,15 +1,13 @@
 import {
   captureScreen,
+  clickButton,
   createAccount,
   createEmail,
   expect,
+  getField,
   test,
 } from "test/support/playwright"
-import {
-  clickButton,
-  getField,
-  submitSignIn,
-} from "test/support/playwright/accountSteps"
+import { submitSignIn } from "test/support/playwright/accountSteps"
 
 test("sign-in and sign-up", async ({ page, app }) => {
   await app.launch()
@@ -59,4 +57,14 @@ test("Onboarding with a denied microphone", async ({ page, app }) => {
   await clickButton(page, "Continue")
   await clickButton(page, "Continue")
   await captureScreen(page, "onboarding-microphone-denied")
+})
+
+test("launch with a locked keystore", async ({ page }) => {
+  // The preview's keystore reads from localStorage.
+  await page.addInitScript(
+    `Storage.prototype.getItem = () => { throw new Error("the keystore is locked") }`
+  )
+  await page.goto("/")
+  await expect(page.getByText("Ringside couldn’t start")).toBeVisible()
+  await captureScreen(page, "launch-error")
 })

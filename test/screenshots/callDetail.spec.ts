@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test"
-
 import type { CallDetail } from "services/api"
 
 import {
@@ -10,6 +8,7 @@ import {
 import { buildContact, createId } from "test/support/fixtures"
 import {
   captureScreen,
+  clickTab,
   createAccount,
   expect,
   test,
@@ -21,9 +20,6 @@ async function openDetail(app: PreviewApp, detail: CallDetail) {
   await app.openScreen("CallDetail", { callId: detail.call.id })
 }
 
-const openPanel = (page: Page, name: string) =>
-  page.getByRole("tab", { name }).click()
-
 test.beforeEach(async ({ app }) => {
   await app.stubResponse("GET /calls/:callId/transcript", buildTranscript())
   await app.launch(await createAccount())
@@ -33,11 +29,11 @@ test("Call Detail panels", async ({ app, page }) => {
   const detail = buildReadyDetail({ startedAt: new Date().toISOString() })
   await openDetail(app, detail)
   await captureScreen(page, "call-feedback")
-  await openPanel(page, "Scorecard")
+  await clickTab(page, "Scorecard")
   await captureScreen(page, "call-scorecard")
   await page.getByText("Overall score").scrollIntoViewIfNeeded()
   await captureScreen(page, "call-scorecard-end")
-  await openPanel(page, "Summary")
+  await clickTab(page, "Summary")
   await captureScreen(page, "call-summary")
 
   await app.openScreen("CallDetail", {
@@ -74,7 +70,7 @@ test("Call Detail actions", async ({ app, page }) => {
 test("Call Detail follow-up", async ({ app, page }) => {
   const detail = buildReadyDetail()
   await openDetail(app, detail)
-  await openPanel(page, "Summary")
+  await clickTab(page, "Summary")
   await app.setOffline(true)
   await page.getByRole("button", { name: "Edit" }).click()
   await captureScreen(page, "follow-up-edit")
@@ -183,11 +179,11 @@ test("Call Detail without data", async ({ app, page }) => {
 test("Call Detail without a transcript", async ({ app, page }) => {
   await app.failRequests("GET /calls/:callId/transcript")
   await openDetail(app, buildReadyDetail())
-  await openPanel(page, "Transcript")
+  await clickTab(page, "Transcript")
   await captureScreen(page, "call-transcript-error")
 
   await app.holdRequests("GET /calls/:callId/transcript")
   await openDetail(app, buildReadyDetail())
-  await openPanel(page, "Transcript")
+  await clickTab(page, "Transcript")
   await captureScreen(page, "call-transcript-loading", { isLoading: true })
 })

@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test"
 
 import type { ActiveCall, Call } from "services/api"
+import { longName } from "test/support/fixtures"
 import {
   captureScreen,
+  clickButton,
   createAccount,
   expect,
   pressCall,
@@ -12,12 +14,6 @@ import {
   type Account,
   type PreviewApp,
 } from "test/support/playwright"
-
-const longName =
-  "Maximiliana Featherstonehaugh-Cholmondeley de la Torre y Villanueva the Younger"
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click()
 
 const enterNumber = (page: Page, number: string) =>
   page.getByRole("textbox", { name: "Phone number" }).fill(number)
@@ -101,13 +97,13 @@ test("Keypad search", async ({ page, app }) => {
 test("Keypad sheets", async ({ page, app }) => {
   await openKeypad(app, await createAccount())
 
-  await pressButton(page, /^Region/)
+  await clickButton(page, /^Region/)
   await captureWhenVisible(page, "Afghanistan", "keypad-region")
   await page.getByRole("radio", { name: /^United States/ }).click()
   await pressCall(page, "4155550132")
   await captureWhenVisible(page, "Create a new contact", "keypad-link")
-  await pressButton(page, "Create a new contact")
-  await pressButton(page, "Save and call")
+  await clickButton(page, "Create a new contact")
+  await clickButton(page, "Save and call")
   await captureWhenVisible(page, "Enter a name.", "keypad-new-contact")
 })
 
@@ -125,7 +121,7 @@ test("Keypad prerequisites", async ({ page, app }) => {
     "keypad-microphone-denied"
   )
 
-  await pressButton(page, "Open phone settings")
+  await clickButton(page, "Open phone settings")
   await captureWhenVisible(page, "Verify your email", "keypad-verify-email")
 })
 
@@ -148,16 +144,16 @@ test("Active Call controls", async ({ page, app }) => {
   await captureWhenVisible(page, /Try a question/, "active-call")
 
   for (const name of ["Keypad", "2", "0", "4"]) {
-    await pressButton(page, name)
+    await clickButton(page, name)
   }
   await captureScreen(page, "active-call-keypad")
-  await pressButton(page, "Hide keypad")
-  await pressButton(page, "More")
+  await clickButton(page, "Hide keypad")
+  await clickButton(page, "More")
   await captureWhenVisible(page, "Replay notice", "active-call-more")
-  await pressButton(page, /^Stop and discard recording/)
+  await clickButton(page, /^Stop and discard recording/)
   await captureWhenVisible(page, "Keep recording", "active-call-discard")
-  await pressButton(page, "Keep recording")
-  await pressButton(page, "Minimize call")
+  await clickButton(page, "Keep recording")
+  await clickButton(page, "Minimize call")
   await captureWhenVisible(page, "Return to call", "active-call-return-bar")
 })
 

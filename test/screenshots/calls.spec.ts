@@ -2,16 +2,13 @@ import { subHours } from "date-fns"
 
 import type { Call } from "services/api"
 
-import { buildCall, buildContact } from "test/support/fixtures"
+import { buildCall, buildContact, longName } from "test/support/fixtures"
 import {
   captureScreen,
   createAccount,
   expect,
   test,
 } from "test/support/playwright"
-
-const longName =
-  "Maximiliana Alexandrina Featherstonehaugh-Cholmondeley of Northumberland and Kent"
 
 const rows: [name: string | undefined, ageHours: number, Partial<Call>][] = [
   ["Marcus Lee", 0, { state: "analysing", status: "processing" }],

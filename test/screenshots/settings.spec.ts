@@ -1,13 +1,11 @@
+import { longName } from "test/support/fixtures"
 import {
   captureScreen,
+  clickButton,
   createAccount,
   expect,
   test,
 } from "test/support/playwright"
-import { clickButton } from "test/support/playwright/accountSteps"
-
-const longName =
-  "Maximiliana Featherstonehaugh-Cholmondeley de la Santísima Trinidad y Borbón III"
 
 test("Settings and its sheets", async ({ page, app }) => {
   await app.launch(await createAccount())

@@ -1,11 +1,14 @@
+import { longName } from "test/support/fixtures"
 import {
   captureScreen,
+  clickButton,
   createAccount,
   createEmail,
   expect,
+  getButton,
+  getField,
   test,
 } from "test/support/playwright"
-import { clickButton, getField } from "test/support/playwright/accountSteps"
 import { addMember, createLead } from "test/support/playwright/teamSteps"
 import {
   buildBenchmarks,
@@ -13,9 +16,6 @@ import {
   buildSharedInsight,
   buildTeam,
 } from "test/support/teamFixtures"
-
-const longName =
-  "Maximiliana Featherstonehaugh-Cholmondeley de la Santísima Trinidad y Borbón III"
 
 test("Team for a lead", async ({ page, app }) => {
   const lead = await createLead()
@@ -66,6 +66,24 @@ test("Team while loading and failing", async ({ page, app }) => {
   await app.setOffline(true)
   await clickButton(page, "Retry")
   await captureScreen(page, "team-offline", { isLoading: true })
+})
+
+test("Team of 200 members", async ({ page, app }) => {
+  const lead = await createLead()
+  const benchmarks = buildBenchmarks(lead.user.id)
+  const members = Array.from({ length: 200 }, (_, index) => ({
+    ...benchmarks.members[index % 2],
+    userId: String(index),
+    displayName: `Rep ${index}`,
+  }))
+  await app.stubResponse("GET /team/benchmarks", { ...benchmarks, members })
+  await app.launch(lead)
+  await app.openScreen("Team")
+  await getButton(page, /^Show all/).scrollIntoViewIfNeeded()
+  await captureScreen(page, "team-collapsed")
+
+  await clickButton(page, /^Show all/)
+  await captureScreen(page, "team-expanded")
 })
 
 test("Team without reps", async ({ page, app }) => {

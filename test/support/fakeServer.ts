@@ -13,7 +13,7 @@ export type FakeRequest = {
   timeoutMs?: number
 }
 
-/** A JSON body, undefined for no content, `refuse(…)` or `dropResponse()`. */
+/** A JSON body, undefined for no content, `refuseRequest(…)` or `dropResponse()`. */
 type Reply = object | undefined | void
 export type Handler = Reply | ((request: FakeRequest) => Reply | Promise<Reply>)
 
@@ -26,7 +26,7 @@ class Failure {
   ) {}
 }
 
-export function refuse(
+export function refuseRequest(
   status: number,
   code: ErrorCode,
   details?: Partial<ErrorBody>
@@ -58,7 +58,7 @@ export function createFakeServer() {
 
   function getReply(request: FakeRequest) {
     const match = routes.find(([route]) => matchesRoute(route, request))
-    const handler = match ? match[1] : refuse(404, "not_found")
+    const handler = match ? match[1] : refuseRequest(404, "not_found")
     return typeof handler === "function" ? handler(request) : handler
   }
 

@@ -31,7 +31,8 @@ function createFakeConnection(setState: (state: ConnectionState) => void) {
   }
 }
 
-const resolveTo = <Value,>(value: Value) => jest.fn().mockResolvedValue(value)
+const mockResolved = <Value,>(value: Value) =>
+  jest.fn().mockResolvedValue(value)
 
 /** Returns services made of Jest mocks, and `device`, which raises their events. */
 export function createFakeServices(transport: Transport, disk: FakeDisk) {
@@ -85,14 +86,17 @@ export function createFakeServices(transport: Transport, disk: FakeDisk) {
       stopRingback: jest.fn(),
       subscribeToInterruptions: interruptions.subscribe,
     },
-    clipboard: { copyText: jest.fn(), readText: resolveTo("") },
+    clipboard: { copyText: jest.fn(), readText: mockResolved("") },
     deviceInfo: { getName: () => "Test phone" },
-    dialer: { openDialer: resolveTo(undefined) },
+    dialer: { openDialer: mockResolved(undefined) },
     files: {
-      pickCsvFile: resolveTo({ uri: "file:///leads.csv", name: "leads.csv" }),
-      createUploadBody: resolveTo(new FormData()),
-      downloadFile: resolveTo({ status: 200, uri: "file:///export.json" }),
-      deleteDownload: resolveTo(undefined),
+      pickCsvFile: mockResolved({
+        uri: "file:///leads.csv",
+        name: "leads.csv",
+      }),
+      createUploadBody: mockResolved(new FormData()),
+      downloadFile: mockResolved({ status: 200, uri: "file:///export.json" }),
+      deleteDownload: mockResolved(undefined),
     },
     haptics: { playTick: jest.fn() },
     ids: { createId },
@@ -110,7 +114,7 @@ export function createFakeServices(transport: Transport, disk: FakeDisk) {
         }
         return device.microphoneStatus
       }),
-      openSettings: resolveTo(undefined),
+      openSettings: mockResolved(undefined),
     },
     network: {
       subscribeToState(listener) {
@@ -119,17 +123,20 @@ export function createFakeServices(transport: Transport, disk: FakeDisk) {
       },
     },
     notifications: {
-      requestPermission: resolveTo(undefined),
-      showFeedbackNotification: resolveTo(undefined),
+      requestPermission: mockResolved(undefined),
+      showFeedbackNotification: mockResolved(undefined),
       subscribeToTaps: notificationTaps.subscribe,
     },
     ongoingCall: {
-      showNotification: resolveTo(undefined),
-      stopService: resolveTo(undefined),
+      showNotification: mockResolved(undefined),
+      stopService: mockResolved(undefined),
       subscribeToHangUp: hangUpActions.subscribe,
     },
-    share: { shareText: resolveTo(undefined), shareFile: resolveTo(undefined) },
-    socialLogin: { isSupported: () => true, authorize: resolveTo(null) },
+    share: {
+      shareText: mockResolved(undefined),
+      shareFile: mockResolved(undefined),
+    },
+    socialLogin: { isSupported: () => true, authorize: mockResolved(null) },
     storage: {
       // Another key opens another file, as it cannot decrypt this one.
       openStorage(id, encryptionKey) {

@@ -110,3 +110,7 @@ export function buildCallDetail(fields?: Partial<CallDetail>): CallDetail {
     ...fields,
   }
 }
+
+/** A name of 80 characters, the limit. */
+export const longName =
+  "Maximiliana Featherstonehaugh-Cholmondeley de la Santísima Trinidad y Borbón III"

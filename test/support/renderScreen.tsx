@@ -6,13 +6,9 @@ import { App } from "App"
 import { AppProviders } from "components/AppProviders/AppProviders"
 import { ToastProvider } from "components/Toast/ToastProvider"
 import { navigationRef } from "navigation/navigationRef"
-import type { RootStackParamList, TabParamList } from "navigation/routes"
 
+import { tabNames, type ParamList } from "./screenNames"
 import { startRuntime, type RuntimeOptions } from "./startRuntime"
-
-type ParamList = RootStackParamList & TabParamList
-
-const tabNames = ["Calls", "Keypad", "Insights", "Coach", "Team"]
 
 /** Runs the fake timers and the promises that they release, inside `act`. */
 export async function advanceTime(durationMs = 100) {

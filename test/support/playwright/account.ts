@@ -14,7 +14,6 @@ import type {
 import { scriptNumbers } from "./scriptNumbers"
 
 export type Account = Awaited<ReturnType<typeof createAccount>>
-type Mail = { to: string; subject: string; body: string }
 
 // A valid offer whose media never connects. The fake provider does not need it to.
 const offerSdp = [
@@ -61,22 +60,6 @@ async function sendRequest<Data>(
 }
 
 export const createEmail = () => `rep-${randomUUID().slice(0, 8)}@example.com`
-
-/** Resolves to the newest mail to `email` whose subject or body matches. */
-export async function waitUntilMailed(email: string, pattern: RegExp) {
-  let mail: Mail | undefined
-  async function findMail() {
-    const query = new URLSearchParams({ to: email })
-    const response = await fetch(`${process.env.API_URL}/dev/mails?${query}`)
-    const mails = (await response.json()) as Mail[]
-    mail = mails
-      .reverse()
-      .find(({ subject, body }) => pattern.test(`${subject}\n${body}`))
-    return mail
-  }
-  await expect.poll(findMail, pollOptions).toBeDefined()
-  return mail!
-}
 
 /** Signs up a user through the API, and by default completes Onboarding. */
 export async function createAccount({

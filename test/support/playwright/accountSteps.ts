@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 
-import { waitUntilMailed } from "./account"
+import { clickButton, getField } from "./controls"
+import { waitUntilMailed } from "./mail"
 
 const codePattern = /^\d{6}$/m
 
@@ -8,13 +9,6 @@ export async function readMailedCode(email: string) {
   const { body } = await waitUntilMailed(email, codePattern)
   return body.match(codePattern)![0]
 }
-
-/** Finds a field of the visible screen by its whole label. */
-export const getField = (page: Page, label: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true })
-
-export const clickButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click()
 
 export async function submitSignIn(
   page: Page,

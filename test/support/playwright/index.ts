@@ -3,13 +3,9 @@ import { test as baseTest, expect } from "@playwright/test"
 import { PreviewApp } from "./previewApp"
 
 export { expect }
-export {
-  createAccount,
-  createEmail,
-  waitUntilMailed,
-  type Account,
-} from "./account"
+export { createAccount, createEmail, type Account } from "./account"
 export { captureScreen } from "./captureScreen"
+export * from "./controls"
 export * from "./dialing"
 export type { PreviewApp }
 export { scriptNumbers } from "./scriptNumbers"

@@ -1,16 +1,12 @@
 import type { Page, Route } from "@playwright/test"
 
-import type { RootStackParamList, TabParamList } from "navigation/routes"
 import type { User } from "services/api"
 import type { MicrophoneStatus } from "services/device/microphone"
 
 import { deviceLogPrefix } from "../../../dev/standIns/deviceLog"
 import { microphoneStatusKey } from "../../../dev/standIns/microphone"
+import { tabNames, type ParamList } from "../screenNames"
 import type { Account } from "./account"
-
-type ParamList = RootStackParamList & TabParamList
-
-const tabNames = ["Calls", "Keypad", "Insights", "Coach", "Team"]
 
 // Chromium's own log of refused and offline requests, which the app handles.
 const networkLogPatterns = [

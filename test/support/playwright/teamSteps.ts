@@ -1,4 +1,5 @@
-import { createAccount, waitUntilMailed, type Account } from "./account"
+import { createAccount, type Account } from "./account"
+import { waitUntilMailed } from "./mail"
 
 const codePattern = /invite code: (\w{8})/
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
 import type { Brief } from "services/api"
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import { createId } from "test/support/fixtures"
 import { advanceTime, renderComponent } from "test/support/renderScreen"
 
@@ -83,7 +83,10 @@ test("a completed step leaves the brief", async () => {
 })
 
 test("a step that fails to save stays, with an error", async () => {
-  await renderSheet({ [route]: brief, [stepRoute]: refuse(500, "internal") })
+  await renderSheet({
+    [route]: brief,
+    [stepRoute]: refuseRequest(500, "internal"),
+  })
 
   await completeStep()
 

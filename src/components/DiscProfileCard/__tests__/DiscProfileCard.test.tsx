@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 
 import type { DiscProfile } from "services/api"
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import { buildContact, createId } from "test/support/fixtures"
 import {
   advanceTime,
@@ -65,7 +65,7 @@ test.each([
 )
 
 test("a failed load offers Retry", async () => {
-  await renderCard(refuse(500, "internal"))
+  await renderCard(refuseRequest(500, "internal"))
 
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen()
 })

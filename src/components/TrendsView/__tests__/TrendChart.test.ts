@@ -7,7 +7,7 @@ test("a day without calls is null, not zero", () => {
     { date: "2026-03-07", value: 40 },
     { date: "2026-03-09", value: 60 },
   ]
-  const trend = { ...buildInsights().trends.metrics[0], points }
+  const trend = { ...buildInsights().trends.metrics[0]!, points }
 
   const actual = listDailyValues({
     trend,

@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native"
+import { act, render, screen } from "@testing-library/react-native"
 
 import { App } from "App"
 import type { Call, Event } from "services/api"
 import { createFakeCall } from "test/support/fakeCall"
-import { holdResponse, refuse } from "test/support/fakeServer"
+import { holdResponse, refuseRequest } from "test/support/fakeServer"
 import { buildContact } from "test/support/fixtures"
+import { pressControl } from "test/support/formActions"
 import {
   advanceTime,
   getCurrentRoute,
@@ -28,11 +29,6 @@ async function renderCall(fields?: Partial<Call>) {
     await advanceTime()
   }
   return { ...runtime, fakeCall, handlers, sendEvent }
-}
-
-async function pressControl(name: string | RegExp, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await advanceTime()
 }
 
 const getTimeFromNow = (offsetSec: number) =>
@@ -70,7 +66,13 @@ describe("status", () => {
     expect(screen.getByText(/time limit and ends in 5:00/)).toBeOnTheScreen()
   })
 
-  test("a talk_time event shows the shares and the monologue cue", async () => {
+  test.each([
+    ["the shares", () => screen.getByLabelText("Talk time: you 62%, Dana 38%")],
+    [
+      "the monologue cue",
+      () => screen.getByText("You’ve been talking for 1:30. Try a question."),
+    ],
+  ])("a talk_time event shows %s", async (_, getElement) => {
     const { sendEvent } = await renderCall()
 
     await sendEvent({
@@ -83,12 +85,7 @@ describe("status", () => {
       },
     })
 
-    expect(
-      screen.getByLabelText("Talk time: you 62%, Dana 38%")
-    ).toBeOnTheScreen()
-    expect(
-      screen.getByText("You’ve been talking for 1:30. Try a question.")
-    ).toBeOnTheScreen()
+    expect(getElement()).toBeOnTheScreen()
   })
 
   test("a network change shows Reconnecting", async () => {
@@ -157,7 +154,10 @@ describe("controls", () => {
   test("a failed discard leaves the indicator on", async () => {
     const { server } = await renderCall()
     server.setHandlers({
-      "POST /calls/:callId/discard-recording": refuse(503, "unavailable"),
+      "POST /calls/:callId/discard-recording": refuseRequest(
+        503,
+        "unavailable"
+      ),
     })
 
     for (const name of [
@@ -194,10 +194,17 @@ describe("navigation", () => {
     expect(getCurrentRoute().name).toBe("CallDetail")
   })
 
-  test("the return bar shows the recording state and reopens the call", async () => {
+  test("the return bar shows the recording state", async () => {
+    await renderCall()
+
+    await pressControl("Minimize call")
+
+    expect(screen.getByText("Recording")).toBeOnTheScreen()
+  })
+
+  test("the return bar reopens the call", async () => {
     await renderCall()
     await pressControl("Minimize call")
-    expect(screen.getByText("Recording")).toBeOnTheScreen()
 
     await pressControl(/Return to call/)
 

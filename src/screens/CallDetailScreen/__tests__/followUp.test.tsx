@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { buildReadyDetail } from "test/support/callFixtures"
-import { refuse, type Handlers } from "test/support/fakeServer"
+import { refuseRequest, type Handlers } from "test/support/fakeServer"
 import { buildAnalysis } from "test/support/fixtures"
+import { pressControl } from "test/support/formActions"
+import { renderCallDetail } from "test/support/renderCallDetail"
 import { advanceTime, getCurrentRoute } from "test/support/renderScreen"
-
-import { pressElement, renderCallDetail } from "./renderCallDetail"
 
 const saveRoute = "PUT /calls/:callId/follow-up"
 
@@ -18,25 +18,25 @@ function buildDetail(followUpEdited?: string) {
 
 async function renderSummary(handlers?: Handlers) {
   const runtime = await renderCallDetail(buildDetail(), { handlers })
-  await pressElement("tab", "Summary")
+  await pressControl("Summary", "tab")
   return runtime
 }
 
 async function typeFollowUp(text: string) {
-  await pressElement("button", "Edit")
+  await pressControl("Edit")
   fireEvent.changeText(screen.getByLabelText("Message"), text)
   await advanceTime()
 }
 
 async function saveFollowUp(text: string) {
   await typeFollowUp(text)
-  await pressElement("button", "Save")
+  await pressControl("Save")
   await advanceTime()
 }
 
 async function renderConflict() {
   const runtime = await renderSummary({
-    [saveRoute]: refuse(409, "follow_up_conflict"),
+    [saveRoute]: refuseRequest(409, "follow_up_conflict"),
   })
   runtime.server.setHandlers({
     "GET /calls/:callId": buildDetail("Server text"),
@@ -67,7 +67,7 @@ test("acceptance 9: an offline edit is pending, and persists after the reconnect
 test("keeping the local text of a conflict sends it over the server's", async () => {
   const { server } = await renderConflict()
 
-  await pressElement("button", "Keep this phone’s text")
+  await pressControl("Keep this phone’s text")
 
   expect(server.getRequests(saveRoute).at(-1)?.body).toEqual({
     text: "Local text",
@@ -78,14 +78,14 @@ test("keeping the local text of a conflict sends it over the server's", async ()
 test("keeping the server's text of a conflict drops the local text", async () => {
   await renderConflict()
 
-  await pressElement("button", "Keep the other text")
+  await pressControl("Keep the other text")
 
   expect(screen.getByText("Server text")).toBeOnTheScreen()
   expect(screen.queryByText("Local text")).toBeNull()
 })
 
 test("a rejected edit stays visible with its reason", async () => {
-  await renderSummary({ [saveRoute]: refuse(400, "invalid_input") })
+  await renderSummary({ [saveRoute]: refuseRequest(400, "invalid_input") })
 
   await saveFollowUp("Local text")
 
@@ -107,17 +107,17 @@ test("leaving the editor with changes waits for a confirmation", async () => {
   await renderSummary()
   await typeFollowUp("Local text")
 
-  await pressElement("button", "Back")
+  await pressControl("Back")
   expect(getCurrentRoute().name).toBe("EditFollowUp")
 
-  await pressElement("button", "Discard")
+  await pressControl("Discard")
   expect(getCurrentRoute().name).toBe("CallDetail")
 })
 
 test("Copy puts the follow-up on the clipboard", async () => {
   const { services } = await renderSummary()
 
-  await pressElement("button", "Copy")
+  await pressControl("Copy")
 
   expect(services.clipboard.copyText).toHaveBeenCalledWith("Draft text")
 })
@@ -125,7 +125,7 @@ test("Copy puts the follow-up on the clipboard", async () => {
 test("Share opens the share sheet with the follow-up", async () => {
   const { services } = await renderSummary()
 
-  await pressElement("button", "Share")
+  await pressControl("Share")
 
   expect(services.share.shareText).toHaveBeenCalledWith({
     text: "Draft text",

@@ -1,14 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
-import {
-  buildLongTranscript,
-  buildReadyDetail,
-} from "test/support/callFixtures"
+import { buildReadyDetail } from "test/support/callFixtures"
 import { holdResponse } from "test/support/fakeServer"
+import { pressControl } from "test/support/formActions"
+import { renderCallDetail } from "test/support/renderCallDetail"
 import { advanceTime } from "test/support/renderScreen"
 
 import * as transcriptItems from "../components/TranscriptPanel/transcriptItems"
-import { pressElement, renderCallDetail } from "./renderCallDetail"
 
 const detail = buildReadyDetail()
 const addressRoute = "GET /calls/:callId/audio-address"
@@ -16,7 +14,7 @@ const addressRoute = "GET /calls/:callId/audio-address"
 async function renderPlayingCall() {
   const { server, device } = await renderCallDetail(detail)
   const { player } = device
-  await pressElement("button", "Play from 5:41")
+  await pressControl("Play from 5:41")
   act(() => player.props?.onLoad())
 
   async function failPlayer() {
@@ -45,7 +43,7 @@ test("a timestamp chip opens the transcript while audio is preparing", async () 
   await renderCallDetail({ ...detail, audioStatus: "preparing" })
   expect(screen.getByText("Preparing audio")).toBeOnTheScreen()
 
-  await pressElement("button", "Play from 5:41")
+  await pressControl("Play from 5:41")
 
   expect(screen.getByTestId("active-segment")).toHaveTextContent(
     /too expensive/
@@ -81,7 +79,7 @@ test("a second error at the same position stops playback without another request
 test("the speed button advances the rate", async () => {
   const { player } = await renderPlayingCall()
 
-  await pressElement("button", "Playback speed, 1×")
+  await pressControl("Playback speed, 1×")
 
   expect(player.props?.rate).toBe(1.25)
 })
@@ -101,7 +99,7 @@ test("a drag to the middle of the seek bar seeks to half the duration", async ()
 
 test("the active segment follows the playback position", async () => {
   const { reportProgress } = await renderPlayingCall()
-  await pressElement("tab", "Transcript")
+  await pressControl("Transcript", "tab")
 
   reportProgress(353_000)
 
@@ -112,7 +110,7 @@ test("the active segment follows the playback position", async () => {
 
 test("progress inside one segment renders no transcript row", async () => {
   const { reportProgress } = await renderPlayingCall()
-  await pressElement("tab", "Transcript")
+  await pressControl("Transcript", "tab")
   // The list calls `isSegment` for every row that it renders.
   const isSegment = jest.spyOn(transcriptItems, "isSegment")
 
@@ -123,43 +121,15 @@ test("progress inside one segment renders no transcript row", async () => {
   expect(isSegment).toHaveBeenCalled()
 })
 
-test("a two-hour transcript mounts fewer than 50 segments", async () => {
-  await renderCallDetail(detail, {
-    startMs: 0,
-    handlers: { "GET /calls/:callId/transcript": buildLongTranscript() },
-  })
-
-  expect(screen.getAllByText(/^Sentence/).length).toBeLessThan(50)
-})
-
-test("the transcript shows tags and gaps", async () => {
-  await renderCallDetail(detail, { startMs: 0 })
-
-  expect(screen.getByText("Price objection")).toBeOnTheScreen()
-  expect(screen.getAllByText("Open question")).toHaveLength(2)
-  expect(
-    screen.getByText("8:00–8:30 couldn’t be transcribed")
-  ).toBeOnTheScreen()
-})
-
-test("Previous match wraps from the first match to the last", async () => {
-  await renderCallDetail(detail, { startMs: 0 })
-  fireEvent.changeText(screen.getByPlaceholderText("Find in transcript"), "cfo")
-
-  await pressElement("button", "Previous match")
-
-  expect(screen.getByText("2 of 2")).toBeOnTheScreen()
-})
-
 test("the player is released while a new call is starting", async () => {
   const { server, device } = await renderCallDetail(
     buildReadyDetail({ endedAt: new Date().toISOString() })
   )
   server.setHandlers({ "POST /calls": holdResponse })
-  await pressElement("button", "Play from 5:41")
+  await pressControl("Play from 5:41")
   expect(device.player.isMounted).toBe(true)
 
-  await pressElement("button", "Call again")
+  await pressControl("Call again")
 
   expect(device.player.isMounted).toBe(false)
 })

@@ -5,14 +5,14 @@ import {
   buildReadyDetail,
   buildUnscoredDetail,
 } from "test/support/callFixtures"
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
+import { pressControl } from "test/support/formActions"
+import { renderCallDetail } from "test/support/renderCallDetail"
 import {
   advanceTime,
   getCurrentRoute,
   renderScreen,
 } from "test/support/renderScreen"
-
-import { pressElement, renderCallDetail } from "./renderCallDetail"
 
 test("acceptance 3: Processing becomes four filled panels on the call_ready event", async () => {
   const detail = buildUnscoredDetail({
@@ -28,11 +28,11 @@ test("acceptance 3: Processing becomes four filled panels on the call_ready even
   await advanceTime()
 
   expect(screen.getByText(/Ask what the problem costs/)).toBeOnTheScreen()
-  await pressElement("tab", "Scorecard")
+  await pressControl("Scorecard", "tab")
   expect(screen.getByText("Question quality")).toBeOnTheScreen()
-  await pressElement("tab", "Summary")
+  await pressControl("Summary", "tab")
   expect(screen.getByText(/Does Tuesday at 10/)).toBeOnTheScreen()
-  await pressElement("tab", "Transcript")
+  await pressControl("Transcript", "tab")
   expect(screen.getByText(/Thanks for making the time/)).toBeOnTheScreen()
 })
 
@@ -47,9 +47,9 @@ test("an analysing call already shows its computed metrics and transcript", asyn
     )
   )
 
-  await pressElement("tab", "Scorecard")
+  await pressControl("Scorecard", "tab")
   expect(screen.getByText("60%")).toBeOnTheScreen()
-  await pressElement("tab", "Transcript")
+  await pressControl("Transcript", "tab")
   expect(screen.getByText(/Thanks for making the time/)).toBeOnTheScreen()
 })
 
@@ -79,7 +79,7 @@ test("acceptance 12: a failed analysis offers Retry analysis, which returns to P
     "GET /calls/:callId": retried,
   })
 
-  await pressElement("button", "Retry analysis")
+  await pressControl("Retry analysis")
 
   expect(screen.getByText("Writing your feedback")).toBeOnTheScreen()
 })
@@ -109,7 +109,7 @@ test("a not_found response replaces a loaded call with the deleted state", async
   const detail = buildReadyDetail()
   const { server } = await renderCallDetail(detail)
 
-  server.setHandlers({ "GET /calls/:callId": refuse(404, "not_found") })
+  server.setHandlers({ "GET /calls/:callId": refuseRequest(404, "not_found") })
   act(() => server.sendEvent({ type: "call_deleted", callId: detail.call.id }))
   await advanceTime()
 
@@ -140,7 +140,7 @@ test.each([
   act(() => navigationRef.navigate("CallDetail", { callId: detail.call.id }))
   await advanceTime()
 
-  await pressElement("button", "Next call")
+  await pressControl("Next call")
 
   expect(getCurrentRoute().name).toBe(expected)
 })

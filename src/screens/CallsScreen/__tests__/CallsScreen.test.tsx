@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
 import type { Call } from "services/api"
-import { refuse, type FakeRequest } from "test/support/fakeServer"
+import { refuseRequest, type FakeRequest } from "test/support/fakeServer"
 import { buildCall, buildContact } from "test/support/fixtures"
+import { pressControl } from "test/support/formActions"
 import {
   advanceTime,
   getCurrentRoute,
@@ -21,11 +22,6 @@ function renderCalls(items: Call[]) {
   })
 }
 
-async function pressElement(role: "button" | "radio", name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await advanceTime()
-}
-
 async function requestDeletion() {
   fireEvent(
     screen.getByRole("button", { name: /Dana Whitfield/ }),
@@ -39,7 +35,7 @@ test("acceptance 1: an account without calls shows the empty state and a Keypad 
   await renderCalls([])
   expect(screen.getByText("No calls yet")).toBeOnTheScreen()
 
-  await pressElement("button", "Open Keypad")
+  await pressControl("Open Keypad")
 
   expect(getCurrentRoute().name).toBe("Keypad")
 })
@@ -61,12 +57,12 @@ test("an unanswered call without a contact shows its number and end reason", asy
 
 test("a failed load shows an error, and Retry loads the calls", async () => {
   const { server } = await renderScreen("Calls", {
-    handlers: { "GET /calls": refuse(500, "internal") },
+    handlers: { "GET /calls": refuseRequest(500, "internal") },
   })
   expect(screen.queryByText("No calls yet")).toBeNull()
 
   server.setHandlers({ "GET /calls": { items: [call] } })
-  await pressElement("button", "Retry")
+  await pressControl("Retry")
 
   expect(screen.getByText("Dana Whitfield")).toBeOnTheScreen()
 })
@@ -95,11 +91,11 @@ test("5,000 calls mount fewer than 50 rows", async () => {
 test("the state and contact filters combine in the request", async () => {
   const { server } = await renderCalls([buildCall()])
 
-  await pressElement("button", "State")
-  await pressElement("radio", "Failed")
-  await pressElement("button", "Contact")
+  await pressControl("State")
+  await pressControl("Failed", "radio")
+  await pressControl("Contact")
   await advanceTime()
-  await pressElement("button", /Dana Whitfield/)
+  await pressControl(/Dana Whitfield/)
 
   const actual = server.getRequests("GET /calls").at(-1)?.params
   expect(actual).toEqual({
@@ -121,7 +117,7 @@ test("a search result opens Call Detail at its segment", async () => {
   fireEvent.changeText(screen.getByPlaceholderText(/Search calls/), "eighteen")
   await advanceTime(300)
   await advanceTime()
-  await pressElement("button", /Eighteen thousand/)
+  await pressControl(/Eighteen thousand/)
 
   expect(getCurrentRoute()).toEqual({
     name: "CallDetail",
@@ -137,7 +133,7 @@ test("the screen reader's delete action removes the call after a confirmation", 
     "GET /calls": { items: [] },
   })
 
-  await pressElement("button", "Delete call")
+  await pressControl("Delete call")
 
   expect(screen.getByText("No calls yet")).toBeOnTheScreen()
 })
@@ -145,23 +141,12 @@ test("the screen reader's delete action removes the call after a confirmation", 
 test("a failed deletion shows its error in the sheet and keeps the call", async () => {
   const { server } = await renderCalls([call])
   await requestDeletion()
-  server.setHandlers({ "DELETE /calls/:callId": refuse(500, "internal") })
+  server.setHandlers({
+    "DELETE /calls/:callId": refuseRequest(500, "internal"),
+  })
 
-  await pressElement("button", "Delete call")
+  await pressControl("Delete call")
 
   expect(screen.getByRole("alert")).toBeOnTheScreen()
   expect(screen.getByText("Dana Whitfield")).toBeOnTheScreen()
-})
-
-test("ObjectionCalls requests the calls of its objection type and period", async () => {
-  const params = {
-    objectionType: "price",
-    startedAfter: "2026-01-01T05:00:00Z",
-  } as const
-  const { server } = await renderScreen("ObjectionCalls", {
-    params,
-    handlers: { "GET /calls": { items: [call] } },
-  })
-
-  expect(server.getRequests("GET /calls").at(-1)?.params).toEqual(params)
 })

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { refuse, type Handler } from "test/support/fakeServer"
+import { refuseRequest, type Handler } from "test/support/fakeServer"
 import { fillFields, pressControl } from "test/support/formActions"
 import { renderScreen } from "test/support/renderScreen"
 
@@ -22,7 +22,7 @@ test("an accepted change is confirmed in a toast", async () => {
 })
 
 test("wrong_password is shown at the current password field", async () => {
-  await submitChange(refuse(422, "wrong_password"))
+  await submitChange(refuseRequest(422, "wrong_password"))
 
   expect(
     screen.getByHintText("That isn’t your current password.")

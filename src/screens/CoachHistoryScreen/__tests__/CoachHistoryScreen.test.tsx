@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
 import { buildThread } from "test/support/coachFixtures"
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import {
   advanceTime,
   getCurrentRoute,
@@ -51,7 +51,7 @@ test("a confirmed deletion removes the row", async () => {
 test("a failed deletion is shown and keeps the row", async () => {
   const { server } = await renderHistory()
   server.setHandlers({
-    "DELETE /coach/threads/:threadId": refuse(500, "internal"),
+    "DELETE /coach/threads/:threadId": refuseRequest(500, "internal"),
   })
 
   await deleteThread()

@@ -2,17 +2,18 @@ import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import type { CoachConversation, QuestionInput } from "services/api"
 import { buildCitation, buildConversation } from "test/support/coachFixtures"
-import { holdResponse, refuse, type Handler } from "test/support/fakeServer"
 import {
-  advanceTime,
-  getCurrentRoute,
-  renderScreen,
-} from "test/support/renderScreen"
+  holdResponse,
+  refuseRequest,
+  type Handler,
+} from "test/support/fakeServer"
+import { pressControl } from "test/support/formActions"
+import { getCurrentRoute, renderScreen } from "test/support/renderScreen"
 
 const askRoute = "POST /coach/threads/:threadId/questions"
 const question = "What budget did Dana give?"
 
-const answerWith = (conversation: CoachConversation) => ({
+const buildAnswerHandlers = (conversation: CoachConversation) => ({
   [askRoute]: conversation,
   "GET /coach/threads/:threadId": conversation,
 })
@@ -27,27 +28,22 @@ async function renderMemoryMode(handlers: Record<string, Handler> = {}) {
   return { ...runtime, getQuestions }
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }))
-  await advanceTime()
-}
-
 const getInput = () => screen.getByLabelText("Your question")
 const getSendButton = () => screen.getByRole("button", { name: "Send" })
 
 async function askQuestion(text = question) {
   fireEvent.changeText(getInput(), text)
-  await pressButton("Send")
+  await pressControl("Send")
 }
 
 test("acceptance 7: a citation opens Call Detail at its segment", async () => {
   const citation = buildCitation({ startMs: 341_000 })
   await renderMemoryMode(
-    answerWith(buildConversation({ citations: [citation] }))
+    buildAnswerHandlers(buildConversation({ citations: [citation] }))
   )
 
   await askQuestion()
-  await pressButton(/We set aside eighteen thousand/)
+  await pressControl(/We set aside eighteen thousand/)
 
   expect(getCurrentRoute()).toEqual({
     name: "CallDetail",
@@ -58,7 +54,7 @@ test("acceptance 7: a citation opens Call Detail at its segment", async () => {
 test("a sample question is sent in the selected mode", async () => {
   const { getQuestions } = await renderMemoryMode({ [askRoute]: holdResponse })
 
-  await pressButton("Who raised price this month?")
+  await pressControl("Who raised price this month?")
 
   expect(getQuestions()).toMatchObject([
     { text: "Who raised price this month?", mode: "memory" },
@@ -77,11 +73,13 @@ test("a pending answer shows the typing indicator and blocks a second question",
 
 test("a suggested question continues the thread", async () => {
   const { getQuestions } = await renderMemoryMode(
-    answerWith(buildConversation({ suggestedQuestions: ["Who signs off?"] }))
+    buildAnswerHandlers(
+      buildConversation({ suggestedQuestions: ["Who signs off?"] })
+    )
   )
   await askQuestion()
 
-  await pressButton("Who signs off?")
+  await pressControl("Who signs off?")
 
   const [first, second] = getQuestions()
   expect(second).toMatchObject({ path: first?.path, text: "Who signs off?" })
@@ -89,18 +87,18 @@ test("a suggested question continues the thread", async () => {
 
 test("a new conversation uses another thread", async () => {
   const { getQuestions } = await renderMemoryMode(
-    answerWith(buildConversation())
+    buildAnswerHandlers(buildConversation())
   )
   await askQuestion()
 
-  await pressButton("New conversation")
+  await pressControl("New conversation")
   await askQuestion()
 
   expect(new Set(getQuestions().map(({ path }) => path)).size).toBe(2)
 })
 
 describe("after a timeout", () => {
-  const handlers = { [askRoute]: refuse(503, "coach_busy") }
+  const handlers = { [askRoute]: refuseRequest(503, "coach_busy") }
 
   test("the question stays with the busy message", async () => {
     await renderMemoryMode(handlers)
@@ -114,9 +112,11 @@ describe("after a timeout", () => {
   test("Retry repeats the request with the same IDs", async () => {
     const { server, getQuestions } = await renderMemoryMode(handlers)
     await askQuestion()
-    server.setHandlers(answerWith(buildConversation({ text: "Eighteen." })))
+    server.setHandlers(
+      buildAnswerHandlers(buildConversation({ text: "Eighteen." }))
+    )
 
-    await pressButton("Retry")
+    await pressControl("Retry")
 
     const [expected, actual] = getQuestions()
     expect(actual).toEqual(expected)
@@ -127,7 +127,7 @@ describe("after a timeout", () => {
     await renderMemoryMode(handlers)
     await askQuestion()
 
-    await pressButton("Edit")
+    await pressControl("Edit")
 
     expect(getInput()).toHaveDisplayValue(question)
   })
@@ -162,7 +162,9 @@ test("going offline blocks sending and keeps the draft", async () => {
 })
 
 test("each mode keeps its own conversation", async () => {
-  await renderMemoryMode(answerWith(buildConversation({ text: "Eighteen." })))
+  await renderMemoryMode(
+    buildAnswerHandlers(buildConversation({ text: "Eighteen." }))
+  )
   await askQuestion()
 
   fireEvent.press(screen.getAllByRole("tab", { name: "Coach" })[0]!)
@@ -175,16 +177,18 @@ test("each mode keeps its own conversation", async () => {
 test("the drill card opens Objection Drill", async () => {
   await renderScreen("Coach")
 
-  await pressButton(/Objection Drill/)
+  await pressControl(/Objection Drill/)
 
   expect(getCurrentRoute().name).toBe("ObjectionDrill")
 })
 
 test("the drill opens from a conversation that has begun", async () => {
-  await renderScreen("Coach", { handlers: answerWith(buildConversation()) })
+  await renderScreen("Coach", {
+    handlers: buildAnswerHandlers(buildConversation()),
+  })
   await askQuestion()
 
-  await pressButton("Objection Drill")
+  await pressControl("Objection Drill")
 
   expect(getCurrentRoute().name).toBe("ObjectionDrill")
 })

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
 import { buildConversation, buildMessage } from "test/support/coachFixtures"
-import { holdResponse, refuse, type Handler } from "test/support/fakeServer"
+import {
+  holdResponse,
+  refuseRequest,
+  type Handler,
+} from "test/support/fakeServer"
 import { createId } from "test/support/fixtures"
 import { advanceTime, renderScreen } from "test/support/renderScreen"
 
@@ -43,14 +47,14 @@ test("a question whose answer was deleted says so", async () => {
 })
 
 test("a deleted thread shows no composer", async () => {
-  await renderStoredThread(refuse(404, "not_found"))
+  await renderStoredThread(refuseRequest(404, "not_found"))
 
   expect(screen.getByText("This conversation is gone")).toBeOnTheScreen()
   expect(screen.queryByLabelText("Your question")).toBeNull()
 })
 
 test("a failed load offers Retry", async () => {
-  await renderStoredThread(refuse(500, "internal"))
+  await renderStoredThread(refuseRequest(500, "internal"))
 
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen()
 })

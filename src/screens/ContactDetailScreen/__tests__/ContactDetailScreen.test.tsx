@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
 import type { Contact } from "services/api"
-import { refuse, type Handlers } from "test/support/fakeServer"
+import { refuseRequest, type Handlers } from "test/support/fakeServer"
 import { buildCall, buildContact } from "test/support/fixtures"
 import { pressControl } from "test/support/formActions"
 import {
@@ -58,7 +58,7 @@ test("acceptance 8: a contact with one ready call shows a low-confidence profile
 })
 
 test("a failed call history offers Retry under the contact", async () => {
-  await renderContact({ "GET /calls": refuse(500, "internal") })
+  await renderContact({ "GET /calls": refuseRequest(500, "internal") })
 
   expect(screen.getByText("Dana Whitfield")).toBeOnTheScreen()
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen()
@@ -82,7 +82,7 @@ test("a confirmed deletion leaves the screen", async () => {
 
 test("a failed deletion shows the reason and stays", async () => {
   await renderContact({
-    "DELETE /contacts/:contactId": refuse(500, "internal"),
+    "DELETE /contacts/:contactId": refuseRequest(500, "internal"),
   })
 
   await deleteContact()

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
-import { refuse, type Handlers } from "test/support/fakeServer"
+import { refuseRequest, type Handlers } from "test/support/fakeServer"
 import { buildContact, createId } from "test/support/fixtures"
 import { fillFields, pressControl } from "test/support/formActions"
 import { getCurrentRoute, renderScreen } from "test/support/renderScreen"
@@ -60,7 +60,9 @@ test("an invalid number shows an error and sends nothing", async () => {
 
 test("a duplicate number offers the existing contact", async () => {
   await renderNewForm({
-    "POST /contacts": refuse(409, "duplicate_contact", { resourceId: dana.id }),
+    "POST /contacts": refuseRequest(409, "duplicate_contact", {
+      resourceId: dana.id,
+    }),
   })
   fillFields(validFields)
   await pressControl("Save contact")
@@ -88,7 +90,7 @@ test("a contact created from a call is linked to that call", async () => {
 
 test("a failed block stores no callable contact", async () => {
   const { server } = await renderNewForm({
-    "POST /blocked-numbers": refuse(500, "internal"),
+    "POST /blocked-numbers": refuseRequest(500, "internal"),
   })
   fillFields(validFields)
   setDoNotCall(true)

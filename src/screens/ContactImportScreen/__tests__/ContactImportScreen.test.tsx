@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
 import type { ContactImportResult } from "services/api"
-import { refuse, type Handler } from "test/support/fakeServer"
+import { refuseRequest, type Handler } from "test/support/fakeServer"
 import { pressControl } from "test/support/formActions"
 import { renderScreen } from "test/support/renderScreen"
 
@@ -86,14 +86,14 @@ test("a file with only duplicates can still update the Do not call list", async 
 })
 
 test("a malformed file names its line", async () => {
-  await chooseFile(refuse(422, "import_malformed", { line: 7 }))
+  await chooseFile(refuseRequest(422, "import_malformed", { line: 7 }))
 
   expect(screen.getByText(/Line 7 of this file/)).toBeOnTheScreen()
 })
 
 test("a failed import keeps the preview for another attempt", async () => {
   await chooseFile(({ params }) =>
-    params.isPreview ? preview : refuse(500, "internal")
+    params.isPreview ? preview : refuseRequest(500, "internal")
   )
 
   await pressControl("Import 1 contact")

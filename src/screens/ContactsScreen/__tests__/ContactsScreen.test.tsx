@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import { buildContact, buildLiveCall } from "test/support/fixtures"
 import { fillFields, pressControl } from "test/support/formActions"
 import { advanceTime, renderScreen } from "test/support/renderScreen"
@@ -19,7 +19,7 @@ test("an empty list offers the import", async () => {
 
 test("a failed load offers Retry and does not look empty", async () => {
   await renderScreen("Contacts", {
-    handlers: { "GET /contacts": refuse(500, "internal") },
+    handlers: { "GET /contacts": refuseRequest(500, "internal") },
   })
 
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen()

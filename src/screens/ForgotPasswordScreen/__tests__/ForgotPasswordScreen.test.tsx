@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 import { BackHandler, Platform } from "react-native"
 
-import { refuse, type Handler } from "test/support/fakeServer"
+import { refuseRequest, type Handler } from "test/support/fakeServer"
 import { buildSignInResult } from "test/support/fixtures"
 import { fillFields, pressControl } from "test/support/formActions"
 import { getCurrentRoute, renderScreen } from "test/support/renderScreen"
@@ -39,7 +39,7 @@ test("the code and a new password sign the user in", async () => {
 })
 
 test("invalid_code is shown at the code field", async () => {
-  await requestCode(refuse(422, "invalid_code"))
+  await requestCode(refuseRequest(422, "invalid_code"))
 
   fillFields(values)
   await pressControl("Save and sign in")
@@ -62,7 +62,13 @@ test("Android's back button returns from the code to the email", async () => {
   const addListener = jest.spyOn(BackHandler, "addEventListener")
   await requestCode()
 
-  act(() => void addListener.mock.lastCall[1]())
+  act(
+    () =>
+      void addListener.mock.lastCall![1]({
+        type: "hardwareBackPress",
+        timeStamp: 0,
+      })
+  )
 
   expect(screen.getByRole("button", { name: "Send code" })).toBeOnTheScreen()
   platform.restore()

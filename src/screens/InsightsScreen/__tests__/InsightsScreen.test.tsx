@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native"
 
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest, type Handler } from "test/support/fakeServer"
 import { pressControl } from "test/support/formActions"
 import { getCurrentRoute, renderScreen } from "test/support/renderScreen"
 import { buildInsights } from "test/support/teamFixtures"
 
-const renderInsights = (response = buildInsights()) =>
+const renderInsights = (response: Handler = buildInsights()) =>
   renderScreen("Insights", { handlers: { "GET /insights": response } })
 
 test("one analysed call shows the empty state", async () => {
@@ -36,7 +36,7 @@ test("a period chip requests that many days", async () => {
 
   await pressControl("7 days", "radio")
 
-  expect(String(server.getRequests("GET /insights").at(-1).params.days)).toBe(
+  expect(String(server.getRequests("GET /insights").at(-1)?.params.days)).toBe(
     "7"
   )
 })
@@ -72,7 +72,7 @@ test("an objection opens its drill", async () => {
 })
 
 test("a failed load offers Retry", async () => {
-  await renderInsights(refuse(500, "internal"))
+  await renderInsights(refuseRequest(500, "internal"))
 
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen()
 })

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import { fillFields, pressControl } from "test/support/formActions"
 import { renderScreen } from "test/support/renderScreen"
 
@@ -9,9 +9,9 @@ test.each([
   ["invite_used", /already been used/],
   ["invite_revoked", /was withdrawn/],
   ["invite_wrong_email", /for a different email/],
-])("%s has its own message", async (code, expected) => {
+] as const)("%s has its own message", async (code, expected) => {
   await renderScreen("JoinTeam", {
-    handlers: { "POST /team/join": refuse(422, code) },
+    handlers: { "POST /team/join": refuseRequest(422, code) },
   })
   fillFields({ "Invite code": "ABCD2345" })
 

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import type { Contact } from "services/api"
 import { createFakeCall } from "test/support/fakeCall"
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import { buildContact, buildUser } from "test/support/fixtures"
+import { pressControl } from "test/support/formActions"
 import {
   advanceTime,
   getCurrentRoute,
@@ -23,11 +24,6 @@ function renderKeypad(contacts: Contact[] = [], options?: RuntimeOptions) {
 
 const getNumberField = () => screen.getByLabelText("Phone number")
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }))
-  await advanceTime()
-}
-
 async function enterNumber(text: string) {
   fireEvent.changeText(getNumberField(), text)
   await advanceTime()
@@ -37,7 +33,7 @@ test('acceptance 2: "12" shows an invalid-number message and starts no call', as
   const { server } = await renderKeypad()
 
   for (const name of ["1", "2", "Call"]) {
-    await pressButton(name)
+    await pressControl(name)
   }
 
   expect(screen.getByText("Invalid number")).toBeOnTheScreen()
@@ -49,7 +45,7 @@ describe("number field", () => {
     await renderKeypad()
 
     for (const name of [..."415557", "Delete last digit"]) {
-      await pressButton(name)
+      await pressControl(name)
     }
 
     expect(getNumberField()).toHaveDisplayValue("(415) 55")
@@ -69,7 +65,7 @@ describe("number field", () => {
       "Office: 212-555-0188 ext. 204"
     )
 
-    await pressButton("Paste")
+    await pressControl("Paste")
 
     expect(getNumberField()).toHaveDisplayValue("(212) 555-0188 x204")
   })
@@ -80,8 +76,8 @@ describe("number field", () => {
     })
 
     await enterNumber("020 7946 0958")
-    await pressButton("Call")
-    await pressButton("Call without a contact")
+    await pressControl("Call")
+    await pressControl("Call without a contact")
 
     expect(server.getRequests("POST /calls")).toMatchObject([
       { body: { phoneE164: "+442079460958" } },
@@ -93,7 +89,7 @@ describe("number field", () => {
     fireEvent.changeText(screen.getByLabelText("Search contacts"), "dana")
     await advanceTime(500)
 
-    await pressButton(/Dana Whitfield/)
+    await pressControl(/Dana Whitfield/)
 
     expect(getNumberField()).toHaveDisplayValue("(415) 555-0132")
   })
@@ -104,7 +100,7 @@ describe("linking", () => {
     const { server } = await renderKeypad([dana])
 
     await enterNumber("4155550132")
-    await pressButton("Call")
+    await pressControl("Call")
 
     expect(server.getRequests("POST /calls")).toMatchObject([
       { body: { contactId: dana.id } },
@@ -116,7 +112,7 @@ describe("linking", () => {
     await renderKeypad([dana])
 
     await enterNumber("4155550132 x9")
-    await pressButton("Call")
+    await pressControl("Call")
 
     expect(screen.getByText("Create a new contact")).toBeOnTheScreen()
   })
@@ -125,11 +121,11 @@ describe("linking", () => {
     const { server } = await renderKeypad()
     server.setHandlers({ "POST /contacts": dana })
     await enterNumber("4155550132")
-    await pressButton("Call")
-    await pressButton("Create a new contact")
+    await pressControl("Call")
+    await pressControl("Create a new contact")
 
     fireEvent.changeText(screen.getByLabelText("Name"), "Dana Whitfield")
-    await pressButton("Save and call")
+    await pressControl("Save and call")
 
     expect(server.getRequests("POST /calls")).toMatchObject([
       { body: { contactId: dana.id } },
@@ -142,7 +138,7 @@ describe("blocked calling", () => {
     const { server } = await renderKeypad([{ ...dana, doNotCall: true }])
 
     await enterNumber("4155550132")
-    await pressButton("Call")
+    await pressControl("Call")
 
     expect(
       screen.getByText("This number is marked Do not call.")
@@ -152,10 +148,12 @@ describe("blocked calling", () => {
 
   test("a refusal keeps the number and shows its reason", async () => {
     const { server } = await renderKeypad([dana])
-    server.setHandlers({ "POST /calls": refuse(503, "capacity_reached") })
+    server.setHandlers({
+      "POST /calls": refuseRequest(503, "capacity_reached"),
+    })
 
     await enterNumber("4155550132")
-    await pressButton("Call")
+    await pressControl("Call")
 
     expect(screen.getByText(/All lines are busy/)).toBeOnTheScreen()
     expect(getNumberField()).toHaveDisplayValue("(415) 555-0132")
@@ -168,13 +166,19 @@ describe("blocked calling", () => {
     expect(screen.getByRole("button", { name: "Call" })).toBeDisabled()
   })
 
-  test("a denied microphone disables Call and offers the phone's settings", async () => {
-    const { services } = await renderKeypad([], { microphoneStatus: "denied" })
-
-    await pressButton("Open phone settings")
+  test("a denied microphone disables Call", async () => {
+    await renderKeypad([], { microphoneStatus: "denied" })
 
     expect(screen.getByRole("button", { name: "Call" })).toBeDisabled()
+  })
+
+  test("a denied microphone offers the phone's settings", async () => {
+    const { services } = await renderKeypad([], { microphoneStatus: "denied" })
+
+    await pressControl("Open phone settings")
+
     expect(services.microphone.openSettings).toHaveBeenCalled()
+    expect(screen.getByRole("button", { name: "Call" })).toBeDisabled()
   })
 
   test("Call is enabled on return from granting the microphone", async () => {
@@ -193,7 +197,7 @@ describe("blocked calling", () => {
     })
 
     await enterNumber("4155550132")
-    await pressButton("Call")
+    await pressControl("Call")
 
     expect(getCurrentRoute().name).toBe("VerifyEmail")
   })
@@ -205,7 +209,7 @@ describe("blocked calling", () => {
     })
 
     await enterNumber("911")
-    await pressButton("Call")
+    await pressControl("Call")
 
     expect(services.dialer.openDialer).toHaveBeenCalledWith("911")
   })

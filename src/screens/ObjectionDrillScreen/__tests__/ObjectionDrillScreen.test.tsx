@@ -3,9 +3,10 @@ import { AccessibilityInfo } from "react-native"
 
 import { navigationRef } from "navigation/navigationRef"
 import type { Grade, RecentObjection } from "services/api"
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import { buildContact, buildUser, createId } from "test/support/fixtures"
-import { advanceTime, renderScreen } from "test/support/renderScreen"
+import { pressControl } from "test/support/formActions"
+import { renderScreen } from "test/support/renderScreen"
 
 const recentObjection: RecentObjection = {
   callId: createId(),
@@ -38,13 +39,8 @@ function renderDrill({
   })
 }
 
-async function press(name: string, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await advanceTime()
-}
-
 async function typeAnswer(text: string) {
-  await press("Try my answer")
+  await pressControl("Try my answer")
   fireEvent.changeText(screen.getByLabelText("Your answer"), text)
 }
 
@@ -74,13 +70,20 @@ test("a contact's DISC type changes the response and its explanation", async () 
   expect(screen.getByText(/Dana decides on evidence/)).toBeOnTheScreen()
 })
 
-test("selecting a type starts at its first prompt and counts recent objections", async () => {
+test("selecting a type starts at its first prompt", async () => {
   await renderDrill()
-  await press("Next")
+  await pressControl("Next")
 
-  await press("Timing", "radio")
+  await pressControl("Timing", "radio")
 
   expect(screen.getByText("“Call me back next quarter.”")).toBeOnTheScreen()
+})
+
+test("the prompt count includes the recent objections of the type", async () => {
+  await renderDrill()
+
+  await pressControl("Timing", "radio")
+
   expect(screen.getByText("1 of 4")).toBeOnTheScreen()
 })
 
@@ -98,7 +101,7 @@ test("Next wraps from the last prompt to the first", async () => {
     params: { type: "timing", callId: recentObjection.callId },
   })
 
-  await press("Next")
+  await pressControl("Next")
 
   expect(screen.getByText("1 of 4")).toBeOnTheScreen()
 })
@@ -107,7 +110,7 @@ test("a submitted answer is graded against the shown objection", async () => {
   const { server } = await renderDrill()
   await typeAnswer(" Why is that? ")
 
-  await press("Get feedback")
+  await pressControl("Get feedback")
 
   expect(server.getRequests("POST /drills/grades")[0]?.body).toEqual({
     objectionType: "price",
@@ -124,7 +127,7 @@ test.each([
   const { server } = await renderDrill()
   await typeAnswer(text)
 
-  await press("Get feedback")
+  await pressControl("Get feedback")
 
   expect(screen.getByText(expected)).toBeOnTheScreen()
   expect(server.getRequests("POST /drills/grades")).toEqual([])
@@ -132,11 +135,11 @@ test.each([
 
 test("a failed grading shows the error and keeps the answer", async () => {
   await renderDrill({
-    handlers: { "POST /drills/grades": refuse(503, "coach_busy") },
+    handlers: { "POST /drills/grades": refuseRequest(503, "coach_busy") },
   })
   await typeAnswer("Why is that?")
 
-  await press("Get feedback")
+  await pressControl("Get feedback")
 
   expect(screen.getByText(/Coach is busy, try again/)).toBeOnTheScreen()
   expect(screen.getByLabelText("Your answer")).toHaveDisplayValue(
@@ -148,8 +151,8 @@ test("returning to the model response keeps the draft", async () => {
   await renderDrill()
   await typeAnswer("Why is that?")
 
-  await press("Back")
-  await press("Try my answer")
+  await pressControl("Back")
+  await pressControl("Try my answer")
 
   expect(screen.getByLabelText("Your answer")).toHaveDisplayValue(
     "Why is that?"
@@ -159,7 +162,7 @@ test("returning to the model response keeps the draft", async () => {
 test("offline, grading is disabled with an explanation", async () => {
   await renderDrill({ isOnline: false })
 
-  await press("Try my answer")
+  await pressControl("Try my answer")
 
   expect(screen.getByRole("button", { name: "Get feedback" })).toBeDisabled()
   expect(screen.getByText(/Feedback needs a connection/)).toBeOnTheScreen()
@@ -170,7 +173,7 @@ test("the system back action closes the answer form and keeps the draft", async 
   await typeAnswer("Why is that?")
 
   act(() => navigationRef.goBack())
-  await press("Try my answer")
+  await pressControl("Try my answer")
 
   expect(screen.getByLabelText("Your answer")).toHaveDisplayValue(
     "Why is that?"
@@ -180,9 +183,9 @@ test("the system back action closes the answer form and keeps the draft", async 
 test("leaving the drill with a draft asks for confirmation", async () => {
   await renderDrill()
   await typeAnswer("Why is that?")
-  await press("Back")
+  await pressControl("Back")
 
-  await press("Back")
+  await pressControl("Back")
 
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen()
 })
@@ -191,7 +194,7 @@ test("a field error is announced to the screen reader", async () => {
   await renderDrill()
   await typeAnswer(" ")
 
-  await press("Get feedback")
+  await pressControl("Get feedback")
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "Type your answer first."

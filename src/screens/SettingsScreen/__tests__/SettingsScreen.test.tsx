@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { contactQueued } from "store/syncQueue"
-import { dropResponse, refuse } from "test/support/fakeServer"
+import { dropResponse, refuseRequest } from "test/support/fakeServer"
 import { buildUser, createId } from "test/support/fixtures"
 import { pressControl } from "test/support/formActions"
 import {
@@ -46,7 +46,7 @@ test("a user without a password has no Change password row", async () => {
 test("the last lead is told why leaving is refused", async () => {
   await renderScreen("Settings", {
     user: buildUser({ teamId: createId(), teamRole: "lead" }),
-    handlers: { "POST /team/leave": refuse(409, "last_lead") },
+    handlers: { "POST /team/leave": refuseRequest(409, "last_lead") },
   })
   await pressControl("Leave team")
 
@@ -85,13 +85,20 @@ test("Export my data opens the share sheet", async () => {
   expect(services.share.shareFile).toHaveBeenCalledTimes(1)
 })
 
-test("Delete my data sends nothing until it is confirmed, then signs out", async () => {
+test("Delete my data sends nothing until it is confirmed", async () => {
+  const { server } = await renderScreen("Settings")
+
+  await pressControl("Delete my data")
+
+  expect(server.getRequests("DELETE /me")).toHaveLength(0)
+})
+
+test("a confirmed deletion signs out", async () => {
   const { server } = await renderScreen("Settings", {
     handlers: { "DELETE /me": undefined },
   })
-  await pressControl("Delete my data")
-  expect(server.getRequests("DELETE /me")).toHaveLength(0)
 
+  await pressControl("Delete my data")
   await pressControl("Delete everything")
 
   expect(server.getRequests("DELETE /me")).toHaveLength(1)
@@ -100,7 +107,7 @@ test("Delete my data sends nothing until it is confirmed, then signs out", async
 
 test("a failed deletion is shown and keeps the user signed in", async () => {
   await renderScreen("Settings", {
-    handlers: { "DELETE /me": refuse(500, "internal") },
+    handlers: { "DELETE /me": refuseRequest(500, "internal") },
   })
   await pressControl("Delete my data")
 

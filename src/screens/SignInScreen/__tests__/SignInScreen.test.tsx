@@ -1,6 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
-import { holdResponse, refuse, type Handlers } from "test/support/fakeServer"
+import {
+  holdResponse,
+  refuseRequest,
+  type Handlers,
+} from "test/support/fakeServer"
 import { buildSignInResult } from "test/support/fixtures"
 import { fillFields, pressControl } from "test/support/formActions"
 import {
@@ -51,7 +55,7 @@ test("a malformed email is refused without a request", async () => {
 
 test("refused credentials show the reason and keep the email", async () => {
   await renderSignIn({
-    "POST /auth/sign-in": refuse(401, "invalid_credentials"),
+    "POST /auth/sign-in": refuseRequest(401, "invalid_credentials"),
   })
 
   fillFields(credentials)

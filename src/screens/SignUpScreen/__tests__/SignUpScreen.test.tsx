@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { refuse, type Handler } from "test/support/fakeServer"
+import { refuseRequest, type Handler } from "test/support/fakeServer"
 import { buildSignInResult, buildUser } from "test/support/fixtures"
 import { fillFields, pressControl } from "test/support/formActions"
 import { renderScreen } from "test/support/renderScreen"
@@ -32,7 +32,7 @@ test.each([
 })
 
 test("email_taken is shown at the email field", async () => {
-  await submitSignUp("correct horse", refuse(409, "email_taken"))
+  await submitSignUp("correct horse", refuseRequest(409, "email_taken"))
 
   expect(screen.getByHintText(/already exists/)).toHaveDisplayValue(
     "sam@example.com"

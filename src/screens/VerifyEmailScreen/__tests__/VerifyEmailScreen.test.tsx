@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { refuse } from "test/support/fakeServer"
+import { refuseRequest } from "test/support/fakeServer"
 import { buildUser } from "test/support/fixtures"
 import { fillFields, pressControl } from "test/support/formActions"
 import { renderScreen } from "test/support/renderScreen"
@@ -20,7 +20,9 @@ test("opening the screen requests one code", async () => {
 test("a failed code request is shown", async () => {
   await renderScreen("VerifyEmail", {
     user,
-    handlers: { "POST /auth/email-verification": refuse(429, "rate_limited") },
+    handlers: {
+      "POST /auth/email-verification": refuseRequest(429, "rate_limited"),
+    },
   })
 
   expect(screen.getByRole("alert")).toHaveTextContent(/Too many attempts/)

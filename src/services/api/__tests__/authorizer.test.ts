@@ -7,7 +7,7 @@ import {
 } from "store/auth"
 import {
   dropResponse,
-  refuse,
+  refuseRequest,
   type FakeRequest,
   type Handler,
 } from "test/support/fakeServer"
@@ -18,7 +18,9 @@ const { getTeam, listInvites, changePassword } = api.endpoints
 const newTokens = { accessToken: "access-2", refreshToken: "refresh-2" }
 
 const requireNewToken = ({ accessToken }: FakeRequest) =>
-  accessToken === "access-2" ? { name: "West" } : refuse(401, "unauthorized")
+  accessToken === "access-2"
+    ? { name: "West" }
+    : refuseRequest(401, "unauthorized")
 
 function startWithExpiredToken(refreshHandler: Handler) {
   return startRuntime({
@@ -30,7 +32,7 @@ function startWithExpiredToken(refreshHandler: Handler) {
   })
 }
 
-const replyLater = (reply: object) => () =>
+const delayReply = (reply: object) => () =>
   new Promise<object>((resolve) => setTimeout(resolve, 1000, reply))
 
 test("a request with an expired token is repeated with the refreshed token", async () => {
@@ -53,7 +55,9 @@ test("concurrent 401 responses share one refresh", async () => {
 })
 
 test("a rejected refresh token expires the session", async () => {
-  const { store } = await startWithExpiredToken(refuse(401, "unauthorized"))
+  const { store } = await startWithExpiredToken(
+    refuseRequest(401, "unauthorized")
+  )
 
   await store.dispatch(getTeam.initiate())
 
@@ -62,8 +66,8 @@ test("a rejected refresh token expires the session", async () => {
 
 test.each([
   ["a network error", dropResponse()],
-  ["a 503 response", refuse(503, "unavailable")],
-  ["a 429 response", refuse(429, "rate_limited")],
+  ["a 503 response", refuseRequest(503, "unavailable")],
+  ["a 429 response", refuseRequest(429, "rate_limited")],
 ])("%s during the refresh keeps the user signed in", async (_, reply) => {
   const { store } = await startWithExpiredToken(reply)
 
@@ -74,7 +78,7 @@ test.each([
 
 test("a 401 with another code than unauthorized starts no refresh", async () => {
   const { store, server } = await startRuntime({
-    handlers: { "PUT /auth/password": refuse(401, "wrong_password") },
+    handlers: { "PUT /auth/password": refuseRequest(401, "wrong_password") },
   })
   const passwordChangeInput = { currentPassword: "a", newPassword: "b" }
 
@@ -84,7 +88,7 @@ test("a 401 with another code than unauthorized starts no refresh", async () => 
 })
 
 test("a refresh that completes after sign-out stores no tokens", async () => {
-  const { store } = await startWithExpiredToken(replyLater(newTokens))
+  const { store } = await startWithExpiredToken(delayReply(newTokens))
   void store.dispatch(getTeam.initiate())
   await runTimers()
 
@@ -96,7 +100,7 @@ test("a refresh that completes after sign-out stores no tokens", async () => {
 
 test("a response for the previous account is not cached for the next", async () => {
   const { store, device } = await startRuntime({
-    handlers: { "GET /team": replyLater({ name: "West" }) },
+    handlers: { "GET /team": delayReply({ name: "West" }) },
   })
   void store.dispatch(getTeam.initiate())
   await runTimers()

@@ -3,7 +3,11 @@ import { selectCallSession } from "store/activeCall"
 import { signedOut } from "store/auth"
 import { eventReceived } from "store/connection"
 import { createFakeCall } from "test/support/fakeCall"
-import { dropResponse, holdResponse, refuse } from "test/support/fakeServer"
+import {
+  dropResponse,
+  holdResponse,
+  refuseRequest,
+} from "test/support/fakeServer"
 import { runTimers, startRuntime } from "test/support/startRuntime"
 
 const target = { phoneE164: "+14155550132" }
@@ -47,7 +51,7 @@ describe("startCall", () => {
 
   test("closes the microphone when the server refuses", async () => {
     const { callController, server, device } = await prepareCall()
-    server.setHandlers({ "POST /calls": refuse(403, "number_blocked") })
+    server.setHandlers({ "POST /calls": refuseRequest(403, "number_blocked") })
 
     await expect(callController.startCall(target)).rejects.toMatchObject({
       code: "number_blocked",
@@ -68,7 +72,7 @@ describe("startCall", () => {
 
   test("stops the background service when the server refuses", async () => {
     const { callController, server, services } = await prepareCall()
-    server.setHandlers({ "POST /calls": refuse(403, "number_blocked") })
+    server.setHandlers({ "POST /calls": refuseRequest(403, "number_blocked") })
 
     await callController.startCall(target).catch(() => {})
 
@@ -143,7 +147,9 @@ describe("ending a call", () => {
   test("a failed poll keeps the call", async () => {
     const { server, getSession } = await startCall()
 
-    server.setHandlers({ "GET /active-call": refuse(503, "unavailable") })
+    server.setHandlers({
+      "GET /active-call": refuseRequest(503, "unavailable"),
+    })
     await runTimers(3000)
 
     expect(getSession()).not.toBeNull()

@@ -2,7 +2,11 @@ import { api } from "services/api"
 import { refetchOptions } from "services/api/requestOptions"
 import { sessionExpired, signedOut } from "store/auth"
 import { eventReceived, selectIsServerReachable } from "store/connection"
-import { dropResponse, failAtProxy, refuse } from "test/support/fakeServer"
+import {
+  dropResponse,
+  failAtProxy,
+  refuseRequest,
+} from "test/support/fakeServer"
 import { buildCall, buildCallDetail, buildContact } from "test/support/fixtures"
 import {
   runTimers,
@@ -92,23 +96,23 @@ test("a contact that was loaded only in a list opens offline", async () => {
   expect(data).toEqual(dana)
 })
 
-test("the cache answers when the server does not, and marks it unreachable", async () => {
+test("a request without a response marks the server unreachable", async () => {
   const { store, server } = await startWithLoadedData()
   server.setHandlers({ "GET /calls/:callId": dropResponse() })
 
-  const { isSuccess } = await store.dispatch(
-    getCall.initiate({ callId }, refetchOptions)
-  )
+  await store.dispatch(getCall.initiate({ callId }, refetchOptions))
 
-  expect(isSuccess).toBe(true)
   expect(selectIsServerReachable(store.getState())).toBe(false)
 })
 
-test("the cache answers when a proxy cannot reach the server", async () => {
-  const runtime = await startWithLoadedData()
-  runtime.server.setHandlers({ "GET /calls/:callId": failAtProxy() })
+test.each([
+  ["the server does not respond", dropResponse()],
+  ["a proxy cannot reach the server", failAtProxy()],
+])("the cache answers when %s", async (_, reply) => {
+  const { store, server } = await startWithLoadedData()
+  server.setHandlers({ "GET /calls/:callId": reply })
 
-  const { isSuccess } = await runtime.store.dispatch(
+  const { isSuccess } = await store.dispatch(
     getCall.initiate({ callId }, refetchOptions)
   )
 
@@ -136,7 +140,9 @@ test("a call_deleted event removes every mention of the call from storage", asyn
 
 test("a 404 response removes the cached copy", async () => {
   const runtime = await startWithLoadedData()
-  runtime.server.setHandlers({ "GET /calls/:callId": refuse(404, "not_found") })
+  runtime.server.setHandlers({
+    "GET /calls/:callId": refuseRequest(404, "not_found"),
+  })
 
   await runtime.store.dispatch(getCall.initiate({ callId }, refetchOptions))
 

@@ -6,7 +6,11 @@ import {
   followUpRebased,
   selectChanges,
 } from "store/syncQueue"
-import { dropResponse, refuse, type FakeRequest } from "test/support/fakeServer"
+import {
+  dropResponse,
+  refuseRequest,
+  type FakeRequest,
+} from "test/support/fakeServer"
 import {
   buildAnalysis,
   buildCallDetail,
@@ -21,7 +25,7 @@ import {
 
 const callId = "call-1"
 const retryDelayMs = 10_000
-const editTo = (text: string) =>
+const queueEdit = (text: string) =>
   followUpEdited({ id: callId, text, baseText: "Draft" })
 const queueContact = (id: string) =>
   contactQueued({ id, name: "Dana", phoneE164: "+14155550132" })
@@ -33,15 +37,15 @@ async function startSync(options?: RuntimeOptions) {
     contactIds: new Set<string>(),
     lostResponseCount: 0,
   }
-  const reply = () => (stored.lostResponseCount-- > 0 ? dropResponse() : {})
+  const getReply = () => (stored.lostResponseCount-- > 0 ? dropResponse() : {})
 
   function updateFollowUp({ body }: FakeRequest) {
     const { text, baseText } = body as FollowUpInput
     if (![text, baseText].includes(stored.text)) {
-      return refuse(409, "follow_up_conflict")
+      return refuseRequest(409, "follow_up_conflict")
     }
     stored.text = text
-    return reply()
+    return getReply()
   }
 
   const runtime = await startRuntime({
@@ -55,7 +59,7 @@ async function startSync(options?: RuntimeOptions) {
         }),
       "POST /contacts": ({ body }: FakeRequest) => {
         stored.contactIds.add((body as NewContact).id)
-        return reply()
+        return getReply()
       },
     },
   })
@@ -70,8 +74,8 @@ async function startSync(options?: RuntimeOptions) {
 
 test("an offline edit is sent once on reconnect and leaves the queue", async () => {
   const { store, server, reconnect, getChanges } = await startSync()
-  store.dispatch(editTo("First"))
-  store.dispatch(editTo("Second"))
+  store.dispatch(queueEdit("First"))
+  store.dispatch(queueEdit("Second"))
 
   await reconnect()
 
@@ -84,7 +88,7 @@ test("an offline edit is sent once on reconnect and leaves the queue", async () 
 
 test("an edit survives a restart between the edit and the reconnect", async () => {
   const { store, disk } = await startSync()
-  store.dispatch(editTo("Edited"))
+  store.dispatch(queueEdit("Edited"))
 
   const { stored, reconnect } = await startSync({ disk, user: null })
   await reconnect()
@@ -110,10 +114,10 @@ test("a lost response repeats the contact under the same ID before the next chan
 test("an edit after a lost response does not conflict with its own earlier text", async () => {
   const { store, stored, reconnect, getChanges } = await startSync()
   stored.lostResponseCount = 1
-  store.dispatch(editTo("First"))
+  store.dispatch(queueEdit("First"))
   await reconnect()
 
-  store.dispatch(editTo("Second"))
+  store.dispatch(queueEdit("Second"))
   await runTimers(retryDelayMs)
 
   expect(stored.text).toBe("Second")
@@ -126,7 +130,7 @@ test("a stored edit stays queued while the cached call shows the earlier text", 
   await store.dispatch(api.endpoints.getCall.initiate({ callId }))
   server.setHandlers({ "GET /calls/:callId": dropResponse() })
 
-  store.dispatch(editTo("Edited"))
+  store.dispatch(queueEdit("Edited"))
   await runTimers()
 
   expect(getChanges()).toMatchObject([{ status: "pending", text: "Edited" }])
@@ -135,10 +139,10 @@ test("a stored edit stays queued while the cached call shows the earlier text", 
 test("a rejected edit leaves the queue once its call is found deleted", async () => {
   const { store, server, reconnect, getChanges } = await startSync()
   server.setHandlers({
-    "PUT /calls/:callId/follow-up": refuse(404, "not_found"),
-    "GET /calls/:callId": refuse(404, "not_found"),
+    "PUT /calls/:callId/follow-up": refuseRequest(404, "not_found"),
+    "GET /calls/:callId": refuseRequest(404, "not_found"),
   })
-  store.dispatch(editTo("Edited"))
+  store.dispatch(queueEdit("Edited"))
   await reconnect()
   expect(getChanges()).toMatchObject([{ status: "rejected" }])
 
@@ -149,7 +153,7 @@ test("a rejected edit leaves the queue once its call is found deleted", async ()
 
 test("an edit that conflicts keeps both texts", async () => {
   const { store, stored, reconnect, getChanges } = await startSync()
-  store.dispatch(editTo("Mine"))
+  store.dispatch(queueEdit("Mine"))
   stored.text = "Theirs"
 
   await reconnect()
@@ -161,7 +165,7 @@ test("an edit that conflicts keeps both texts", async () => {
 
 test("a conflict that is rebased overwrites the other text", async () => {
   const { store, stored, reconnect } = await startSync()
-  store.dispatch(editTo("Mine"))
+  store.dispatch(queueEdit("Mine"))
   stored.text = "Theirs"
   await reconnect()
 
@@ -171,23 +175,37 @@ test("a conflict that is rebased overwrites the other text", async () => {
   expect(stored.text).toBe("Mine")
 })
 
-test("a rejected change keeps its error and does not block the next", async () => {
-  const { store, server, stored, reconnect, getChanges } = await startSync()
-  server.setHandlers({ "POST /contacts": refuse(409, "duplicate_contact") })
+test("a rejected change keeps its error", async () => {
+  const { store, server, reconnect, getChanges } = await startSync()
+  server.setHandlers({
+    "POST /contacts": refuseRequest(409, "duplicate_contact"),
+  })
   store.dispatch(queueContact("duplicate"))
-  store.dispatch(editTo("Edited"))
 
   await reconnect()
 
   expect(getChanges()).toMatchObject([
     { status: "rejected", error: { code: "duplicate_contact" } },
   ])
+})
+
+test("a rejected change does not block the next", async () => {
+  const { store, server, stored, reconnect, getChanges } = await startSync()
+  server.setHandlers({
+    "POST /contacts": refuseRequest(409, "duplicate_contact"),
+  })
+  store.dispatch(queueContact("duplicate"))
+  store.dispatch(queueEdit("Edited"))
+
+  await reconnect()
+
   expect(stored.text).toBe("Edited")
+  expect(getChanges()).toMatchObject([{ id: "duplicate" }])
 })
 
 test("a 500 response leaves the change pending", async () => {
   const { store, server, reconnect, getChanges } = await startSync()
-  server.setHandlers({ "POST /contacts": refuse(500, "internal") })
+  server.setHandlers({ "POST /contacts": refuseRequest(500, "internal") })
   store.dispatch(queueContact("first"))
 
   await reconnect()
@@ -198,7 +216,7 @@ test("a 500 response leaves the change pending", async () => {
 test("an expired session keeps the queue for the same account", async () => {
   const user = buildUser()
   const { store, stored, reconnect } = await startSync({ user })
-  store.dispatch(editTo("Edited"))
+  store.dispatch(queueEdit("Edited"))
   store.dispatch(sessionExpired())
 
   store.dispatch(signedIn(buildSignInResult(user)))
@@ -220,7 +238,7 @@ test("a second account on the phone does not send the first account's queue", as
 
 test("sign-out empties the queue", async () => {
   const { store, getChanges } = await startSync()
-  store.dispatch(editTo("Edited"))
+  store.dispatch(queueEdit("Edited"))
 
   store.dispatch(signedOut())
 

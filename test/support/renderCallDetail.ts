@@ -1,9 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native"
-
 import type { CallDetail } from "services/api"
-import { buildTranscript } from "test/support/callFixtures"
-import { advanceTime, renderScreen } from "test/support/renderScreen"
-import type { RuntimeOptions } from "test/support/startRuntime"
+import { buildTranscript } from "./callFixtures"
+import { advanceTime, renderScreen } from "./renderScreen"
+import type { RuntimeOptions } from "./startRuntime"
 
 export async function renderCallDetail(
   detail: CallDetail,
@@ -22,12 +20,4 @@ export async function renderCallDetail(
   })
   await advanceTime()
   return runtime
-}
-
-export async function pressElement(
-  role: "button" | "tab" | "radio" | "checkbox",
-  name: string | RegExp
-) {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await advanceTime()
 }
