@@ -8,9 +8,12 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -25,7 +28,8 @@ const (
 
 // Open connects to the database at databaseURL.
 func Open(databaseURL string) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	options := []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUIDType)}
+	db, err := gorm.Open(postgres.New(postgres.Config{DSN: databaseURL, OptionOpenDB: options}), &gorm.Config{
 		// GORM's log holds query parameters, such as phone numbers and transcripts.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
@@ -41,6 +45,12 @@ func Open(databaseURL string) (*gorm.DB, error) {
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(maxIdleTime)
 	return db, nil
+}
+
+// registerUUIDType spares pgx from formatting and parsing each uuid.UUID parameter.
+func registerUUIDType(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 // Close closes the connection pool.

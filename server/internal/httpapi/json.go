@@ -1,0 +1,25 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"io"
+
+	gojson "github.com/goccy/go-json"
+	"github.com/oapi-codegen/runtime"
+)
+
+func init() {
+	runtime.SetJSONCodec(responseCodec{})
+}
+
+// responseCodec writes responses with go-json, which takes half the time for a
+// long transcript or a team's benchmarks. Input is left to encoding/json.
+type responseCodec struct{ runtime.StdJSONCodec }
+
+func (responseCodec) MarshalWrite(writer io.Writer, value any) error {
+	return gojson.NewEncoder(writer).Encode(value)
+}
+
+func (responseCodec) UnmarshalRead(reader io.Reader, value any) error {
+	return json.NewDecoder(reader).Decode(value)
+}
