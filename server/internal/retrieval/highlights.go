@@ -82,6 +82,6 @@ func findHighlights(db, scopedCalls *gorm.DB, topics []Topic, limit int) ([]high
 	err := db.Raw(`
 		SELECT calls.id AS call_id, start_ms, topic FROM (?) AS calls
 		CROSS JOIN LATERAL (`+strings.Join(queries, " UNION ALL ")+`) AS highlights (start_ms, topic)
-		WHERE topic IN ? ORDER BY calls.started_at DESC LIMIT ?`, scopedCalls, topics, limit).Scan(&highlights).Error
+		WHERE topic IN ? ORDER BY calls.started_at DESC LIMIT ?`, scopedCalls, topics, limit).Find(&highlights).Error
 	return highlights, err
 }

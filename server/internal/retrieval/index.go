@@ -8,8 +8,9 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
+
+	"ringside/server/internal/database"
 )
 
 const (
@@ -23,17 +24,11 @@ const (
 	maxCandidateEntryCount = 10_000
 )
 
-// newArray binds values as one PostgreSQL array. GORM would expand a slice.
-func newArray[T any](values []T) pgtype.Array[T] {
-	dimension := pgtype.ArrayDimension{Length: int32(len(values)), LowerBound: 1}
-	return pgtype.Array[T]{Elements: values, Dims: []pgtype.ArrayDimension{dimension}, Valid: true}
-}
-
 // findStems maps each word to its index term. A stop word has none.
 func findStems(db *gorm.DB, words []string) (map[string]string, error) {
 	var rows []struct{ Word, Term string }
 	err := db.Raw("SELECT word, term FROM unnest(CAST(? AS text[])) AS word, unnest(extract_terms(word)) AS term",
-		newArray(words)).Scan(&rows).Error
+		database.NewArray(words)).Find(&rows).Error
 	stems := make(map[string]string, len(rows))
 	for _, row := range rows {
 		stems[row.Word] = row.Term
@@ -60,7 +55,7 @@ func weighTerms(db *gorm.DB, userID uuid.UUID, terms []string) ([]weightedTerm, 
 			SELECT sum(segment_count) AS segment_count, count(*) AS call_count FROM call_terms
 			WHERE owner_id = ? AND term = query.term
 		) AS counts WHERE call_count > 0 ORDER BY term`,
-		newArray(append([]string{allSegmentsTerm}, terms...)), userID).Scan(&rows).Error
+		database.NewArray(append([]string{allSegmentsTerm}, terms...)), userID).Find(&rows).Error
 	if err != nil || len(rows) == 0 {
 		return nil, err
 	}
@@ -114,7 +109,7 @@ func findCandidateCalls(db *gorm.DB, userID uuid.UUID, scopedCalls *gorm.DB, ter
 		) AS matches
 		GROUP BY id HAVING count(started_at) > 0
 		ORDER BY score DESC, max(started_at) DESC LIMIT ?`,
-		scopedCalls, termSaturation, newArray(texts), newArray(weights), userID, maxCandidateCallCount).Scan(&calls).Error
+		scopedCalls, termSaturation, database.NewArray(texts), database.NewArray(weights), userID, maxCandidateCallCount).Find(&calls).Error
 	return calls, err
 }
 
@@ -148,7 +143,7 @@ func findPostings(db *gorm.DB, callIDs []uuid.UUID, ranges []termRange) (map[pos
 			SELECT start_times FROM call_terms
 			WHERE call_id = candidates.id AND term BETWEEN ranges.first AND ranges.last OFFSET 0
 		) AS matches`,
-		newArray(callIDs), newArray(firstTerms), newArray(lastTerms)).Scan(&rows).Error
+		database.NewArray(callIDs), database.NewArray(firstTerms), database.NewArray(lastTerms)).Find(&rows).Error
 	if err != nil {
 		return nil, err
 	}

@@ -7,6 +7,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ringside/server/internal/database"
 )
 
 // maxNameWordBytes exceeds any company name, and is under the limit of a tsquery word.
@@ -81,7 +83,7 @@ func findNamedContacts(db *gorm.DB, userID uuid.UUID, words []string) ([]namedCo
 	var contacts []namedContact
 	err := selectContacts(db, userID, strings.Join(words, " | ")).Select("id, search_text AS name_words").
 		Joins("CROSS JOIN LATERAL (SELECT FROM calls WHERE contact_id = contacts.id LIMIT 1) AS any_call").
-		Scan(&contacts).Error
+		Find(&contacts).Error
 	for index := range contacts {
 		contacts[index].NameWords = normalizeWords(contacts[index].NameWords)
 	}
@@ -119,6 +121,6 @@ func isSpokenMostlyWith(db *gorm.DB, userID uuid.UUID, term string, contactIDs [
 	err := db.Raw(`
 		WITH own AS (SELECT id FROM calls WHERE contact_id = ANY (?))
 		SELECT count(*) FILTER (WHERE call_id NOT IN (SELECT id FROM own)) < (SELECT count(*) FROM own)
-		FROM call_terms WHERE owner_id = ? AND term = ?`, newArray(contactIDs), userID, term).Scan(&isName).Error
+		FROM call_terms WHERE owner_id = ? AND term = ?`, database.NewArray(contactIDs), userID, term).Scan(&isName).Error
 	return isName, err
 }

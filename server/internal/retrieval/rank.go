@@ -2,7 +2,6 @@ package retrieval
 
 import (
 	"cmp"
-	"maps"
 	"math"
 	"slices"
 	"strings"
@@ -100,19 +99,33 @@ func (t scoreTable) rankContexts(hits []location, contexts []contextSegment, que
 		segments[context.ID] = Segment{ID: context.ID, CallID: hit.callID, Segment: context.Segment}
 		scores[context.ID] += t.segments[hit] * getShare(context.Offset, isQuestion[context.HitIndex])
 	}
-	for id, segment := range segments {
-		scores[id] += t.segments[segment.getLocation()] + callShare*t.calls[segment.CallID]
-		scores[id] *= math.Pow(float64(len(segment.Text)), lengthExponent)
-		if query.Speaker != "" && segment.Speaker != query.Speaker {
-			scores[id] *= otherSpeakerFactor
-		}
-		if query.AnswerType.occursIn(segment.Text) {
-			scores[id] *= answerTypeFactor
-		}
+	type scoredSegment struct {
+		id uuid.UUID
+		scoredLocation
 	}
-	return slices.SortedFunc(maps.Values(segments), func(a, b Segment) int {
-		return compareBestFirst(t.newScoredLocation(a.getLocation(), scores[a.ID]), t.newScoredLocation(b.getLocation(), scores[b.ID]))
-	})
+	scored := make([]scoredSegment, 0, len(segments))
+	for id, segment := range segments {
+		score := scores[id] + t.segments[segment.getLocation()] + callShare*t.calls[segment.CallID]
+		scored = append(scored, scoredSegment{id, t.newScoredLocation(segment.getLocation(), score*getFactor(segment, query))})
+	}
+	slices.SortFunc(scored, func(a, b scoredSegment) int { return compareBestFirst(a.scoredLocation, b.scoredLocation) })
+	ranked := make([]Segment, len(scored))
+	for index, entry := range scored {
+		ranked[index] = segments[entry.id]
+	}
+	return ranked
+}
+
+// getFactor weighs a segment by its length, its speaker and the kind of answer that it holds.
+func getFactor(segment Segment, query Query) float64 {
+	factor := math.Pow(float64(len(segment.Text)), lengthExponent)
+	if query.Speaker != "" && segment.Speaker != query.Speaker {
+		factor *= otherSpeakerFactor
+	}
+	if query.AnswerType.occursIn(segment.Text) {
+		factor *= answerTypeFactor
+	}
+	return factor
 }
 
 // getShare returns the part of a hit's score that the segment at offset gains.

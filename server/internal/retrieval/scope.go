@@ -3,6 +3,8 @@ package retrieval
 import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ringside/server/internal/database"
 )
 
 // Scope limits a query to some of the user's calls. The zero Scope is all of them.
@@ -20,11 +22,11 @@ func selectCalls(db *gorm.DB, userID uuid.UUID, scope Scope) *gorm.DB {
 	if len(scope.ContactIDs) > 0 {
 		// OFFSET 0 keeps the planner from comparing each of the user's calls with every ID.
 		calls = db.Table("(?) AS calls", db.Raw("SELECT id, owner_id, started_at FROM calls WHERE contact_id = ANY (?) OFFSET 0",
-			newArray(scope.ContactIDs)))
+			database.NewArray(scope.ContactIDs)))
 	}
 	calls = calls.Select("id, started_at").Where("owner_id = ?", userID)
 	if len(scope.CallIDs) > 0 {
-		calls = calls.Where("id = ANY (?)", newArray(scope.CallIDs))
+		calls = calls.Where("id = ANY (?)", database.NewArray(scope.CallIDs))
 	}
 	if scope.Period != nil {
 		calls = limitToPeriod(calls, userID, *scope.Period)

@@ -102,7 +102,7 @@ func findSearchCandidates(db *gorm.DB, userID uuid.UUID, words []searchWord, req
 	err := db.Raw(`
 		SELECT calls.id, calls.phone_e164, search_text FROM ((?) UNION (?)) AS calls
 		LEFT JOIN contacts ON contacts.id = contact_id ORDER BY started_at DESC`,
-		namedCalls, matchingCalls).Scan(&candidates).Error
+		namedCalls, matchingCalls).Find(&candidates).Error
 	return candidates, err
 }
 

@@ -8,6 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"ringside/server/internal/database"
 )
 
 const (
@@ -100,8 +102,8 @@ func resolvePrefix(db *gorm.DB, userID uuid.UUID, text, stem string) (searchWord
 		CROSS JOIN LATERAL (SELECT FROM call_terms WHERE owner_id = @userID AND term = stem LIMIT 1) AS any_call
 		WHERE (SELECT min(term) FROM call_terms WHERE owner_id = @userID AND term BETWEEN @first AND @last) IS NULL
 		ORDER BY length(stem) DESC LIMIT 1`,
-		map[string]any{"stems": newArray(shorterStems), "userID": userID, "first": word.terms.first, "last": word.terms.last},
-	).Scan(&terms).Error
+		map[string]any{"stems": database.NewArray(shorterStems), "userID": userID, "first": word.terms.first, "last": word.terms.last},
+	).Find(&terms).Error
 	if len(terms) > 0 {
 		word.terms, word.isPastStem = termRange{terms[0], terms[0]}, true
 	}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ringside/server/internal/database"
 	"ringside/server/internal/model"
 )
 
@@ -63,8 +64,8 @@ func findContexts(db *gorm.DB, hits []location, radius int) ([]contextSegment, e
 			FROM transcript_segments WHERE call_id = hits.call_id AND start_ms >= hits.start_ms
 			ORDER BY start_ms LIMIT @radius + 2)
 		) AS context WHERE "offset" <= @radius`,
-		map[string]any{"callIDs": newArray(callIDs), "startTimes": newArray(startTimes), "radius": radius},
-	).Scan(&segments).Error
+		map[string]any{"callIDs": database.NewArray(callIDs), "startTimes": database.NewArray(startTimes), "radius": radius},
+	).Find(&segments).Error
 	return segments, err
 }
 
@@ -83,11 +84,11 @@ func describeSegments(db *gorm.DB, segments []Segment) error {
 	}
 	err := db.Raw(`
 		SELECT calls.id, started_at, name, company FROM calls LEFT JOIN contacts ON contacts.id = contact_id
-		WHERE calls.id = ANY (?)`, newArray(callIDs)).Scan(&calls).Error
+		WHERE calls.id = ANY (?)`, database.NewArray(callIDs)).Find(&calls).Error
 	if err != nil {
 		return err
 	}
-	selectedCalls := db.Table("calls").Select("id, started_at").Where("id = ANY (?)", newArray(callIDs))
+	selectedCalls := db.Table("calls").Select("id, started_at").Where("id = ANY (?)", database.NewArray(callIDs))
 	highlights, err := findHighlights(db, selectedCalls, slices.Concat(factTopics, objectionTopics), math.MaxInt32)
 	if err != nil {
 		return err
