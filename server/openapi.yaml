@@ -2336,7 +2336,7 @@ components:
       description: A day without calls has no point.
       required: [date, value]
       properties:
-        date: { type: string, format: date }
+        date: { type: string, format: date, x-go-type: string }
         value: { type: number, format: double }
 
     MetricTrend:

@@ -60,13 +60,13 @@ func TestDeletionKeepsOtherUsersCalls(t *testing.T) {
 	client, otherUser := server.SignUp(), server.SignUp()
 	callID := otherUser.CompleteCall(script.NumberDiscovery).Call.ID
 	otherUser.WaitForAudio(callID)
-	expectedTranscript, expectedObjects := otherUser.GetTranscript(callID), listStoredObjects(t, server)
+	expectedTranscript, expectedObjects := otherUser.GetTranscript(callID), server.ListObjectPaths()
 
 	client.Delete("/me").RequireSuccess()
 
 	waitUntilUserIsErased(t, client)
 	assert.Equal(t, expectedTranscript, otherUser.GetTranscript(callID))
-	assert.Equal(t, expectedObjects, listStoredObjects(t, server))
+	assert.Equal(t, expectedObjects, server.ListObjectPaths())
 }
 
 func TestDeletionRemovesTheUsersDelayedTasks(t *testing.T) {
@@ -96,7 +96,7 @@ func TestDeletionStaysPendingUntilTheStoreRecovers(t *testing.T) {
 	server.FakeStore.SetFailure(fake.FailureNone)
 
 	waitUntilUserIsErased(t, client)
-	assert.Empty(t, listStoredObjects(t, server))
+	assert.Empty(t, server.ListObjectPaths())
 }
 
 func TestErasedEmailCanSignUpAsNewUser(t *testing.T) {

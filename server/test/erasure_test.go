@@ -41,12 +41,6 @@ func partitionTableNames(tables map[string][]string) (filledNames, emptyNames []
 	return filledNames, emptyNames
 }
 
-func listStoredObjects(t *testing.T, server *testserver.Server) []string {
-	paths, err := server.FakeStore.ListPaths()
-	require.NoError(t, err)
-	return paths
-}
-
 // hasTaskWithID reports whether a task in any state, running ones included, holds id.
 func hasTaskWithID(t *testing.T, server *testserver.Server, id uuid.UUID) bool {
 	keys, err := server.Redis.Keys(t.Context(), "asynq:{"+server.Settings.Namespace+":*}:t:*").Result()
@@ -64,13 +58,6 @@ func waitUntilUserIsErased(t *testing.T, client *testserver.Client) {
 	})
 }
 
-func waitUntilNoPurgeRemains(t *testing.T, server *testserver.Server) {
-	testenv.WaitUntil(t, "no purge or live call remains", func() bool {
-		tables := dumpTables(t, server)
-		return len(tables["storage_purges"])+len(tables["call_leases"]) == 0
-	})
-}
-
 func TestErasureScenarioFillsEveryTableButThoseThatErasureWrites(t *testing.T) {
 	t.Parallel()
 	scenario := startErasureScenario(t)
@@ -78,7 +65,7 @@ func TestErasureScenarioFillsEveryTableButThoseThatErasureWrites(t *testing.T) {
 	_, actual := partitionTableNames(dumpTables(t, scenario.server))
 
 	assert.Equal(t, []string{"deletion_requests", "storage_purges"}, actual)
-	assert.NotEmpty(t, listStoredObjects(t, scenario.server))
+	assert.NotEmpty(t, scenario.server.ListObjectPaths())
 	assert.True(t, hasTaskWithID(t, scenario.server, scenario.client.User.ID))
 }
 
@@ -92,10 +79,10 @@ func TestErasingUserDuringAnalysisLeavesOnlyTheDeletionRequest(t *testing.T) {
 	waitUntilUserIsErased(t, client)
 	scenario.resumeAnalyst()
 	testenv.WaitUntil(t, "no task holds the user's ID", func() bool { return !hasTaskWithID(t, server, client.User.ID) })
-	waitUntilNoPurgeRemains(t, server)
+	server.WaitForPurges()
 	actual, _ := partitionTableNames(dumpTables(t, server))
 	assert.Equal(t, []string{"deletion_requests"}, actual)
-	assert.Empty(t, listStoredObjects(t, server))
+	assert.Empty(t, server.ListObjectPaths())
 }
 
 func TestDeletingCallsDuringAnalysisLeavesOnlyAccountTables(t *testing.T) {
@@ -110,7 +97,7 @@ func TestDeletingCallsDuringAnalysisLeavesOnlyAccountTables(t *testing.T) {
 	}
 
 	scenario.resumeAnalyst()
-	waitUntilNoPurgeRemains(t, server)
+	server.WaitForPurges()
 	testenv.WaitUntil(t, "no task or DISC recomputation remains", func() bool {
 		return !hasTaskWithID(t, server, client.User.ID) && len(dumpTables(t, server)["disc_recomputations"]) == 0
 	})
@@ -120,7 +107,7 @@ func TestDeletingCallsDuringAnalysisLeavesOnlyAccountTables(t *testing.T) {
 	}
 	actual, _ := partitionTableNames(dumpTables(t, server))
 	assert.Equal(t, expected, actual)
-	assert.Empty(t, listStoredObjects(t, server))
+	assert.Empty(t, server.ListObjectPaths())
 }
 
 func TestDeletingOneCallLeavesNothingThatHoldsItsID(t *testing.T) {
@@ -138,6 +125,6 @@ func TestDeletingOneCallLeavesNothingThatHoldsItsID(t *testing.T) {
 	for name, rows := range tables {
 		assert.NotContains(t, strings.Join(rows, "\n"), callID.String(), "table %s", name)
 	}
-	assert.NotContains(t, strings.Join(listStoredObjects(t, server), "\n"), callID.String())
+	assert.NotContains(t, strings.Join(server.ListObjectPaths(), "\n"), callID.String())
 	assert.Len(t, tables["calls"], 3)
 }

@@ -48,7 +48,7 @@ func getMetricTrend(client *testserver.Client, key openapi.MetricKey) openapi.Me
 func getOverallByDate(client *testserver.Client) map[string]float64 {
 	values := map[string]float64{}
 	for _, point := range getMetricTrend(client, openapi.MetricKeyOverall).Points {
-		values[point.Date.String()] = point.Value
+		values[point.Date] = point.Value
 	}
 	return values
 }
@@ -58,14 +58,14 @@ func TestInsights(t *testing.T) {
 	server := startInsightsServer(t)
 
 	t.Run("the period starts at the viewer's midnight", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		insertCallsAt(t, client, map[string]int{"2026-03-03T23:59:59-05:00": 10, "2026-03-04T00:00:00-05:00": 60})
 
 		assert.Equal(t, map[string]float64{"2026-03-04": 60}, getOverallByDate(client))
 	})
 
 	t.Run("the change is from the seven days before", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		insertCallsAt(t, client, map[string]int{
 			"2026-02-24T23:59:59-05:00": 0,
 			"2026-02-25T00:00:00-05:00": 50,
@@ -77,14 +77,14 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("there is no change without calls in the previous period", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		client.InsertScoredCall(insightsNow, 70)
 
 		assert.Nil(t, getMetricTrend(client, openapi.MetricKeyOverall).Change)
 	})
 
 	t.Run("days follow a daylight-saving change", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		insertCallsAt(t, client, map[string]int{
 			"2026-03-08T00:30:00-05:00": 40,
 			"2026-03-08T23:30:00-04:00": 60,
@@ -95,14 +95,14 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("a day without calls has no point", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		insertCallsAt(t, client, map[string]int{"2026-03-04T12:00:00-05:00": 40, "2026-03-06T12:00:00-05:00": 60})
 
 		assert.Equal(t, map[string]float64{"2026-03-04": 40, "2026-03-06": 60}, getOverallByDate(client))
 	})
 
 	t.Run("the average is over calls, not over days", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		insertCallsAt(t, client, map[string]int{
 			"2026-03-04T12:00:00-05:00": 30, "2026-03-04T13:00:00-05:00": 30, "2026-03-06T12:00:00-05:00": 90,
 		})
@@ -111,7 +111,7 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("voicemails and wrong numbers are left out", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		client.InsertScoredCall(insightsNow, 80)
 		client.InsertScoredCall(insightsNow, 10, func(call *model.Call) { call.Outcome = new(model.OutcomeVoicemail) })
 		client.InsertScoredCall(insightsNow, 10, func(call *model.Call) { call.Outcome = new(model.OutcomeWrongNumber) })
@@ -120,7 +120,7 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("a later outcome takes a call out of the average and the objections", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		client.InsertScoredCall(insightsNow, 80)
 		call := client.InsertScoredCall(insightsNow, 10, func(call *model.Call) { call.Objections = []model.Objection{{Type: "price"}} })
 
@@ -141,7 +141,7 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("a call without a value is left out of that metric's average", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		client.InsertScoredCall(insightsNow, 70)
 		client.InsertScoredCall(insightsNow, 70, func(call *model.Call) { call.Scorecard.OpenQuestionRatio = nil })
 
@@ -149,7 +149,7 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("questions are counted per ten minutes", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		client.InsertScoredCall(insightsNow, 70, func(call *model.Call) {
 			call.DurationSec, call.Scorecard.QuestionCount = 1800, 12
 		})
@@ -158,7 +158,7 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("the weakest metric is the furthest from its target", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		client.InsertScoredCall(insightsNow, 20, func(call *model.Call) {
 			call.Scorecard.QuestionQuality, call.Scorecard.TalkRatio = 65, 0.8
 		})
@@ -167,7 +167,7 @@ func TestInsights(t *testing.T) {
 	})
 
 	t.Run("top objections count calls, most frequent first", func(t *testing.T) {
-		client := server.SignUp()
+		client := server.BindTest(t).SignUp()
 		client.InsertScoredCall(insightsNow, 70, func(call *model.Call) {
 			call.Objections = []model.Objection{{Type: "price"}, {Type: "price"}, {Type: "timing"}}
 		})
@@ -179,7 +179,7 @@ func TestInsights(t *testing.T) {
 		assert.Equal(t, expected, getWeekInsights(client).TopObjections)
 	})
 
-	t.Run("an unknown time zone is invalid", func(*testing.T) {
-		server.SignUp().Get("/insights?days=7&timeZone=Mars").RequireError(openapi.ErrorCodeInvalidInput)
+	t.Run("an unknown time zone is invalid", func(t *testing.T) {
+		server.BindTest(t).SignUp().Get("/insights?days=7&timeZone=Mars").RequireError(openapi.ErrorCodeInvalidInput)
 	})
 }

@@ -25,7 +25,7 @@ func (h *Handler) GetInsights(
 	return openapi.GetInsights200JSONResponse{
 		Trends:         convertTrends(result.Trends),
 		PeriodStart:    result.FirstDay,
-		TotalCallCount: int(result.TotalCallCount),
+		TotalCallCount: result.TotalCallCount,
 		TopObjections: convertSlice(result.TopObjections, func(objection insights.ObjectionCount) openapi.ObjectionCount {
 			return openapi.ObjectionCount{Type: openapi.ObjectionType(objection.Type), Count: objection.Count}
 		}),
@@ -83,16 +83,16 @@ func convertMetricTrend(trend insights.MetricTrend) openapi.MetricTrend {
 		Average: convertMetric(trend.Average),
 		Change:  trend.Change,
 		Points: convertSlice(trend.Points, func(point insights.Point) openapi.TrendPoint {
-			return openapi.TrendPoint{Date: types.Date{Time: point.Day}, Value: point.Value}
+			return openapi.TrendPoint{Date: point.Date, Value: point.Value}
 		}),
 	}
 }
 
 func convertMemberBenchmark(benchmark insights.MemberBenchmark) openapi.MemberBenchmark {
 	return openapi.MemberBenchmark{
-		UserID:         benchmark.Member.ID,
-		DisplayName:    benchmark.Member.DisplayName,
-		Role:           openapi.Role(*benchmark.Member.TeamRole),
+		UserID:         benchmark.UserID,
+		DisplayName:    benchmark.DisplayName,
+		Role:           openapi.Role(benchmark.Role),
 		CallCount:      benchmark.CallCount,
 		HasEnoughCalls: len(benchmark.Values) > 0,
 		Values:         convertSlice(benchmark.Values, convertBenchmarkValue),
@@ -101,6 +101,6 @@ func convertMemberBenchmark(benchmark insights.MemberBenchmark) openapi.MemberBe
 
 func convertBenchmarkValue(value insights.BenchmarkValue) openapi.BenchmarkValue {
 	return openapi.BenchmarkValue{
-		Key: openapi.MetricKey(value.Key), Value: value.Value, Comparison: convertEnum[openapi.Comparison](value.Comparison),
+		Key: openapi.MetricKey(value.Key), Value: value.Value, Comparison: (*openapi.Comparison)(value.Comparison),
 	}
 }

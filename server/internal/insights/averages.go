@@ -2,30 +2,27 @@ package insights
 
 import (
 	"database/sql"
+	"fmt"
 	"math"
 	"strings"
-	"time"
 
 	"gorm.io/gorm"
 
 	"ringside/server/internal/scoring"
 )
 
-// metricColumns gives the column of scorecards that holds each metric.
-var metricColumns = map[scoring.MetricKey]struct {
-	name       string
-	isNullable bool
-}{
-	scoring.Overall:             {name: "overall"},
-	scoring.TalkRatio:           {name: "talk_ratio"},
-	scoring.QuestionQuality:     {name: "question_quality"},
-	scoring.CommitmentLanguage:  {name: "commitment_language"},
-	scoring.QuestionCount:       {name: "question_rate", isNullable: true},
-	scoring.OpenQuestionRatio:   {name: "open_question_ratio", isNullable: true},
-	scoring.LongestMonologueSec: {name: "longest_monologue_sec"},
-	scoring.RepWordsPerMinute:   {name: "rep_words_per_minute"},
-	scoring.InterruptionCount:   {name: "interruption_rate", isNullable: true},
-	scoring.ResponseLatencyMs:   {name: "response_latency_ms", isNullable: true},
+// metricColumns gives the columns of running_totals whose quotient is a metric's mean.
+var metricColumns = map[scoring.MetricKey]struct{ sum, count string }{
+	scoring.Overall:             {"overall", "call_count"},
+	scoring.TalkRatio:           {"talk_ratio", "call_count"},
+	scoring.QuestionQuality:     {"question_quality", "call_count"},
+	scoring.CommitmentLanguage:  {"commitment_language", "call_count"},
+	scoring.QuestionCount:       {"question_rate", "question_rate_count"},
+	scoring.OpenQuestionRatio:   {"open_question_ratio", "open_question_ratio_count"},
+	scoring.LongestMonologueSec: {"longest_monologue_sec", "call_count"},
+	scoring.RepWordsPerMinute:   {"rep_words_per_minute", "call_count"},
+	scoring.InterruptionCount:   {"interruption_rate", "interruption_rate_count"},
+	scoring.ResponseLatencyMs:   {"response_latency_ms", "response_latency_ms_count"},
 }
 
 // metricValues holds one value for each of scoring.MetricKeys, in that order. A
@@ -36,82 +33,73 @@ func newMetricValues() metricValues {
 	return make(metricValues, len(scoring.MetricKeys))
 }
 
-// totals holds the sums over a group of calls. Unlike means, the totals of two
-// groups add up, so one scan serves both the days and their period.
-type totals struct {
+// averages describes one user's counted calls in one interval.
+type averages struct {
 	callCount int
-	// sums and valueCounts are in the order of scoring.MetricKeys.
-	sums        []float64
-	valueCounts []int
-}
-
-func newTotals() totals {
-	return totals{sums: make([]float64, len(scoring.MetricKeys)), valueCounts: make([]int, len(scoring.MetricKeys))}
-}
-
-func (t *totals) add(other totals) {
-	t.callCount += other.callCount
-	for index, sum := range other.sums {
-		t.sums[index] += sum
-		t.valueCounts[index] += other.valueCounts[index]
-	}
-}
-
-func (t *totals) computeMeans() metricValues {
-	means := newMetricValues()
-	for index, valueCount := range t.valueCounts {
-		if valueCount > 0 {
-			means[index] = roundValue(t.sums[index] / float64(valueCount))
-		}
-	}
-	return means
+	means     metricValues
 }
 
 // roundValue keeps floating-point error from moving a mean across a band's limit.
-func roundValue(value float64) *float64 {
-	return new(math.Round(value*1e4) / 1e4)
+func roundValue(value float64) float64 {
+	return math.Round(value*1e4) / 1e4
 }
 
-// selectScorecards selects the scorecards of the counted calls from start up to
-// end. With a condition on owner_id, it reads scorecards_counted_index only.
-func selectScorecards(db *gorm.DB, start, end time.Time) *gorm.DB {
-	return db.Table("scorecards").Where("is_counted AND started_at >= ? AND started_at < ?", start, end)
+// joinTotals adds the running totals at_start and at_end to a query whose rows
+// have an owner_id, a start_time and an exclusive end_time. That is two index
+// lookups for each row, however many calls its interval holds.
+func joinTotals(db, intervals *gorm.DB) *gorm.DB {
+	const join = `LEFT JOIN LATERAL (
+		SELECT * FROM running_totals WHERE owner_id = intervals.owner_id AND started_at < intervals.%s
+		ORDER BY started_at DESC LIMIT 1
+	) AS %s ON true`
+	return db.Table("(?) AS intervals", intervals).
+		Joins(fmt.Sprintf(join, "start_time", "at_start")).Joins(fmt.Sprintf(join, "end_time", "at_end"))
 }
 
-// sumByGroup sums every metric over scorecards, for each value of the SQL
-// expression groupKey.
-func sumByGroup[Key comparable](scorecards *gorm.DB, groupKey string, arguments ...any) (map[Key]totals, error) {
-	var key Key
-	var callCount int64
-	sums := make([]sql.NullFloat64, len(scoring.MetricKeys))
-	valueCounts := make([]*int64, len(scoring.MetricKeys))
-	columns, targets := []string{groupKey + " AS group_key", "count(*)"}, []any{&key, &callCount}
-	for index, metricKey := range scoring.MetricKeys {
-		column := metricColumns[metricKey]
-		columns, targets = append(columns, "sum("+column.name+")::float8"), append(targets, &sums[index])
-		valueCounts[index] = &callCount
-		if column.isNullable {
-			valueCounts[index] = new(int64)
-			columns, targets = append(columns, "count("+column.name+")"), append(targets, valueCounts[index])
-		}
+// buildTotal returns the SQL for a column's total over an interval of joinTotals.
+func buildTotal(column string) string {
+	return "(coalesce(at_end." + column + ", 0) - coalesce(at_start." + column + ", 0))"
+}
+
+// averagesSQL is the select list that scanAverages reads.
+var averagesSQL = buildAveragesSQL()
+
+func buildAveragesSQL() string {
+	expressions := []string{buildTotal("call_count")}
+	for _, key := range scoring.MetricKeys {
+		columns := metricColumns[key]
+		expressions = append(expressions, buildTotal(columns.sum)+" / nullif("+buildTotal(columns.count)+", 0)")
 	}
-	rows, err := scorecards.Select(strings.Join(columns, ", "), arguments...).Group("group_key").Rows()
+	return strings.Join(expressions, ", ")
+}
+
+// scanAverages calls visit with each row of a query that selects averagesSQL and
+// then one column for each of otherTargets.
+func scanAverages(query *gorm.DB, visit func(averages), otherTargets ...any) error {
+	rows, err := query.Rows()
 	if err != nil {
-		return nil, err
+		return err
 	}
 	defer rows.Close()
-
-	groups := map[Key]totals{}
+	var callCount int
+	scannedMeans := make([]sql.NullFloat64, len(scoring.MetricKeys))
+	targets := []any{&callCount}
+	for index := range scannedMeans {
+		targets = append(targets, &scannedMeans[index])
+	}
+	targets = append(targets, otherTargets...)
 	for rows.Next() {
 		if err := rows.Scan(targets...); err != nil {
-			return nil, err
+			return err
 		}
-		group := newTotals()
-		group.callCount = int(callCount)
-		for index, sum := range sums {
-			group.sums[index], group.valueCounts[index] = sum.Float64, int(*valueCounts[index])
+		means, values := newMetricValues(), make([]float64, len(scannedMeans))
+		for index, mean := range scannedMeans {
+			if mean.Valid {
+				values[index] = roundValue(mean.Float64)
+				means[index] = &values[index]
+			}
 		}
-		groups[key] = group
+		visit(averages{callCount: callCount, means: means})
 	}
-	return groups, rows.Err()
+	return rows.Err()
 }

@@ -38,7 +38,7 @@ func findMedians(groups []metricValues) metricValues {
 		}
 		if len(values) > 0 {
 			slices.Sort(values)
-			medians[index] = roundValue((values[(len(values)-1)/2] + values[len(values)/2]) / 2)
+			medians[index] = new(roundValue((values[(len(values)-1)/2] + values[len(values)/2]) / 2))
 		}
 	}
 	return medians

@@ -1,23 +1,19 @@
 package insights
 
 import (
-	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"ringside/server/internal/model"
+	"ringside/server/internal/database"
 	"ringside/server/internal/scoring"
 )
 
-// previousPeriodIndex is the day index of every call before the first midnight.
-const previousPeriodIndex = -1
-
 // Point is the mean of a metric on one day that has calls.
 type Point struct {
-	Day   time.Time
+	// Date is the day in the form 2006-01-02.
+	Date  string
 	Value float64
 }
 
@@ -39,78 +35,62 @@ type Trends struct {
 	WeakestMetric *scoring.MetricKey
 }
 
-// ObjectionCount is the number of calls in which a type of objection came up.
-type ObjectionCount struct {
-	Type  model.ObjectionType
-	Count int
-}
-
-// Insights is what a user sees of their own calls.
-type Insights struct {
-	Trends
-	// TotalCallCount counts the scored calls of any period.
-	TotalCallCount int64
-	TopObjections  []ObjectionCount
-}
-
-// GetInsights returns the user's trends and most frequent objections.
-func (s *Service) GetInsights(ctx context.Context, userID uuid.UUID, period Period) (Insights, error) {
-	db := s.DB.WithContext(ctx)
-	trends, err := s.buildTrends(db, userID, period)
-	if err != nil {
-		return Insights{}, err
-	}
-	result := Insights{Trends: trends}
-	err = db.Model(&model.Scorecard{}).Where("owner_id = ? AND is_counted", userID).Count(&result.TotalCallCount).Error
-	if err != nil {
-		return Insights{}, err
-	}
-	err = db.Raw(`
-		SELECT type, count(*) AS count FROM (
-			SELECT unnest(objection_types) AS type FROM scorecards WHERE owner_id = ? AND is_counted AND started_at >= ?
-		) AS call_objections
-		GROUP BY type ORDER BY count DESC, type`, userID, trends.FirstDay).Scan(&result.TopObjections).Error
-	return result, err
-}
-
 func (s *Service) buildTrends(db *gorm.DB, ownerID uuid.UUID, period Period) (Trends, error) {
 	now := s.Clock.Now()
 	// Go finds the midnights, so that PostgreSQL need not know the zone's name.
-	days := make([]time.Time, period.DayCount)
-	midnights := make([]string, period.DayCount)
-	for index := range days {
-		days[index] = period.getDayStart(now, index)
-		midnights[index] = days[index].Format(time.RFC3339)
+	midnights := make([]time.Time, period.DayCount+1)
+	for index := range midnights {
+		midnights[index] = period.getDayStart(now, index)
 	}
-	bothPeriods := selectScorecards(db, period.getDayStart(now, -period.DayCount), period.getDayStart(now, period.DayCount))
-	totalsByDayIndex, err := sumByGroup[int](bothPeriods.Where("owner_id = ?", ownerID),
-		"width_bucket(started_at, ?::timestamptz[]) - 1", "{"+strings.Join(midnights, ",")+"}")
+	days, end := midnights[:period.DayCount], midnights[period.DayCount]
+	previousStart := period.getDayStart(now, -period.DayCount)
+	found, err := findAverages(db, ownerID,
+		append([]time.Time{previousStart, days[0]}, days...), append([]time.Time{days[0], end}, midnights[1:]...))
 	if err != nil {
 		return Trends{}, err
 	}
+	previous, current, daily := found[0], found[1], found[2:]
+	dates := make([]string, len(days))
+	for index, day := range days {
+		dates[index] = day.Format(time.DateOnly)
+	}
 
 	metrics := make([]MetricTrend, len(scoring.MetricKeys))
-	current, previous := newTotals(), totalsByDayIndex[previousPeriodIndex]
-	for dayIndex, day := range days {
-		dayTotals := totalsByDayIndex[dayIndex]
-		current.add(dayTotals)
-		for index, mean := range dayTotals.computeMeans() {
-			if mean != nil {
-				metrics[index].Points = append(metrics[index].Points, Point{Day: day, Value: *mean})
-			}
-		}
-	}
-	means, previousMeans := current.computeMeans(), previous.computeMeans()
 	for index, key := range scoring.MetricKeys {
-		metrics[index].Average = scoring.RateAverage(key, means[index])
-		if means[index] != nil && previousMeans[index] != nil {
-			metrics[index].Change = roundValue(*means[index] - *previousMeans[index])
+		mean, previousMean := current.means[index], previous.means[index]
+		metrics[index] = MetricTrend{Average: scoring.RateAverage(key, mean), Points: listPoints(dates, daily, index)}
+		if mean != nil && previousMean != nil {
+			metrics[index].Change = new(roundValue(*mean - *previousMean))
 		}
 	}
 	return Trends{
 		CallCount: current.callCount, FirstDay: days[0], LastDay: days[len(days)-1],
-		Metrics: metrics, WeakestMetric: findWeakestMetric(means),
+		Metrics: metrics, WeakestMetric: findWeakestMetric(current.means),
 	}, nil
+}
+
+// findAverages returns the owner's averages from each of startTimes up to the
+// time at the same index of endTimes.
+func findAverages(db *gorm.DB, ownerID uuid.UUID, startTimes, endTimes []time.Time) ([]averages, error) {
+	intervals := db.Raw(`
+		SELECT CAST(? AS uuid) AS owner_id, * FROM unnest(CAST(? AS timestamptz[]), CAST(? AS timestamptz[]))
+			WITH ORDINALITY AS bounds (start_time, end_time, number)`,
+		ownerID, database.NewArray(startTimes), database.NewArray(endTimes))
+	found := make([]averages, 0, len(startTimes))
+	err := scanAverages(joinTotals(db, intervals).Select(averagesSQL).Order("number"), func(row averages) {
+		found = append(found, row)
+	})
+	return found, err
+}
+
+func listPoints(dates []string, daily []averages, metricIndex int) []Point {
+	points := make([]Point, 0, len(dates))
+	for index, date := range dates {
+		if mean := daily[index].means[metricIndex]; mean != nil {
+			points = append(points, Point{Date: date, Value: *mean})
+		}
+	}
+	return points
 }
 
 // findWeakestMetric leaves out the overall score, which is no skill to practise.
