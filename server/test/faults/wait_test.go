@@ -3,7 +3,6 @@ package faults
 import (
 	"io"
 	"net/http"
-	"os/exec"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -40,18 +39,4 @@ func waitForTranscribedPart(t *testing.T, server *testserver.Server) {
 func waitForLeaseRelease(t testing.TB, server *testserver.Server) {
 	t.Helper()
 	testenv.WaitUntil(t, "the lease is released", func() bool { return server.CountRows("call_leases") == 0 })
-}
-
-func killProcess(t *testing.T, process *exec.Cmd) {
-	t.Helper()
-	require.NoError(t, process.Process.Kill())
-	require.ErrorContains(t, process.Wait(), "signal: killed")
-}
-
-func requireCleanExit(t *testing.T, process *exec.Cmd) {
-	t.Helper()
-	result := make(chan error, 1)
-	go func() { result <- process.Wait() }()
-	testenv.WaitUntil(t, "the process exits", func() bool { return len(result) > 0 })
-	require.NoError(t, <-result)
 }
