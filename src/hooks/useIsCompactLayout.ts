@@ -1,9 +1,9 @@
 import { useWindowDimensions } from "react-native"
 
-const MIN_REGULAR_WIDTH = 350
+const minRegularWidth = 350
 
 /** True on a narrow phone or with large text, where a row holds fewer parts. */
 export function useIsCompactLayout(): boolean {
   const { width, fontScale } = useWindowDimensions()
-  return width / fontScale < MIN_REGULAR_WIDTH
+  return width / fontScale < minRegularWidth
 }

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from "react-native"
 
-const MIN_REGULAR_HEIGHT = 700
+const minRegularHeight = 700
 
 /** True on a short phone or with large text, where illustrations must shrink. */
 export function useIsShortScreen(): boolean {
   const { height, fontScale } = useWindowDimensions()
-  return height / fontScale < MIN_REGULAR_HEIGHT
+  return height / fontScale < minRegularHeight
 }

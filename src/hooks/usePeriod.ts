@@ -2,9 +2,9 @@ import { useState } from "react"
 
 import { useServices } from "services/device/ServicesContext"
 
-export const PERIOD_DAYS = [7, 30, 90] as const
+export const periodDays = [7, 30, 90] as const
 
-export type PeriodDays = (typeof PERIOD_DAYS)[number]
+export type PeriodDays = (typeof periodDays)[number]
 
 /** The period of a trend or benchmark, in the phone's time zone. */
 export function usePeriod(initialDays: PeriodDays = 30) {

@@ -3,7 +3,7 @@ import { limits } from "services/api"
 
 // Each function returns the props of one kind of `FormField`.
 
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/
+const emailPattern = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/
 
 const passwordInputProps = {
   secureTextEntry: true,
@@ -24,7 +24,7 @@ export function getEmailFieldProps() {
     rules: {
       required: i18n.t("auth.fields.emailRequired"),
       pattern: {
-        value: EMAIL_PATTERN,
+        value: emailPattern,
         message: i18n.t("auth.fields.emailInvalid"),
       },
     },

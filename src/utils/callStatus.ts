@@ -2,7 +2,7 @@ import { i18n } from "locales"
 import type { Call, CallStatus } from "services/api"
 import type { Tone } from "styles/theme"
 
-export const CALL_STATUS_TONES: Record<CallStatus, Tone> = {
+export const callStatusTones: Record<CallStatus, Tone> = {
   active: "accent",
   processing: "accent",
   ready: "good",

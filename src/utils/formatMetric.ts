@@ -3,7 +3,7 @@ import type { Metric, MetricKey } from "services/api"
 
 import { formatTimestamp } from "./formatDuration"
 
-const MISSING_VALUE = "–"
+const missingValue = "–"
 
 function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10
@@ -31,7 +31,7 @@ export function formatMetricValue(
   key: MetricKey,
   value: number | null | undefined
 ): string {
-  if (value === null || value === undefined) return MISSING_VALUE
+  if (value === null || value === undefined) return missingValue
 
   const number = formatMetricNumber(key, value)
   switch (key) {

@@ -1,10 +1,10 @@
 import { i18n } from "locales"
 import type { Methodology } from "services/api"
 
-const METHODOLOGIES: Methodology[] = ["challenger", "spin", "meddic", "general"]
+const methodologies: Methodology[] = ["challenger", "spin", "meddic", "general"]
 
 export function listMethodologyOptions() {
-  return METHODOLOGIES.map((value) => ({
+  return methodologies.map((value) => ({
     value,
     label: i18n.t(`common.methodologies.${value}`),
     description: i18n.t(`common.methodologyDescriptions.${value}`),

@@ -6,7 +6,7 @@ import { fontScaleLimits, type ColorName } from "styles/theme"
 
 import { styles } from "./styles"
 
-const LABEL_COLORS = {
+const labelColors = {
   primary: "textInverse",
   secondary: "text",
   tinted: "accent",
@@ -16,7 +16,7 @@ const LABEL_COLORS = {
 
 type ButtonProps = Omit<TouchableProps, "children" | "disabled"> & {
   label: string
-  variant?: keyof typeof LABEL_COLORS
+  variant?: keyof typeof labelColors
   size?: "regular" | "small"
   icon?: IconGlyph
   isLoading?: boolean
@@ -36,7 +36,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const color = LABEL_COLORS[variant]
+  const color = labelColors[variant]
   const isSmall = size === "small" || variant === "link"
   const iconSize = isSmall ? 16 : 18
 

@@ -12,7 +12,7 @@ import { TimestampChip } from "components/TimestampChip/TimestampChip"
 import { useIsCompactLayout } from "hooks/useIsCompactLayout"
 import { useCallName } from "hooks/useCallName"
 import { api, type Call, type SegmentExcerpt } from "services/api"
-import { CALL_STATUS_TONES, getCallStatusLabel } from "utils/callStatus"
+import { callStatusTones, getCallStatusLabel } from "utils/callStatus"
 import { formatDayAndTime, formatTime } from "utils/formatDate"
 import { formatRoundedDuration } from "utils/formatDuration"
 import { joinDetails } from "utils/joinDetails"
@@ -109,7 +109,7 @@ export function CallRow({
         {hasStatusTag && (
           <Tag
             label={getCallStatusLabel(call)}
-            tone={CALL_STATUS_TONES[call.status]}
+            tone={callStatusTones[call.status]}
           />
         )}
         {isScored && <ScoreRing score={overall} band={overallBand} />}

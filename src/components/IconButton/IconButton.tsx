@@ -6,7 +6,7 @@ import { sizes, type ColorName } from "styles/theme"
 
 import { styles } from "./styles"
 
-const ICON_COLORS = {
+const iconColors = {
   plain: "accent",
   surface: "text",
   tinted: "accent",
@@ -16,7 +16,7 @@ const ICON_COLORS = {
 type IconButtonProps = Omit<TouchableProps, "children" | "disabled"> & {
   icon: IconGlyph
   label: string
-  variant?: keyof typeof ICON_COLORS
+  variant?: keyof typeof iconColors
   color?: ColorName
   /** The diameter of the visible circle. The touch target is at least 44. */
   size?: number
@@ -29,7 +29,7 @@ export function IconButton({
   icon,
   label,
   variant = "plain",
-  color = ICON_COLORS[variant],
+  color = iconColors[variant],
   size = 40,
   iconSize = variant === "plain" ? sizes.iconLarge : sizes.icon,
   isFilled,

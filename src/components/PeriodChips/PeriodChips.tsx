@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 
 import { Chip } from "components/Chip/Chip"
 import { ChipRow } from "components/ChipRow/ChipRow"
-import { PERIOD_DAYS, type PeriodDays } from "hooks/usePeriod"
+import { periodDays, type PeriodDays } from "hooks/usePeriod"
 
 type PeriodChipsProps = {
   days: PeriodDays
@@ -14,7 +14,7 @@ export function PeriodChips({ days, onChange }: PeriodChipsProps) {
 
   return (
     <ChipRow>
-      {PERIOD_DAYS.map((count) => (
+      {periodDays.map((count) => (
         <Chip
           key={count}
           label={t("common.periodDays", { count })}

@@ -14,9 +14,9 @@ import { colors, durationsMs, tones } from "styles/theme"
 
 import { styles } from "./styles"
 
-const RADIUS = 45
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS
-const CIRCLE = { cx: 50, cy: 50, r: RADIUS, strokeWidth: 9, fill: "none" }
+const radius = 45
+const circumference = 2 * Math.PI * radius
+const circle = { cx: 50, cy: 50, r: radius, strokeWidth: 9, fill: "none" }
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle)
 
@@ -24,7 +24,7 @@ function FillingArc({
   strokeDashoffset,
   ...props
 }: CircleProps & { strokeDashoffset: number }) {
-  const offset = useSharedValue(CIRCUMFERENCE)
+  const offset = useSharedValue(circumference)
   useEffect(() => {
     offset.set(withTiming(strokeDashoffset, { duration: durationsMs.fill }))
   }, [offset, strokeDashoffset])
@@ -61,13 +61,13 @@ export function ScoreRing({
     >
       <View style={styles.arcs}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Circle {...CIRCLE} stroke={colors.divider} />
+          <Circle {...circle} stroke={colors.divider} />
           <Arc
-            {...CIRCLE}
+            {...circle}
             stroke={colors[tones[band].fill]}
             strokeLinecap="round"
-            strokeDasharray={CIRCUMFERENCE}
-            strokeDashoffset={CIRCUMFERENCE * (1 - score / 100)}
+            strokeDasharray={circumference}
+            strokeDashoffset={circumference * (1 - score / 100)}
           />
         </Svg>
       </View>

@@ -13,8 +13,8 @@ import { sizes, spacing } from "styles/theme"
 import { styles } from "./styles"
 import { ToastContext } from "./useToast"
 
-const SUCCESS_DURATION_MS = 3000
-const ERROR_DURATION_MS = 6000
+const successDurationMs = 3000
+const errorDurationMs = 6000
 
 type Toast = { message: string; isError: boolean }
 
@@ -35,7 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     AccessibilityInfo.announceForAccessibility(toast.message)
     const timer = setTimeout(
       () => setToast(undefined),
-      toast.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS
+      toast.isError ? errorDurationMs : successDurationMs
     )
     return () => clearTimeout(timer)
   }, [toast])

@@ -15,7 +15,7 @@ import { fontScaleLimits, sizes, spacing } from "styles/theme"
 
 import { styles } from "./styles"
 
-const TAB_ICONS: Record<keyof TabParamList, IconGlyph> = {
+const tabIcons: Record<keyof TabParamList, IconGlyph> = {
   Calls: History,
   Keypad: Grip,
   Insights: ChartLine,
@@ -56,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <Icon
-              glyph={TAB_ICONS[name]}
+              glyph={tabIcons[name]}
               size={sizes.iconLarge}
               color={isSelected ? "accent" : "textMuted"}
             />

@@ -19,7 +19,7 @@ import { CallPanels } from "./components/CallPanels/CallPanels"
 import { CallDetailSkeleton } from "./components/Skeletons/Skeletons"
 import { PlaybackProvider } from "./playback/PlaybackProvider"
 
-const POLLING_INTERVAL_MS = 10_000
+const pollingIntervalMs = 10_000
 
 export function CallDetailScreen({
   navigation,
@@ -40,7 +40,7 @@ export function CallDetailScreen({
     call?.status === "processing" || detail?.audioStatus === "preparing"
   useGetCallQuery(
     { callId },
-    { pollingInterval: isWaiting ? POLLING_INTERVAL_MS : 0 }
+    { pollingInterval: isWaiting ? pollingIntervalMs : 0 }
   )
 
   return (

@@ -2,7 +2,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes"
 
 import type { Call, CallDetail } from "services/api"
 
-const JUST_ENDED_MINUTES = 10
+const justEndedMinutes = 10
 
 export type Panel =
   "overview" | "feedback" | "scorecard" | "summary" | "transcript"
@@ -19,7 +19,7 @@ export function hasTranscript({ state, failureReason }: Call): boolean {
 /** True while the rep is likely to be working through a list of calls. */
 export function hasJustEnded({ endedAt }: Call): boolean {
   return (
-    !!endedAt && differenceInMinutes(Date.now(), endedAt) < JUST_ENDED_MINUTES
+    !!endedAt && differenceInMinutes(Date.now(), endedAt) < justEndedMinutes
   )
 }
 

@@ -19,7 +19,7 @@ import { CallFilterChips, type CallFilters } from "./components/CallFilterChips"
 import { CallSearchResults } from "./components/CallSearchResults"
 import { styles } from "./styles"
 
-const PAGE_SIZE = 100
+const pageSize = 100
 
 export function CallsScreen() {
   const { t } = useTranslation()
@@ -32,7 +32,7 @@ export function CallsScreen() {
     status: filters.status,
     contactId: filters.contact?.id,
   }
-  const query = useCallPagesInfiniteQuery({ ...filterParams, limit: PAGE_SIZE })
+  const query = useCallPagesInfiniteQuery({ ...filterParams, limit: pageSize })
   const isFiltered = !!(filters.status || filters.contact)
   const isEmpty = query.currentData?.pages[0]?.items.length === 0
   const hasControls = !isEmpty || isFiltered || searchText !== ""

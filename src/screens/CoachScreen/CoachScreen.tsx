@@ -17,7 +17,7 @@ import type { CoachMode } from "services/api"
 import { DrillCard } from "./components/DrillCard"
 import { styles } from "./styles"
 
-const MODES: CoachMode[] = ["coach", "memory"]
+const modes: CoachMode[] = ["coach", "memory"]
 
 export function CoachScreen({ navigation }: TabScreenProps<"Coach">) {
   const { t } = useTranslation()
@@ -53,7 +53,7 @@ export function CoachScreen({ navigation }: TabScreenProps<"Coach">) {
   return (
     <Screen header={<TabHeader title={t("coach.title")} actions={actions} />}>
       <SegmentedControl
-        options={MODES.map((value) => ({
+        options={modes.map((value) => ({
           value,
           label: t(`coach.modes.${value}`),
         }))}

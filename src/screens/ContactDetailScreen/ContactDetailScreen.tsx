@@ -22,7 +22,7 @@ import { radii } from "styles/theme"
 
 import { ContactActions } from "./components/ContactActions"
 import { ContactOverview } from "./components/ContactOverview"
-import { AVATAR_SIZE, styles } from "./styles"
+import { avatarSize, styles } from "./styles"
 
 export function ContactDetailScreen({
   route,
@@ -82,8 +82,8 @@ function ContactSkeleton() {
     <Skeleton style={styles.gutters}>
       <View style={styles.identity}>
         <SkeletonBlock
-          width={AVATAR_SIZE}
-          height={AVATAR_SIZE}
+          width={avatarSize}
+          height={avatarSize}
           radius={radii.round}
         />
         <View style={styles.skeletonText}>

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native"
 
 import { spacing } from "styles/theme"
 
-export const AVATAR_SIZE = 60
+export const avatarSize = 60
 
 export const styles = StyleSheet.create({
   gutters: { paddingHorizontal: spacing.gutter },

@@ -11,7 +11,7 @@ import { getErrorText, toApiError } from "services/api/errors"
 import type { PickedFile } from "services/device/files"
 import { useServices } from "services/device/ServicesContext"
 
-const MAX_FILE_BYTES = 10 * 1024 * 1024
+const maxFileBytes = 10 * 1024 * 1024
 
 type ImportRequest = {
   file: PickedFile
@@ -54,7 +54,7 @@ export function useContactImport() {
     try {
       const file = await files.pickCsvFile()
       if (!file) return
-      if ((file.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+      if ((file.sizeBytes ?? 0) > maxFileBytes) {
         setErrorText(t("contacts.import.tooLarge"))
         return
       }

@@ -17,7 +17,7 @@ import { useGetInsightsQuery } from "services/api"
 import { TopObjections } from "./components/TopObjections"
 import { styles } from "./styles"
 
-const MIN_CALL_COUNT = 2
+const minCallCount = 2
 
 export function InsightsScreen({ navigation }: TabScreenProps<"Insights">) {
   const { t } = useTranslation()
@@ -25,7 +25,7 @@ export function InsightsScreen({ navigation }: TabScreenProps<"Insights">) {
   const query = useGetInsightsQuery(period)
   const totalCallCount = query.data?.totalCallCount
   const hasTooFewCalls =
-    totalCallCount !== undefined && totalCallCount < MIN_CALL_COUNT
+    totalCallCount !== undefined && totalCallCount < minCallCount
 
   return (
     <Screen header={<TabHeader title={t("common.tabs.Insights")} />}>

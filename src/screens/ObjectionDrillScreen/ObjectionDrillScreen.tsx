@@ -14,7 +14,7 @@ import type { StackScreenProps } from "navigation/routes"
 
 import { AnswerForm } from "./components/AnswerForm"
 import { PromptGuide, PromptGuideSkeleton } from "./components/PromptGuide"
-import { DRILL_TYPES, type DrillPrompt } from "./drillPrompts"
+import { drillTypes, type DrillPrompt } from "./drillPrompts"
 import { styles } from "./styles"
 import { useDrill } from "./useDrill"
 
@@ -67,7 +67,7 @@ export function ObjectionDrillScreen({
       }
     >
       <ChipRow style={styles.types}>
-        {DRILL_TYPES.map((type) => (
+        {drillTypes.map((type) => (
           <Chip
             key={type}
             label={t(`common.objectionTypes.${type}`)}

@@ -12,7 +12,7 @@ import drillContent from "./drillContent.json"
 
 export type DrillType = Exclude<ObjectionType, "other">
 
-export const DRILL_TYPES: DrillType[] = [
+export const drillTypes: DrillType[] = [
   "price",
   "timing",
   "authority",
@@ -33,7 +33,7 @@ type TypeContent = {
   >
 }
 
-const CONTENT: Record<DrillType, TypeContent> = drillContent
+const content: Record<DrillType, TypeContent> = drillContent
 
 export type DrillPrompt = {
   id: string
@@ -60,7 +60,7 @@ export function listDrillPrompts({
   contact,
   recentObjections,
 }: DrillOptions): DrillPrompt[] {
-  const { prompts, questions, styles } = CONTENT[type]
+  const { prompts, questions, styles } = content[type]
   const style = contact?.discType && styles[contact.discType]
   const sharedQuestions = [
     questions[methodology],

@@ -10,7 +10,7 @@ import {
 } from "services/api"
 import { getFirstName } from "utils/formatName"
 
-import { DRILL_TYPES, listDrillPrompts } from "./drillPrompts"
+import { drillTypes, listDrillPrompts } from "./drillPrompts"
 
 /** The drill's position and prompts. A query that fails only leaves the drill less personal. */
 export function useDrill({
@@ -25,7 +25,7 @@ export function useDrill({
     useGetDiscProfileQuery(contactArgument).currentData?.profile?.primary
   const recentQuery = useListRecentObjectionsQuery()
   const [type, setType] = useState(
-    DRILL_TYPES.find((candidate) => candidate === initialType) ?? "price"
+    drillTypes.find((candidate) => candidate === initialType) ?? "price"
   )
   const [promptId, setPromptId] = useState<string>()
 

@@ -2,9 +2,9 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { Methodology, Role } from "services/api"
 
-export const STEP_NAMES = ["Profile", "Methodology", "Permissions"] as const
+export const stepNames = ["Profile", "Methodology", "Permissions"] as const
 
-export type StepName = (typeof STEP_NAMES)[number]
+export type StepName = (typeof stepNames)[number]
 
 export type StepParamList = Record<StepName, undefined>
 

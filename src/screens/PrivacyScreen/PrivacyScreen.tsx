@@ -15,7 +15,7 @@ import { Text } from "components/Text/Text"
 
 import { styles } from "./styles"
 
-const TOPICS = [
+const topics = [
   { key: "account", icon: User },
   { key: "contacts", icon: BookUser },
   { key: "calls", icon: AudioLines },
@@ -32,7 +32,7 @@ export function PrivacyScreen() {
     <Screen header={<StackHeader title={t("settings.privacy.title")} />}>
       <ScrollContent>
         <Text style={styles.message}>{t("settings.privacy.message")}</Text>
-        {TOPICS.map(({ key, icon }) => (
+        {topics.map(({ key, icon }) => (
           <View key={key} style={styles.topic}>
             <BulletIcon glyph={icon} color="accent" />
             <View style={styles.topicText}>

@@ -19,7 +19,7 @@ import {
   getEmailFieldProps,
 } from "utils/accountFields"
 
-import { BUTTON_CLEARANCE, styles } from "./styles"
+import { buttonClearance, styles } from "./styles"
 
 export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
   const { t } = useTranslation()
@@ -38,7 +38,7 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">) {
 
   return (
     <FormScreen
-      keyboardClearance={BUTTON_CLEARANCE}
+      keyboardClearance={buttonClearance}
       contentStyle={styles.content}
     >
       <Logo />

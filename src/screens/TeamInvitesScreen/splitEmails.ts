@@ -1,10 +1,10 @@
 // Either `"Name" <email>` or `Name <email>`, as mail apps copy a recipient.
-const NAMED_RECIPIENT = /(?<![^\s,;])(?:"[^"]*"\s*|[^,;\n<>@"]*)<([^<>]*)>/g
+const namedRecipient = /(?<![^\s,;])(?:"[^"]*"\s*|[^,;\n<>@"]*)<([^<>]*)>/g
 
 /** Splits typed or pasted text into emails. */
 export function splitEmails(text: string): string[] {
   return text
-    .replace(NAMED_RECIPIENT, " $1 ")
+    .replace(namedRecipient, " $1 ")
     .split(/[\s,;]+/)
     .filter(Boolean)
 }

@@ -5,15 +5,15 @@ import type { MemberBenchmark, MetricKey } from "services/api"
 
 import { sortMembers, type MemberSort } from "./sortMembers"
 
-const COLLAPSED_ROW_COUNT = 8
+const collapsedRowCount = 8
 
 // A phone is too narrow for ten columns, so the table shows one group at a time.
-const COLUMN_GROUPS: MetricKey[][] = [
+const columnGroups: MetricKey[][] = [
   ["overall", "talkRatio", "questionQuality", "commitmentLanguage"],
   ["questionCount", "openQuestionRatio", "longestMonologueSec"],
   ["repWordsPerMinute", "interruptionCount", "responseLatencyMs"],
 ]
-const COMPACT_COLUMN_GROUPS: MetricKey[][] = [
+const compactColumnGroups: MetricKey[][] = [
   ["overall", "talkRatio"],
   ["questionQuality", "commitmentLanguage"],
   ["questionCount", "openQuestionRatio"],
@@ -25,7 +25,7 @@ export type MemberTable = ReturnType<typeof useMemberTable>
 
 /** The columns, order and rows of the lead's table. */
 export function useMemberTable(members: MemberBenchmark[]) {
-  const groups = useIsCompactLayout() ? COMPACT_COLUMN_GROUPS : COLUMN_GROUPS
+  const groups = useIsCompactLayout() ? compactColumnGroups : columnGroups
   const [groupIndex, setGroupIndex] = useState(0)
   const [sort, setSort] = useState<MemberSort>({
     key: "overall",
@@ -39,7 +39,7 @@ export function useMemberTable(members: MemberBenchmark[]) {
     sort,
     shownMembers: isExpanded
       ? sortedMembers
-      : sortedMembers.slice(0, COLLAPSED_ROW_COUNT),
+      : sortedMembers.slice(0, collapsedRowCount),
     setSort,
     showNextColumns: () => setGroupIndex(groupIndex + 1),
     showAllMembers: () => setIsExpanded(true),

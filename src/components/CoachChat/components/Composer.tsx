@@ -11,10 +11,10 @@ import { limits } from "services/api"
 import { colors, fontScaleLimits, typography } from "styles/theme"
 
 import type { ChatTopic } from "./StarterQuestions"
-import { INPUT_PADDING, styles } from "./styles"
+import { inputPadding, styles } from "./styles"
 
-const MAX_LENGTH = limits.QuestionInput.text.maxLength
-const COUNTER_THRESHOLD = 0.8 * MAX_LENGTH
+const maxLength = limits.QuestionInput.text.maxLength
+const counterThreshold = 0.8 * maxLength
 
 type ComposerProps = {
   topic: ChatTopic
@@ -41,16 +41,16 @@ export function Composer({
 
   // The server counts code points, and `length` counts UTF-16 units.
   const length = [...value.trim()].length
-  const isTooLong = length > MAX_LENGTH
-  const hasCounter = length >= COUNTER_THRESHOLD
+  const isTooLong = length > maxLength
+  const hasCounter = length >= counterThreshold
   const statusColor = isTooLong ? "poorText" : "textMuted"
   const offlineText = isOnline ? "" : t("coach.composer.offline")
   const statusText = isTooLong
-    ? t("coach.composer.tooLong", { limit: MAX_LENGTH })
+    ? t("coach.composer.tooLong", { limit: maxLength })
     : offlineText
   useAnnouncement(isTooLong && statusText)
   const oneLineHeight =
-    typography.body.lineHeight * fontScale + 2 * INPUT_PADDING
+    typography.body.lineHeight * fontScale + 2 * inputPadding
 
   return (
     <View style={styles.composer}>
@@ -61,7 +61,7 @@ export function Composer({
           </Text>
           {hasCounter && (
             <Text variant="captionStrong" color={statusColor}>
-              {t("coach.composer.counter", { length, limit: MAX_LENGTH })}
+              {t("coach.composer.counter", { length, limit: maxLength })}
             </Text>
           )}
         </View>

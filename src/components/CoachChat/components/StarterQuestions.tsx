@@ -12,7 +12,7 @@ import { styles } from "./styles"
 
 export type ChatTopic = CoachMode | "call" | "segment"
 
-const QUESTION_KEYS = ["first", "second", "third"] as const
+const questionKeys = ["first", "second", "third"] as const
 
 type StarterQuestionsProps = {
   topic: ChatTopic
@@ -28,7 +28,7 @@ export function StarterQuestions({
   children,
 }: StarterQuestionsProps) {
   const { t } = useTranslation()
-  const questions = QUESTION_KEYS.map((key) =>
+  const questions = questionKeys.map((key) =>
     t(`coach.starters.${topic}.${key}`)
   )
 

@@ -14,7 +14,7 @@ import { CitationCard } from "./CitationCard"
 import { styles } from "./styles"
 import { TypingIndicator } from "./TypingIndicator"
 
-const AMOUNT_PATTERN = /([$€£]\d+(?:[,.]\d+)*[kKmM]?)/
+const amountPattern = /([$€£]\d+(?:[,.]\d+)*[kKmM]?)/
 
 type TurnViewProps = { turn: Turn; onRetry: () => void; onEdit: () => void }
 
@@ -72,7 +72,7 @@ function Answer({ message }: { message: CoachMessage }) {
       <View style={[styles.bubble, styles.answer]}>
         <Text selectable>
           {/* `split` puts each captured amount at an odd index. */}
-          {message.text.split(AMOUNT_PATTERN).map((part, index) =>
+          {message.text.split(amountPattern).map((part, index) =>
             index % 2 === 0 ? (
               part
             ) : (

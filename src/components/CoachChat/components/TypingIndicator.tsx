@@ -11,13 +11,13 @@ import Animated, {
 
 import { styles } from "./styles"
 
-const PULSE_MS = 480
-const DOT_DELAYS_MS = [0, 160, 320]
+const pulseMs = 480
+const dotDelaysMs = [0, 160, 320]
 
 function Dot({ delayMs }: { delayMs: number }) {
   const opacity = useSharedValue(0.3)
   useEffect(() => {
-    const pulse = withRepeat(withTiming(1, { duration: PULSE_MS }), -1, true)
+    const pulse = withRepeat(withTiming(1, { duration: pulseMs }), -1, true)
     opacity.set(withDelay(delayMs, pulse))
   }, [opacity, delayMs])
   const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }))
@@ -35,7 +35,7 @@ export function TypingIndicator() {
       aria-label={t("coach.typing")}
       style={[styles.bubble, styles.answer, styles.dots]}
     >
-      {DOT_DELAYS_MS.map((delayMs) => (
+      {dotDelaysMs.map((delayMs) => (
         <Dot key={delayMs} delayMs={delayMs} />
       ))}
     </View>

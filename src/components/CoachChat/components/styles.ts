@@ -2,12 +2,12 @@ import { StyleSheet } from "react-native"
 
 import { colors, radii, sizes, spacing, typography } from "styles/theme"
 
-const TAIL_RADIUS = 2
-const ANSWER_WIDTH = "90%"
+const tailRadius = 2
+const answerWidth = "90%"
 // The margin keeps scrolled text inside the rounded border.
-const INPUT_MARGIN = 6
-export const INPUT_PADDING =
-  (sizes.touchTarget - typography.body.lineHeight) / 2 - INPUT_MARGIN
+const inputMargin = 6
+export const inputPadding =
+  (sizes.touchTarget - typography.body.lineHeight) / 2 - inputMargin
 
 export const styles = StyleSheet.create({
   turn: { gap: spacing.sm },
@@ -20,13 +20,13 @@ export const styles = StyleSheet.create({
     alignSelf: "flex-end",
     maxWidth: "85%",
     marginBottom: spacing.xs,
-    borderBottomRightRadius: TAIL_RADIUS,
+    borderBottomRightRadius: tailRadius,
     backgroundColor: colors.surfaceInverse,
   },
   answer: {
     alignSelf: "flex-start",
-    maxWidth: ANSWER_WIDTH,
-    borderBottomLeftRadius: TAIL_RADIUS,
+    maxWidth: answerWidth,
+    borderBottomLeftRadius: tailRadius,
     backgroundColor: colors.surface,
   },
   failureActions: {
@@ -45,7 +45,7 @@ export const styles = StyleSheet.create({
   },
 
   citation: {
-    width: ANSWER_WIDTH,
+    width: answerWidth,
     gap: 6,
     padding: spacing.md,
     borderRadius: radii.bubble,
@@ -92,9 +92,9 @@ export const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     maxHeight: 112,
-    marginVertical: INPUT_MARGIN,
-    paddingTop: INPUT_PADDING,
-    paddingBottom: INPUT_PADDING,
+    marginVertical: inputMargin,
+    paddingTop: inputPadding,
+    paddingBottom: inputPadding,
     paddingLeft: 14,
     paddingRight: spacing.xs,
     color: colors.text,

@@ -11,15 +11,15 @@ import { radii, sizes } from "styles/theme"
 
 import { styles } from "../styles"
 
-const SHARE_KEYS = [
+const shareKeys = [
   ["D", "d"],
   ["I", "i"],
   ["S", "s"],
   ["C", "c"],
 ] as const
-const LABEL_WIDTH = 132
+const labelWidth = 132
 /** At this scale the label fills a small screen, and the bar wraps under it. */
-const MAX_LABEL_SCALE = 1.8
+const maxLabelScale = 1.8
 
 type DiscChartProps = { profile: DiscProfile; isUpdating: boolean }
 
@@ -46,7 +46,7 @@ export function DiscChart({ profile, isUpdating }: DiscChartProps) {
           <Tag label={t(`profile.confidence.${profile.confidence}`)} />
         </View>
       </View>
-      {SHARE_KEYS.map(([type, key]) => (
+      {shareKeys.map(([type, key]) => (
         <ShareRow
           key={type}
           type={type}
@@ -78,7 +78,7 @@ function ShareRow({ type, value, isPrimary }: ShareRowProps) {
     >
       <Text
         variant={isPrimary ? "smallStrong" : "small"}
-        style={{ minWidth: LABEL_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE) }}
+        style={{ minWidth: labelWidth * Math.min(fontScale, maxLabelScale) }}
       >
         {label}
       </Text>
@@ -108,7 +108,7 @@ export function DiscChartSkeleton() {
           />
           <SkeletonBlock width="40%" />
         </View>
-        {SHARE_KEYS.map(([type]) => (
+        {shareKeys.map(([type]) => (
           <SkeletonBlock key={type} height={14} />
         ))}
         <SkeletonBlock width="60%" />

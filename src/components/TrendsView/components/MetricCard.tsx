@@ -13,9 +13,9 @@ import { formatMetricValue } from "utils/formatMetric"
 
 import { styles } from "../styles"
 
-const SPARKLINE_HEIGHT = 26
+const sparklineHeight = 26
 // Two cards fit a row at 320 points, and one with large text.
-const MIN_WIDTH = 130
+const minWidth = 130
 
 export function MetricCard({
   trend,
@@ -26,7 +26,7 @@ export function MetricCard({
 }) {
   const { t } = useTranslation()
   const { key, value, band } = trend.average
-  const flexBasis = MIN_WIDTH * useFontScale()
+  const flexBasis = minWidth * useFontScale()
 
   return (
     <Card style={[styles.metricCard, { flexBasis }]} onPress={onPress}>
@@ -54,7 +54,7 @@ function Sparkline({ values }: { values: number[] }) {
     <Svg
       aria-hidden
       width="100%"
-      height={SPARKLINE_HEIGHT}
+      height={sparklineHeight}
       viewBox={`0 -0.6 ${Math.max(1, values.length - 1)} 1.2`}
       preserveAspectRatio="none"
     >

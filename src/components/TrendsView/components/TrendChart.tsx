@@ -11,8 +11,8 @@ import { colors, fonts } from "styles/theme"
 import { formatAverageLabel } from "utils/formatAverageLabel"
 import { formatMetricValue } from "utils/formatMetric"
 
-const CHART_HEIGHT = 180
-const frameStyle = { height: CHART_HEIGHT }
+const chartHeight = 180
+const frameStyle = { height: chartHeight }
 
 const chartTheme: CartesianChartTheme = {
   background: colors.background,
@@ -79,7 +79,7 @@ export function TrendChart(props: TrendChartProps) {
           xKey="day"
           series={[{ yKey: "value", label, strokeWidth: 2.5 }]}
           width={width}
-          height={CHART_HEIGHT}
+          height={chartHeight}
           theme={chartTheme}
           legend={false}
           connectNulls={false}

@@ -15,9 +15,9 @@ import {
   PlaybackStatusContext,
 } from "./PlaybackContext"
 
-const RATES = [1, 1.25, 1.5, 2]
+const rates = [1, 1.25, 1.5, 2]
 /** A second error this close to the first is not caused by an expired address. */
-const REPEATED_ERROR_RANGE_MS = 1000
+const repeatedErrorRangeMs = 1000
 
 type PlaybackProviderProps = {
   callId: string
@@ -78,11 +78,11 @@ export function PlaybackProvider({
         if (!uri) void loadAddress()
       },
       pausePlayback: () => setIsPlaying(false),
-      cycleRate: () => setRateIndex((index) => (index + 1) % RATES.length),
+      cycleRate: () => setRateIndex((index) => (index + 1) % rates.length),
     }
   }, [hasActiveCall, isLoaded, loadAddress, showErrorToast, t, uri])
 
-  const rate = RATES[rateIndex] ?? 1
+  const rate = rates[rateIndex] ?? 1
   const isLoading = isPlaying && !isLoaded
   const status = useMemo(
     () => ({ isPlaying, isLoading, rate }),
@@ -122,7 +122,7 @@ export function PlaybackProvider({
     const currentMs = positionMs ?? 0
     const isRepeated =
       errorPositionMs.current !== undefined &&
-      Math.abs(currentMs - errorPositionMs.current) < REPEATED_ERROR_RANGE_MS
+      Math.abs(currentMs - errorPositionMs.current) < repeatedErrorRangeMs
     errorPositionMs.current = currentMs
     if (isRepeated) reportFailure()
     else void loadAddress()

@@ -13,7 +13,7 @@ import { styles } from "../styles"
 
 export type CallFilters = { status?: CallStatus; contact?: ContactReference }
 
-const STATUSES: CallStatus[] = [
+const statuses: CallStatus[] = [
   "ready",
   "processing",
   "unanswered",
@@ -72,7 +72,7 @@ export function CallFilterChips({
         title={t("calls.filters.stateTitle")}
         options={[
           { value: undefined, label: t("calls.filters.anyState") },
-          ...STATUSES.map((value) => ({
+          ...statuses.map((value) => ({
             value,
             label: t(`common.callStatuses.${value}`),
           })),

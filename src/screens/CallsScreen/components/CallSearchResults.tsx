@@ -13,13 +13,13 @@ import { toApiError } from "services/api/errors"
 
 import { styles } from "../styles"
 
-const RESULT_LIMIT = 50
+const resultLimit = 50
 
 type CallSearchResultsProps = { params: SearchCallsApiArg; onClear: () => void }
 
 export function CallSearchResults({ params, onClear }: CallSearchResultsProps) {
   const { t } = useTranslation()
-  const query = useSearchCallsQuery({ ...params, limit: RESULT_LIMIT })
+  const query = useSearchCallsQuery({ ...params, limit: resultLimit })
   const clearAction = {
     label: t("common.actions.clearSearch"),
     onPress: onClear,
@@ -66,7 +66,7 @@ export function CallSearchResults({ params, onClear }: CallSearchResultsProps) {
           ListHeaderComponent={
             <SectionLabel
               label={t(
-                items.length < RESULT_LIMIT
+                items.length < resultLimit
                   ? "calls.results.count"
                   : "calls.results.limited",
                 { count: items.length }

@@ -15,7 +15,7 @@ import { joinDetails } from "utils/joinDetails"
 
 import { styles } from "../styles"
 
-const MODE_ICONS = { coach: MessageCircle, memory: Search }
+const modeIcons = { coach: MessageCircle, memory: Search }
 
 type ThreadRowProps = {
   thread: CoachThread
@@ -36,7 +36,7 @@ export function ThreadRow({ thread, onDelete }: ThreadRowProps) {
         subtitle={joinDetails(kind, formatDayAndTime(thread.updatedAt))}
         leading={
           <View style={styles.icon}>
-            <Icon glyph={callId ? Phone : MODE_ICONS[mode]} color="accent" />
+            <Icon glyph={callId ? Phone : modeIcons[mode]} color="accent" />
           </View>
         }
         hasDivider={false}

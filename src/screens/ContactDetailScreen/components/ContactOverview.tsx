@@ -24,7 +24,7 @@ import type { Contact } from "services/api"
 import { fontScaleLimits } from "styles/theme"
 import { formatPhoneNumber } from "utils/formatPhoneNumber"
 
-import { AVATAR_SIZE, styles } from "../styles"
+import { avatarSize, styles } from "../styles"
 
 /** Everything above the rows of the call history. */
 export function ContactOverview({ contact }: { contact: Contact }) {
@@ -64,7 +64,7 @@ function Identity({ contact }: { contact: Contact }) {
 
   return (
     <View style={styles.identity}>
-      <Avatar name={name} size={isCompact ? undefined : AVATAR_SIZE} />
+      <Avatar name={name} size={isCompact ? undefined : avatarSize} />
       <View style={styles.identityText}>
         <Text
           role="heading"

@@ -13,7 +13,7 @@ import { getRegionName } from "utils/regionName"
 import { styles } from "../styles"
 import type { ContactImport, ImportReport } from "../useContactImport"
 
-const ROLES: ImportColumnRole[] = [
+const roles: ImportColumnRole[] = [
   "name",
   "first_name",
   "middle_name",
@@ -85,7 +85,7 @@ export function ColumnList({
         isOpen={!!selected}
         onClose={() => setSelectedIndex(undefined)}
         title={selected?.title ?? ""}
-        options={ROLES.map((role) => ({
+        options={roles.map((role) => ({
           value: role,
           label: t(`contacts.import.roles.${role}`),
         }))}

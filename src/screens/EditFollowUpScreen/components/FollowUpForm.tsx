@@ -13,7 +13,7 @@ import { limits, type Analysis } from "services/api"
 
 import { styles } from "../styles"
 
-const MAX_LENGTH = limits.FollowUpInput.text.maxLength
+const maxLength = limits.FollowUpInput.text.maxLength
 
 type FollowUpFormProps = {
   header: ReactNode
@@ -40,8 +40,8 @@ export function FollowUpForm({ header, callId, analysis }: FollowUpFormProps) {
   function validateText(text: string) {
     if (text.trim() === "") return t("callDetail.followUp.required")
     return (
-      [...text].length <= MAX_LENGTH ||
-      t("callDetail.followUp.tooLong", { limit: MAX_LENGTH })
+      [...text].length <= maxLength ||
+      t("callDetail.followUp.tooLong", { limit: maxLength })
     )
   }
 

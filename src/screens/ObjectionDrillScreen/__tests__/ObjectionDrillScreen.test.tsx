@@ -122,7 +122,7 @@ test("a submitted answer is graded against the shown objection", async () => {
 
 test.each([
   [" ", "Type your answer first."],
-  ["a".repeat(1001), "Keep it to 1000 characters or fewer."],
+  ["a".repeat(1001), "Keep it to 1,000 characters or fewer."],
 ])("invalid answer %# is refused without a request", async (text, expected) => {
   const { server } = await renderDrill()
   await typeAnswer(text)

@@ -1,11 +1,11 @@
 import type { DiscType, Methodology } from "services/api"
 
-import { DRILL_TYPES, listDrillPrompts } from "../drillPrompts"
+import { drillTypes, listDrillPrompts } from "../drillPrompts"
 
 const methodologies: Methodology[] = ["challenger", "spin", "meddic", "general"]
 const discTypes: (DiscType | undefined)[] = [undefined, "D", "I", "S", "C"]
 
-const prompts = DRILL_TYPES.flatMap((type) =>
+const prompts = drillTypes.flatMap((type) =>
   methodologies.flatMap((methodology) =>
     discTypes.flatMap((discType) =>
       listDrillPrompts({
@@ -18,7 +18,7 @@ const prompts = DRILL_TYPES.flatMap((type) =>
   )
 )
 
-test.each(DRILL_TYPES)("%s has three written prompts", (type) => {
+test.each(drillTypes)("%s has three written prompts", (type) => {
   const actual = listDrillPrompts({
     type,
     methodology: "general",

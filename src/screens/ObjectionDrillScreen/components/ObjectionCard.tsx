@@ -6,11 +6,11 @@ import { Text } from "components/Text/Text"
 import type { DrillPrompt } from "../drillPrompts"
 import { styles } from "../styles"
 
-const LONG_OBJECTION_LENGTH = 110
+const longObjectionLength = 110
 
 export function ObjectionCard({ prompt }: { prompt: DrillPrompt }) {
   const { t } = useTranslation()
-  const isLong = prompt.objection.length > LONG_OBJECTION_LENGTH
+  const isLong = prompt.objection.length > longObjectionLength
   return (
     <View aria-live="polite" style={styles.objectionCard}>
       <Text variant="label" color="textInverseMuted">

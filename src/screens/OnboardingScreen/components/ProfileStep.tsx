@@ -16,7 +16,7 @@ import type { OnboardingValues, StepProps } from "../steps"
 import { styles } from "../styles"
 import { StepHeader } from "./StepHeader"
 
-const ROLES: Role[] = ["rep", "lead"]
+const roles: Role[] = ["rep", "lead"]
 
 export function ProfileStep({ navigation, route }: StepProps) {
   const { t } = useTranslation()
@@ -58,7 +58,7 @@ export function ProfileStep({ navigation, route }: StepProps) {
         <Text variant="label" color="textMuted">
           {t("onboarding.profile.role")}
         </Text>
-        {ROLES.map((role) => (
+        {roles.map((role) => (
           <RadioCard
             key={role}
             title={t(`common.roles.${role}`)}

@@ -7,7 +7,7 @@ import { IconButton } from "components/IconButton/IconButton"
 import { Text } from "components/Text/Text"
 import { fontScaleLimits } from "styles/theme"
 
-import { STEP_NAMES, type StepName } from "../steps"
+import { stepNames, type StepName } from "../steps"
 import { styles } from "../styles"
 
 type StepHeaderProps = {
@@ -18,7 +18,7 @@ type StepHeaderProps = {
 
 export function StepHeader({ stepName, backLabel, onBack }: StepHeaderProps) {
   const { t } = useTranslation()
-  const step = STEP_NAMES.indexOf(stepName) + 1
+  const step = stepNames.indexOf(stepName) + 1
 
   return (
     <View style={styles.header}>
@@ -29,14 +29,14 @@ export function StepHeader({ stepName, backLabel, onBack }: StepHeaderProps) {
         style={styles.backButton}
       />
       <View style={styles.progress}>
-        <Bar fraction={step / STEP_NAMES.length} color="accent" />
+        <Bar fraction={step / stepNames.length} color="accent" />
       </View>
       <Text
         variant="caption"
         color="textMuted"
         maxFontSizeMultiplier={fontScaleLimits.compact}
       >
-        {t("onboarding.progress", { step, count: STEP_NAMES.length })}
+        {t("onboarding.progress", { step, count: stepNames.length })}
       </Text>
     </View>
   )

@@ -11,7 +11,7 @@ import { formatMetricValue } from "utils/formatMetric"
 import { styles } from "../styles"
 import { TableText } from "./TableText"
 
-const COMPARISON_COLORS = {
+const comparisonColors = {
   better: "goodText",
   similar: "text",
   worse: "warnText",
@@ -41,7 +41,7 @@ export function ValueCell({ metricKey, values }: ValueCellProps) {
   const { value, comparison } =
     values.find(({ key }) => key === metricKey) ?? {}
   const text = formatMetricValue(metricKey, value)
-  const color = COMPARISON_COLORS[comparison ?? "similar"]
+  const color = comparisonColors[comparison ?? "similar"]
   const label = t(`team.benchmarks.values.${comparison ?? "plain"}`, {
     label: formatAverageLabel(metricKey),
     value: text,

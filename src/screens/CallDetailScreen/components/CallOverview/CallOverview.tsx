@@ -11,13 +11,13 @@ import { useIsCompactLayout } from "hooks/useIsCompactLayout"
 import { useRegion } from "hooks/useRegion"
 import type { CallDetail } from "services/api"
 import { fontScaleLimits } from "styles/theme"
-import { CALL_STATUS_TONES, getCallStatusLabel } from "utils/callStatus"
+import { callStatusTones, getCallStatusLabel } from "utils/callStatus"
 import { formatDayAndTime } from "utils/formatDate"
 import { formatDuration } from "utils/formatDuration"
 import { formatPhoneNumber } from "utils/formatPhoneNumber"
 import { joinDetails } from "utils/joinDetails"
 
-import { RING_SIZE, styles } from "./styles"
+import { ringSize, styles } from "./styles"
 
 function StatusTag({
   detail: { call, averageOverall },
@@ -29,7 +29,7 @@ function StatusTag({
     return (
       <Tag
         label={getCallStatusLabel(call)}
-        tone={CALL_STATUS_TONES[call.status]}
+        tone={callStatusTones[call.status]}
       />
     )
   }
@@ -68,10 +68,10 @@ export function CallOverview({ detail }: { detail: CallDetail }) {
           isAnimated
           score={call.overall}
           band={call.overallBand}
-          size={RING_SIZE}
+          size={ringSize}
         />
       ) : (
-        <Avatar name={call.contact?.name} size={RING_SIZE} />
+        <Avatar name={call.contact?.name} size={ringSize} />
       )}
       <View style={styles.text}>
         <View style={styles.titleRow}>

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native"
 
 import { spacing } from "styles/theme"
 
-export const RING_SIZE = 58
+export const ringSize = 58
 
 export const styles = StyleSheet.create({
   overview: {

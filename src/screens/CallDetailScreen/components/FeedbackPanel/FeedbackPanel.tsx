@@ -19,7 +19,7 @@ import { NextStepCheckbox } from "./NextStepCheckbox"
 import { ObjectionCard } from "./ObjectionCard"
 import { styles } from "./styles"
 
-const ITEM_SECTIONS = [
+const itemSections = [
   {
     name: "landed",
     emptyKey: "noLanded",
@@ -69,7 +69,7 @@ export function FeedbackPanel({
       </Card>
       {asksOutcomeFirst && <OutcomeChips call={call} />}
 
-      {ITEM_SECTIONS.map(({ name, emptyKey, icon, color }) => (
+      {itemSections.map(({ name, emptyKey, icon, color }) => (
         <EvidenceSection
           key={name}
           label={t(`callDetail.feedback.${name}`)}

@@ -9,13 +9,13 @@ import type { Call, Outcome } from "services/api"
 import { useCallUpdates } from "../../hooks/useCallUpdates"
 import { styles } from "./styles"
 
-const EXCLUDED_OUTCOMES: Outcome[] = ["voicemail", "wrong_number"]
-const OUTCOMES: Outcome[] = [
+const excludedOutcomes: Outcome[] = ["voicemail", "wrong_number"]
+const outcomes: Outcome[] = [
   "meeting_booked",
   "follow_up",
   "not_now",
   "not_interested",
-  ...EXCLUDED_OUTCOMES,
+  ...excludedOutcomes,
 ]
 
 /** A press on the selected outcome clears it. */
@@ -25,7 +25,7 @@ export function OutcomeChips({ call }: { call: Call }) {
   const isExcluded =
     call.status === "ready" &&
     !!call.outcome &&
-    EXCLUDED_OUTCOMES.includes(call.outcome)
+    excludedOutcomes.includes(call.outcome)
 
   return (
     <>
@@ -34,7 +34,7 @@ export function OutcomeChips({ call }: { call: Call }) {
         style={styles.label}
       />
       <ChipRow isInGutter>
-        {OUTCOMES.map((outcome) => (
+        {outcomes.map((outcome) => (
           <Chip
             key={outcome}
             label={t(`common.outcomes.${outcome}`)}

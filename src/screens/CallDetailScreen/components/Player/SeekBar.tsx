@@ -14,7 +14,7 @@ import {
 import { buildLaneSpans } from "./speakerLanes"
 import { styles } from "./styles"
 
-const ACCESSIBILITY_STEP_MS = 15_000
+const accessibilityStepMs = 15_000
 
 type SeekBarProps = {
   segments: TranscriptSegment[] | undefined
@@ -85,8 +85,8 @@ export function SeekBar({ segments, durationMs }: SeekBarProps) {
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
         const stepMs =
           actionName === "increment"
-            ? ACCESSIBILITY_STEP_MS
-            : -ACCESSIBILITY_STEP_MS
+            ? accessibilityStepMs
+            : -accessibilityStepMs
         seekTo(clamp(positionMs + stepMs, 0, durationMs))
       }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -1,7 +1,7 @@
 import type { Speaker, TranscriptSegment } from "services/api"
 
-const BUCKET_COUNT = 40
-const MIN_SPEECH_SHARE = 0.4
+const bucketCount = 40
+const minSpeechShare = 0.4
 
 /** Fractions of the recording, from 0 to 1. */
 type LaneSpan = { start: number; end: number }
@@ -15,11 +15,11 @@ export function buildLaneSpans(
   speaker: Speaker,
   durationMs: number
 ): LaneSpan[] {
-  const bucketMs = durationMs / BUCKET_COUNT
+  const bucketMs = durationMs / bucketCount
   const ownSegments = segments.filter((segment) => segment.speaker === speaker)
   const spans: LaneSpan[] = []
 
-  for (let index = 0; index < BUCKET_COUNT; index++) {
+  for (let index = 0; index < bucketCount; index++) {
     const speechMs = ownSegments.reduce(
       (sum, { startMs, endMs }) =>
         sum +
@@ -30,11 +30,11 @@ export function buildLaneSpans(
         ),
       0
     )
-    if (speechMs <= bucketMs * MIN_SPEECH_SHARE) continue
+    if (speechMs <= bucketMs * minSpeechShare) continue
 
     const span = {
-      start: index / BUCKET_COUNT,
-      end: (index + 1) / BUCKET_COUNT,
+      start: index / bucketCount,
+      end: (index + 1) / bucketCount,
     }
     const previous = spans.at(-1)
     if (previous?.end === span.start) previous.end = span.end

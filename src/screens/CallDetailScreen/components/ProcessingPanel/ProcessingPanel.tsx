@@ -17,13 +17,13 @@ import { OutcomeChips } from "../OutcomeChips/OutcomeChips"
 import { ParagraphSkeletonBlocks } from "../Skeletons/Skeletons"
 import { styles } from "./styles"
 
-const STAGES = [
+const stages = [
   { name: "recording", state: "ended" },
   { name: "transcript", state: "transcribing" },
   { name: "feedback", state: "analysing" },
 ] as const satisfies { name: string; state: CallState }[]
 
-const STAGE_ICONS = {
+const stageIcons = {
   done: <Icon glyph={CircleCheck} size={sizes.iconLarge} color="goodText" />,
   running: <Spinner size={sizes.iconLarge} />,
   waiting: <Icon glyph={Circle} size={sizes.iconLarge} color="border" />,
@@ -36,7 +36,7 @@ function getStageProgress(index: number, runningIndex: number) {
 
 export function ProcessingPanel({ call }: { call: Call }) {
   const { t } = useTranslation()
-  const runningIndex = STAGES.findIndex(({ state }) => state === call.state)
+  const runningIndex = stages.findIndex(({ state }) => state === call.state)
 
   return (
     <ScrollContent>
@@ -49,11 +49,11 @@ export function ProcessingPanel({ call }: { call: Call }) {
             {t("callDetail.processing.message")}
           </Text>
         </View>
-        {STAGES.map(({ name }, index) => {
+        {stages.map(({ name }, index) => {
           const progress = getStageProgress(index, runningIndex)
           return (
             <View key={name} style={styles.stage}>
-              {STAGE_ICONS[progress]}
+              {stageIcons[progress]}
               <Text
                 variant="bodyStrong"
                 color={progress === "waiting" ? "textMuted" : "text"}

@@ -10,13 +10,13 @@ import { getMetricCaption } from "./metricCaption"
 import { MetricRow } from "./MetricRow"
 import { styles } from "./styles"
 
-const PRIMARY_METRICS: MetricKey[] = [
+const primaryMetrics: MetricKey[] = [
   "talkRatio",
   "questionQuality",
   "commitmentLanguage",
   "longestMonologueSec",
 ]
-const SECONDARY_METRICS: MetricKey[] = [
+const secondaryMetrics: MetricKey[] = [
   "repWordsPerMinute",
   "questionCount",
   "openQuestionRatio",
@@ -60,7 +60,7 @@ export function ScorecardPanel({
           style={styles.notice}
         />
       )}
-      {PRIMARY_METRICS.map(renderMetric)}
+      {primaryMetrics.map(renderMetric)}
       {analysis && (
         <CoverageTags
           methodology={call.methodology}
@@ -68,7 +68,7 @@ export function ScorecardPanel({
           onOpenTimestamp={onOpenTimestamp}
         />
       )}
-      {SECONDARY_METRICS.map(renderMetric)}
+      {secondaryMetrics.map(renderMetric)}
     </ScrollContent>
   )
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native"
 
 import { colors, fonts, radii, sizes, spacing } from "styles/theme"
 
-const MARKER_SIZE = 14
+const markerSize = 14
 
 export const styles = StyleSheet.create({
   notice: { marginTop: 14 },
@@ -30,15 +30,15 @@ export const styles = StyleSheet.create({
   targetRange: {
     position: "absolute",
     height: "100%",
-    minWidth: MARKER_SIZE,
+    minWidth: markerSize,
     borderRadius: radii.round,
     backgroundColor: colors.goodRange,
   },
   // One marker narrower than the track, so that the marker stays inside it at both ends.
-  markerRail: { position: "absolute", top: -3, left: 0, right: MARKER_SIZE },
+  markerRail: { position: "absolute", top: -3, left: 0, right: markerSize },
   marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
+    width: markerSize,
+    height: markerSize,
     borderWidth: 2,
     borderColor: colors.background,
     borderRadius: radii.round,

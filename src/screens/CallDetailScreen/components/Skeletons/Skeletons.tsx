@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { Skeleton, SkeletonBlock } from "components/Skeleton/Skeleton"
 import { radii } from "styles/theme"
 
-import { RING_SIZE } from "../CallOverview/styles"
+import { ringSize } from "../CallOverview/styles"
 import { styles } from "./styles"
 
 export function ParagraphSkeletonBlocks() {
@@ -37,8 +37,8 @@ export function CallDetailSkeleton() {
     <Skeleton style={styles.panel}>
       <View style={styles.overview}>
         <SkeletonBlock
-          width={RING_SIZE}
-          height={RING_SIZE}
+          width={ringSize}
+          height={ringSize}
           radius={radii.round}
         />
         <View style={[styles.paragraph, styles.filling]}>

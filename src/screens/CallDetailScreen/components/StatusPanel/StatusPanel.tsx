@@ -23,7 +23,7 @@ import {
 } from "services/api"
 import { getErrorText } from "services/api/errors"
 import { sizes, tones } from "styles/theme"
-import { CALL_STATUS_TONES } from "utils/callStatus"
+import { callStatusTones } from "utils/callStatus"
 
 import { OutcomeChips } from "../OutcomeChips/OutcomeChips"
 import { styles } from "./styles"
@@ -76,7 +76,7 @@ export function StatusPanel({
   const { showErrorToast } = useToast()
   const [retryAnalysis, { isLoading }] = useRetryAnalysisMutation()
   const { icon, cause } = explainStatus(call)
-  const tone = CALL_STATUS_TONES[call.status]
+  const tone = callStatusTones[call.status]
   const explanation = {
     icon,
     tone,

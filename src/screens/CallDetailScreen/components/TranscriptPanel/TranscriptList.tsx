@@ -24,7 +24,7 @@ import {
 } from "./transcriptItems"
 
 /** Where a followed row sits in the viewport, from 0 (top) to 1. */
-const FOLLOW_VIEW_POSITION = 0.2
+const followViewPosition = 0.2
 
 type TranscriptListProps = {
   call: Call
@@ -62,7 +62,7 @@ export const TranscriptList = memo(function List({
     if (!isLaidOut || scrollIndex < 0) return
     void listRef.current?.scrollToIndex({
       index: scrollIndex,
-      viewPosition: FOLLOW_VIEW_POSITION,
+      viewPosition: followViewPosition,
       animated: !isMotionReduced,
     })
   }, [isLaidOut, isMotionReduced, scrollIndex])

@@ -13,7 +13,7 @@ import { formatTimestamp } from "utils/formatDuration"
 
 import { styles } from "./styles"
 
-const SPEAKER_TONES = { rep: tones.accent, contact: tones.contact }
+const speakerTones = { rep: tones.accent, contact: tones.contact }
 
 type SegmentRowProps = {
   segment: TranscriptSegment
@@ -35,7 +35,7 @@ export const SegmentRow = memo(function Row({
   onOpenMenu,
 }: SegmentRowProps) {
   const { t } = useTranslation()
-  const tone = SPEAKER_TONES[segment.speaker]
+  const tone = speakerTones[segment.speaker]
   const time = formatTimestamp(segment.startMs)
   const parts = pattern ? segment.text.split(pattern) : [segment.text]
 
