@@ -79,8 +79,9 @@ func findHighlights(db, scopedCalls *gorm.DB, topics []Topic, limit int) ([]high
 		return nil, nil
 	}
 	var highlights []highlight
+	// Sorting the calls first lets the LIMIT stop the lookups early.
 	err := db.Raw(`
-		SELECT calls.id AS call_id, start_ms, topic FROM (?) AS calls
+		SELECT calls.id AS call_id, start_ms, topic FROM (SELECT * FROM (?) AS scoped_calls ORDER BY started_at DESC) AS calls
 		CROSS JOIN LATERAL (`+strings.Join(queries, " UNION ALL ")+`) AS highlights (start_ms, topic)
 		WHERE topic IN ? ORDER BY calls.started_at DESC LIMIT ?`, scopedCalls, topics, limit).Find(&highlights).Error
 	return highlights, err
