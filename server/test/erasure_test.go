@@ -58,13 +58,13 @@ func waitUntilUserIsErased(t *testing.T, client *testserver.Client) {
 	})
 }
 
-func TestErasureScenarioFillsEveryTableButThoseThatErasureWrites(t *testing.T) {
+func TestErasureScenarioFillsEveryTableButThoseThatErasureOrATransactionWrites(t *testing.T) {
 	t.Parallel()
 	scenario := startErasureScenario(t)
 
 	_, actual := partitionTableNames(dumpTables(t, scenario.server))
 
-	assert.Equal(t, []string{"deletion_requests", "storage_purges"}, actual)
+	assert.Equal(t, []string{"deletion_requests", "scorecard_changes", "storage_purges"}, actual)
 	assert.NotEmpty(t, scenario.server.ListObjectPaths())
 	assert.True(t, hasTaskWithID(t, scenario.server, scenario.client.User.ID))
 }

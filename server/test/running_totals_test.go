@@ -46,6 +46,17 @@ func TestRunningTotals(t *testing.T) {
 		assert.Equal(t, map[string]float64{"2026-03-10": 80}, getOverallByDate(client))
 	})
 
+	t.Run("deleting several calls in one statement keeps the others", func(t *testing.T) {
+		client := server.BindTest(t).SignUp()
+		laterCall := client.InsertScoredCall(insightsNow, 10)
+		client.InsertScoredCall(yesterday, 80)
+		earlierCall := client.InsertScoredCall(yesterday.AddDate(0, 0, -1), 20)
+
+		require.NoError(t, server.DB.Delete([]model.Call{{ID: laterCall.ID}, {ID: earlierCall.ID}}).Error)
+
+		assert.Equal(t, map[string]float64{"2026-03-09": 80}, getOverallByDate(client))
+	})
+
 	t.Run("clearing a voicemail outcome counts the call", func(t *testing.T) {
 		client := server.BindTest(t).SignUp()
 		call := client.InsertScoredCall(yesterday, 40, func(call *model.Call) { call.Outcome = new(model.OutcomeVoicemail) })
