@@ -47,7 +47,8 @@ type Detail struct {
 func (s *Service) GetCallDetail(ctx context.Context, userID, callID uuid.UUID) (Detail, error) {
 	var detail Detail
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if detail.Call, err = takeCall(preloadAssociations(tx), userID, callID); err != nil {
+		query := tx.Preload("Contact").Preload("Scorecard").Preload("Objections", sortObjections)
+		if detail.Call, err = takeCall(query, userID, callID); err != nil {
 			return err
 		}
 		if err := detail.loadRecording(tx); err != nil {

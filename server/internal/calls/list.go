@@ -20,11 +20,11 @@ type Filter struct {
 	StartedAfter  *time.Time
 }
 
-// ListCalls returns a page of the user's calls with their associations, newest first.
+// ListCalls returns a page of the user's calls with their summaries, newest first.
 func (s *Service) ListCalls(
 	ctx context.Context, userID uuid.UUID, filter Filter, page database.PageRequest,
 ) (database.Page[model.Call], error) {
-	query := preloadAssociations(s.DB.WithContext(ctx)).Where("owner_id = ?", userID)
+	query := preloadSummary(s.DB.WithContext(ctx)).Where("owner_id = ?", userID)
 	if filter.Status != nil {
 		query = query.Where("status = ?", filter.Status)
 	}
@@ -43,15 +43,15 @@ func (s *Service) ListCalls(
 	})
 }
 
-// GetCall returns the user's call with its associations.
+// GetCall returns the user's call with its summary.
 func (s *Service) GetCall(ctx context.Context, userID, callID uuid.UUID) (model.Call, error) {
-	return takeCall(preloadAssociations(s.DB.WithContext(ctx)), userID, callID)
+	return takeCall(preloadSummary(s.DB.WithContext(ctx)), userID, callID)
 }
 
 // FindActiveCall returns the user's dialing or live call, or nil.
 func (s *Service) FindActiveCall(ctx context.Context, userID uuid.UUID) (*model.Call, error) {
 	var call model.Call
-	result := selectActiveCall(preloadAssociations(s.DB.WithContext(ctx)), userID).Find(&call)
+	result := selectActiveCall(preloadSummary(s.DB.WithContext(ctx)), userID).Find(&call)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return nil, result.Error
 	}
@@ -73,7 +73,16 @@ func selectActiveCall(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 	return db.Where("owner_id = ? AND state IN ('dialing', 'live')", userID)
 }
 
-func preloadAssociations(db *gorm.DB) *gorm.DB {
-	return db.Preload("Contact").Preload("Scorecard").
-		Preload("Objections", func(db *gorm.DB) *gorm.DB { return db.Order("start_ms, type") })
+// preloadSummary loads what a list shows of a call's associations.
+func preloadSummary(db *gorm.DB) *gorm.DB {
+	return db.Preload("Contact", selectColumns("id, name, company")).Preload("Scorecard", selectColumns("call_id, overall")).
+		Preload("Objections", selectColumns("call_id, type"), sortObjections)
+}
+
+func selectColumns(columns string) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB { return db.Select(columns) }
+}
+
+func sortObjections(db *gorm.DB) *gorm.DB {
+	return db.Order("start_ms, type")
 }

@@ -16,7 +16,7 @@ type SearchResult struct {
 	Segment *model.Segment
 }
 
-// SearchCalls returns the user's matching calls with their associations, best first.
+// SearchCalls returns the user's matching calls with their summaries, best first.
 func (s *Service) SearchCalls(ctx context.Context, userID uuid.UUID, request retrieval.SearchRequest) ([]SearchResult, error) {
 	db := s.DB.WithContext(ctx)
 	matches, err := retrieval.SearchCalls(db, userID, request)
@@ -28,7 +28,7 @@ func (s *Service) SearchCalls(ctx context.Context, userID uuid.UUID, request ret
 		callIDs[index] = match.CallID
 	}
 	var calls []model.Call
-	if err := preloadAssociations(db).Find(&calls, callIDs).Error; err != nil {
+	if err := preloadSummary(db).Find(&calls, callIDs).Error; err != nil {
 		return nil, err
 	}
 	var results []SearchResult
