@@ -31,10 +31,21 @@ func ParseNumber(text, region string) (Number, bool) {
 		return Number{}, false
 	}
 	e164 := phonenumbers.Format(parsed, phonenumbers.E164)
-	if !e164Pattern.MatchString(e164) {
+	if !e164Pattern.MatchString(e164) || hasSecondTrunkPrefix(parsed, e164) {
 		return Number{}, false
 	}
 	return Number{E164: e164, Extension: parsed.GetExtension()}, true
+}
+
+// hasSecondTrunkPrefix detects a number that was written with two, of which
+// parsing removes one. An import cannot afford to parse every number twice.
+func hasSecondTrunkPrefix(parsed *phonenumbers.PhoneNumber, e164 string) bool {
+	region := phonenumbers.GetRegionCodeForCountryCode(int(parsed.GetCountryCode()))
+	if !strings.HasPrefix(phonenumbers.GetNationalSignificantNumber(parsed), phonenumbers.GetNddPrefixForRegion(region, true)) {
+		return false
+	}
+	reparsed, err := phonenumbers.Parse(e164, "")
+	return err != nil || phonenumbers.Format(reparsed, phonenumbers.E164) != e164
 }
 
 // simplifyTypography maps the characters that copying from a page or a phone

@@ -28,6 +28,12 @@ func TestParseNumberMatchesEachCase(t *testing.T) {
 	}
 }
 
+func TestParseNumberRefusesTwoTrunkPrefixes(t *testing.T) {
+	_, isValid := phone.ParseNumber("+60 00 3 2345 6789", "US")
+
+	assert.False(t, isValid)
+}
+
 func TestValidateE164AcceptsCanonicalNumber(t *testing.T) {
 	assert.NoError(t, phone.ValidateE164("+442079460958"))
 }
@@ -54,4 +60,16 @@ func TestGetRegionIsEmptyForNonGeographicNumber(t *testing.T) {
 func TestIsPremiumRate(t *testing.T) {
 	assert.True(t, phone.IsPremiumRate("+19002345678"))
 	assert.False(t, phone.IsPremiumRate("+14155550132"))
+}
+
+func FuzzParseNumberReturnsDialableNumber(f *testing.F) {
+	for _, seed := range []string{"(415) 555-0132 x12", "+44 (0)20 7946 0958", "tel:+1-415-555-0132;ext=7", "\u202a1\u2011800\u2011FLOWERS"} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, text string) {
+		if actual, isValid := phone.ParseNumber(text, "US"); isValid {
+			assert.NoError(t, phone.ValidateE164(actual.E164))
+			assert.Regexp(t, `^[0-9]*$`, actual.Extension)
+		}
+	})
 }

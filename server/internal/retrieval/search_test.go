@@ -1,13 +1,16 @@
 package retrieval_test
 
 import (
+	"strings"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ringside/server/internal/retrieval"
+	"ringside/server/test/testenv"
 )
 
 const noSegment = "(no segment)"
@@ -73,4 +76,19 @@ func TestSearchTakesPatternCharactersAsText(t *testing.T) {
 	for _, text := range []string{"%", "_", ".*", `\`, "' OR 1=1 --", "(zebra|"} {
 		assert.Empty(t, thread.searchTexts(text), text)
 	}
+}
+
+func FuzzSearchCallsAcceptsAnyText(f *testing.F) {
+	for _, seed := range []string{"", "a' & !b | (c:*", `50%_\`, "+1 (415) 555", "İ ½ Ⅷ ß\u0301", strings.Repeat("語", 200)} {
+		f.Add(seed)
+	}
+	db, userID := testenv.CreateDatabase(f).DB, uuid.New()
+	f.Fuzz(func(t *testing.T, text string) {
+		// Request validation refuses NUL and invalid UTF-8.
+		text = strings.ToValidUTF8(strings.ReplaceAll(text, "\x00", ""), "")
+
+		_, err := retrieval.SearchCalls(db, userID, retrieval.SearchRequest{Text: text, Limit: 30})
+
+		assert.NoError(t, err)
+	})
 }
