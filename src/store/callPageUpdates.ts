@@ -46,8 +46,10 @@ const readList = (store: Store, filters: Filters) =>
 /** A list that is loading would overwrite a change with its earlier copy. */
 async function waitUntilLoaded(store: Store, filters: Filters) {
   await store.dispatch(getRunningQueryThunk("callPages", filters))
-  return readList(store, filters).data ?? { pages: [], pageParams: [] }
 }
+
+const readPages = (store: Store, filters: Filters) =>
+  readList(store, filters).data ?? { pages: [], pageParams: [] }
 
 function replacePage(
   store: Store,
@@ -76,7 +78,8 @@ async function fetchPage({ dispatch }: Store, request: ListCallsApiArg) {
  * Resolves to false if that does not bring the list up to date.
  */
 async function refetchPage(store: Store, filters: Filters, callId: string) {
-  const { pages, pageParams } = await waitUntilLoaded(store, filters)
+  await waitUntilLoaded(store, filters)
+  const { pages, pageParams } = readPages(store, filters)
   const index = Math.max(
     pages.findIndex((page) => hasCall(page, callId)),
     0
@@ -110,7 +113,8 @@ async function refetchPage(store: Store, filters: Filters, callId: string) {
 
 /** Resolves to false if that empties a page, which would show as an empty list. */
 async function removeCall(store: Store, filters: Filters, callId: string) {
-  const { pages } = await waitUntilLoaded(store, filters)
+  await waitUntilLoaded(store, filters)
+  const { pages } = readPages(store, filters)
   const index = pages.findIndex((page) => hasCall(page, callId))
   const page = pages[index]
   if (!page) {

@@ -10,7 +10,7 @@ import type { StartListening } from "../createAppStore"
 
 /**
  * Keeps the paged lists of calls current. A call changes about ten times on its
- * way to `ready`, and invalidating a list refetches every page that it loaded.
+ * way to `ready`, and invalidating a list refetches several pages.
  */
 export function listenToCallPages(startListening: StartListening) {
   // A request without a direction is a refetch. It counts the pages after this runs.

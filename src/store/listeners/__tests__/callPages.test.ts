@@ -5,10 +5,9 @@ import { buildCall } from "test/support/fixtures"
 import { runTimers, startRuntime } from "test/support/startRuntime"
 
 const { callPages, deleteCall } = api.endpoints
-const pageSize = 2
 
 /** Loads one call for each character of `ids`. A page's cursor is its last ID. */
-async function loadPages(ids = "abcdef") {
+async function loadPages(ids = "abcdef", pageSize = 2) {
   const calls = [...ids].map((id) => buildCall({ id }))
   const pageCount = ids.length / pageSize
   function listCalls({ params: { cursor } }: FakeRequest) {
@@ -213,4 +212,17 @@ describe("a list of eight pages", () => {
 
     expect(getListedIds()).toBe("abcdefghijkl")
   })
+})
+
+test("two calls that are deleted while the list loads both leave it", async () => {
+  const { delayNextResponse, sendEvent, reportDeletion, getListedIds } =
+    await loadPages("abcdef", 3)
+  delayNextResponse()
+  await sendEvent({ type: "connected" })
+
+  await reportDeletion("a")
+  await reportDeletion("b")
+  await runTimers(1000)
+
+  expect(getListedIds()).toBe("cdef")
 })
