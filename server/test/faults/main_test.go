@@ -14,7 +14,7 @@ import (
 // parallelTestCount does not follow the number of cores: the tests mostly wait
 // for audio in real time, and more of them would exhaust PostgreSQL's default
 // of 100 connections.
-const parallelTestCount = "6"
+const parallelTestCount = "4"
 
 func TestMain(m *testing.M) {
 	if encodedConfig := os.Getenv(processConfigVariable); encodedConfig != "" {
