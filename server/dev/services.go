@@ -101,10 +101,11 @@ func (s *services) selectObjectStore(directory string) (err error) {
 	return err
 }
 
-func (s *services) selectTranscriber() error {
+func (s *services) selectTranscriber() (err error) {
 	if isReal := s.recordChoice("Speech", "TRANSCRIBER_URL", "the script's text"); isReal {
-		settings, err := config.Load[speech.Config]()
-		s.Transcriber = speech.NewTranscriber(settings, s.ObjectStore)
+		s.Transcriber, err = loadAdapter(func(settings speech.Config) (*speech.Transcriber, error) {
+			return speech.NewTranscriber(settings, s.ObjectStore)
+		})
 		return err
 	}
 	transcriber := &fake.Transcriber{Store: s.ObjectStore}

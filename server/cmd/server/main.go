@@ -82,9 +82,10 @@ func openDependencies(ctx context.Context, env environment) (app.Dependencies, e
 	analyst, analystError := llm.NewAnalyst(env.Analyst)
 	mailer, mailerError := smtp.NewMailer(env.Mail)
 	store, storeError := s3.New(env.Storage)
+	transcriber, transcriberError := speech.NewTranscriber(env.Transcriber, store)
 	redisClient, redisError := database.OpenRedis(env.RedisURL)
 	db, databaseError := database.Open(env.DatabaseURL)
-	if err := errors.Join(analystError, mailerError, storeError, redisError, databaseError); err != nil {
+	if err := errors.Join(analystError, mailerError, storeError, transcriberError, redisError, databaseError); err != nil {
 		return app.Dependencies{}, err
 	}
 	return app.Dependencies{
@@ -95,7 +96,7 @@ func openDependencies(ctx context.Context, env environment) (app.Dependencies, e
 		IdentityVerifier: oidc.NewVerifier(env.Identity.Providers),
 		Mailer:           mailer,
 		ObjectStore:      store,
-		Transcriber:      speech.NewTranscriber(env.Transcriber, store),
+		Transcriber:      transcriber,
 	}, database.Migrate(ctx, db)
 }
 

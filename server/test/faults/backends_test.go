@@ -51,7 +51,8 @@ func (b *backends) installAdapters(config *testserver.Config) {
 		URL: b.model.url, Model: "simulated", ContextTokens: 4096, MaxOutputTokens: 768, Timeout: adapterTimeout,
 	})
 	require.NoError(b.t, err)
+	transcriber, err := speech.NewTranscriber(speech.Config{URL: b.speech.url, Timeout: adapterTimeout}, store)
+	require.NoError(b.t, err)
 
-	config.Analyst, config.CallProvider, config.ObjectStore = analyst, callProvider, store
-	config.Transcriber = speech.NewTranscriber(speech.Config{URL: b.speech.url, Timeout: adapterTimeout}, store)
+	config.Analyst, config.CallProvider, config.ObjectStore, config.Transcriber = analyst, callProvider, store, transcriber
 }

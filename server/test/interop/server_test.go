@@ -34,10 +34,11 @@ func startServer(t *testing.T, trunk sip.Config, timing sip.Timing) *testserver.
 	callProvider, err := sip.New(trunk, timing, store)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, callProvider.Shutdown(t.Context())) })
+	transcriber, err := speech.NewTranscriber(speech.Config{URL: speechServer.URL, Timeout: waitTimeout}, store)
+	require.NoError(t, err)
 
 	return testserver.Start(t, func(config *testserver.Config) {
-		config.ObjectStore, config.CallProvider = store, callProvider
-		config.Transcriber = speech.NewTranscriber(speech.Config{URL: speechServer.URL, Timeout: waitTimeout}, store)
+		config.ObjectStore, config.CallProvider, config.Transcriber = store, callProvider, transcriber
 	}).SignUp()
 }
 

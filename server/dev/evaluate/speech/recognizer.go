@@ -18,10 +18,11 @@ import (
 const placeholderWordsPerSecond = 3
 
 // startTranscriber returns the production Transcriber for the files of directory.
-func startTranscriber(directory string) (transcriber provider.Transcriber, stop func()) {
+func startTranscriber(directory string) (transcriber provider.Transcriber, stop func(), err error) {
 	server := httptest.NewServer(http.HandlerFunc(serveUntimedTranscription))
 	config := speechadapter.Config{URL: server.URL, Timeout: time.Minute}
-	return speechadapter.NewTranscriber(config, &fake.ObjectStore{Directory: directory}), server.Close
+	transcriber, err = speechadapter.NewTranscriber(config, &fake.ObjectStore{Directory: directory})
+	return transcriber, server.Close, err
 }
 
 // serveUntimedTranscription stands in for the least exact recognizer: one segment

@@ -42,8 +42,11 @@ func Evaluate(ctx context.Context, directory string) (Result, error) {
 	if err != nil {
 		return Result{}, err
 	}
-	transcriber, stopRecognizer := startTranscriber(directory)
+	transcriber, stopRecognizer, err := startTranscriber(directory)
 	defer stopRecognizer()
+	if err != nil {
+		return Result{}, err
+	}
 
 	var result Result
 	for _, entry := range entries {

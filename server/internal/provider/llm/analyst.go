@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"net/url"
 	"time"
 
 	"ringside/server/internal/provider"
@@ -38,9 +37,9 @@ type Analyst struct {
 
 // NewAnalyst returns an Analyst, or an error that names the invalid setting.
 func NewAnalyst(config Config) (*Analyst, error) {
-	address, err := url.Parse(config.URL)
-	if err != nil || (address.Scheme != "http" && address.Scheme != "https") || address.Host == "" {
-		return nil, errors.New("ANALYST_URL must be an http or https URL")
+	endpoint, err := provider.BuildEndpointURL(config.URL, "/chat/completions")
+	if err != nil {
+		return nil, fmt.Errorf("ANALYST_URL %w", err)
 	}
 	if config.MaxOutputTokens <= 0 || config.Timeout <= 0 {
 		return nil, errors.New("ANALYST_MAX_OUTPUT_TOKENS and ANALYST_TIMEOUT must be positive")
@@ -51,7 +50,7 @@ func NewAnalyst(config Config) (*Analyst, error) {
 	}
 	return &Analyst{
 		config:   config,
-		endpoint: provider.BuildEndpointURL(config.URL, "/chat/completions"),
+		endpoint: endpoint,
 		client:   &http.Client{Timeout: config.Timeout},
 	}, nil
 }

@@ -15,7 +15,6 @@ import (
 	"ringside/server/internal/media/wav"
 	"ringside/server/internal/model"
 	"ringside/server/internal/plaintext"
-	"ringside/server/internal/provider"
 	"ringside/server/internal/scoring"
 )
 
@@ -96,8 +95,7 @@ func (t *Transcriber) buildRequest(ctx context.Context, audio wav.Audio) (*http.
 		return nil, err
 	}
 
-	endpoint := provider.BuildEndpointURL(t.config.URL, "/audio/transcriptions")
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, endpoint, &body)
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, t.endpoint, &body)
 	if err != nil {
 		return nil, err
 	}

@@ -35,13 +35,18 @@ var channelSpeakers = [2]model.Speaker{model.SpeakerRep, model.SpeakerContact}
 // Transcriber transcribes the recording parts of an object store.
 type Transcriber struct {
 	config     Config
+	endpoint   string
 	store      provider.ObjectStore
 	httpClient *http.Client
 }
 
 // NewTranscriber returns a Transcriber that reads parts from store.
-func NewTranscriber(config Config, store provider.ObjectStore) *Transcriber {
-	return &Transcriber{config: config, store: store, httpClient: &http.Client{Timeout: config.Timeout}}
+func NewTranscriber(config Config, store provider.ObjectStore) (*Transcriber, error) {
+	endpoint, err := provider.BuildEndpointURL(config.URL, "/audio/transcriptions")
+	if err != nil {
+		return nil, fmt.Errorf("TRANSCRIBER_URL %w", err)
+	}
+	return &Transcriber{config: config, endpoint: endpoint, store: store, httpClient: &http.Client{Timeout: config.Timeout}}, nil
 }
 
 // TranscribeAudio implements provider.Transcriber. It sends one request for each

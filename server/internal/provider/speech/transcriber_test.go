@@ -44,7 +44,15 @@ func transcribePart(t *testing.T, part wav.Audio, config speech.Config, handler 
 	store := &fake.ObjectStore{Directory: t.TempDir()}
 	require.NoError(t, store.PutObject(t.Context(), "part.wav", bytes.NewReader(wav.Encode(part))))
 	config.URL = server.URL + config.URL
-	return speech.NewTranscriber(config, store).TranscribeAudio(t.Context(), "part.wav")
+	transcriber, err := speech.NewTranscriber(config, store)
+	require.NoError(t, err)
+	return transcriber.TranscribeAudio(t.Context(), "part.wav")
+}
+
+func TestNewTranscriberRefusesURLWithoutScheme(t *testing.T) {
+	_, err := speech.NewTranscriber(speech.Config{URL: "speech.example.com:8080"}, nil)
+
+	assert.EqualError(t, err, "TRANSCRIBER_URL must be an http or https URL")
 }
 
 func respondWith(status int, body string) http.HandlerFunc {
