@@ -5,6 +5,7 @@ import {
   createAccount,
   createEmail,
   expect,
+  getButton,
   getField,
   test,
 } from "test/support/playwright"
@@ -78,7 +79,11 @@ test("Team of 200 members", async ({ page, app }) => {
   await app.stubResponse("GET /team/benchmarks", { ...benchmarks, members })
   await app.launch(lead)
   await app.openScreen("Team")
+  await getButton(page, /^Show all/).scrollIntoViewIfNeeded()
+  await captureScreen(page, "team-collapsed")
+
   await clickButton(page, /^Show all/)
+  await page.mouse.wheel(0, 2000)
   await captureScreen(page, "team-expanded")
 })
 

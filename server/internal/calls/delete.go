@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"ringside/server/internal/apperror"
 	"ringside/server/internal/jobs"
 	"ringside/server/internal/lifecycle"
 	"ringside/server/internal/model"
@@ -25,11 +26,8 @@ func (s *Service) DeleteCall(ctx context.Context, userID, callID uuid.UUID) erro
 			return err
 		}
 		deletion := tx.Clauses(clause.Returning{}).Delete(&call, "id = ? AND owner_id = ?", callID, userID)
-		if deletion.Error != nil {
-			return deletion.Error
-		}
-		if deletion.RowsAffected == 0 {
-			return gorm.ErrRecordNotFound
+		if err := apperror.RequireAffectedRow(deletion); err != nil {
+			return err
 		}
 		if call.IsActive() {
 			hangUp(&call, s.Clock.Now())

@@ -8,6 +8,7 @@ import (
 	"github.com/oapi-codegen/runtime"
 )
 
+// The codec is process-wide. Setting it here gives every entry point and test the same one.
 func init() {
 	runtime.SetJSONCodec(responseCodec{})
 }

@@ -6,9 +6,9 @@ import (
 	"strings"
 	"time"
 
-	"ringside/server/internal/plaintext"
-
 	"github.com/google/uuid"
+
+	"ringside/server/internal/plaintext"
 )
 
 // Role is a user's function in a team.

@@ -105,7 +105,7 @@ func findUtterances(samples []int16) []vad.Interval {
 	for pair := range slices.Chunk(samples, 2) {
 		decimated = append(decimated, pair[0])
 	}
-	return vad.FindSpeechIntervals(decimated)
+	return vad.FindCallSpeech([2][]int16{decimated, make([]int16, len(decimated))})[0]
 }
 
 // recognizeSpeech decodes 16 kHz samples one utterance at a time, which is far

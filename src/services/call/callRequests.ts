@@ -62,7 +62,7 @@ export function createCallRequests(dispatch: AppDispatch) {
 
     /**
      * Never rejects. After the last attempt the server has ended the call by
-     * itself, because its media has been closed for 20 s.
+     * itself, because its media is closed.
      */
     async hangUpCall(callId: string) {
       for (let attempt = 1; attempt <= hangUpAttemptCount; attempt++) {

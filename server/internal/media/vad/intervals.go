@@ -33,12 +33,8 @@ func (i Interval) DurationMs() int {
 	return i.EndMs - i.StartMs
 }
 
-// FindSpeechIntervals returns the utterances of one channel, in order. It sees
-// the whole buffer, so it is more exact than a Detector.
-func FindSpeechIntervals(samples []int16) []Interval {
-	return findUtterances(MeasureFrameLevels(samples))
-}
-
+// findUtterances returns the utterances of one channel, in order. It sees all the
+// levels, so it is more exact than a Detector.
 func findUtterances(levels []float64) []Interval {
 	if len(levels) == 0 {
 		return nil

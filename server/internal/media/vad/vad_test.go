@@ -43,7 +43,12 @@ func addEcho(samples, source []int16, delayMs int) []int16 {
 	return samples
 }
 
-func TestFindSpeechIntervalsAdaptsToLevelAndNoise(t *testing.T) {
+// findRepSpeech pairs samples with a silent contact.
+func findRepSpeech(samples []int16) []vad.Interval {
+	return vad.FindCallSpeech([2][]int16{samples, make([]int16, len(samples))})[0]
+}
+
+func TestFindCallSpeechAdaptsToLevelAndNoise(t *testing.T) {
 	for name, levels := range map[string]struct{ noise, voice float64 }{
 		"digital silence": {0, 10000},
 		"quiet voice":     {3, 600},
@@ -51,12 +56,12 @@ func TestFindSpeechIntervalsAdaptsToLevelAndNoise(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			samples := addVoice(createLine(levels.noise), 2000, 4000, levels.voice)
-			assert.Equal(t, []vad.Interval{{StartMs: 2000, EndMs: 4000}}, vad.FindSpeechIntervals(samples))
+			assert.Equal(t, []vad.Interval{{StartMs: 2000, EndMs: 4000}}, findRepSpeech(samples))
 		})
 	}
 }
 
-func TestFindSpeechIntervalsFindsNothingWithoutSpeech(t *testing.T) {
+func TestFindCallSpeechFindsNothingWithoutSpeech(t *testing.T) {
 	for name, samples := range map[string][]int16{
 		"no samples":           nil,
 		"noise":                createLine(500),
@@ -65,18 +70,18 @@ func TestFindSpeechIntervalsFindsNothingWithoutSpeech(t *testing.T) {
 		"constant DC offset":   slices.Repeat([]int16{5000}, vad.SampleRate),
 		"barely audible voice": addVoice(createLine(0), 1000, 2000, 50),
 	} {
-		t.Run(name, func(t *testing.T) { assert.Empty(t, vad.FindSpeechIntervals(samples)) })
+		t.Run(name, func(t *testing.T) { assert.Empty(t, findRepSpeech(samples)) })
 	}
 }
 
-func TestFindSpeechIntervalsSplitsOnlyAtPauseOver500Ms(t *testing.T) {
+func TestFindCallSpeechSplitsOnlyAtPauseOver500Ms(t *testing.T) {
 	samples := createLine(3)
 	for _, startMs := range []int{1000, 2500, 4100} {
 		addVoice(samples, startMs, startMs+1000, 10000)
 	}
 
 	expected := []vad.Interval{{StartMs: 1000, EndMs: 3500}, {StartMs: 4100, EndMs: 5100}}
-	assert.Equal(t, expected, vad.FindSpeechIntervals(samples))
+	assert.Equal(t, expected, findRepSpeech(samples))
 }
 
 func TestFindCallSpeechCreditsEchoToItsSource(t *testing.T) {

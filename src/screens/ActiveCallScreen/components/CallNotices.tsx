@@ -18,10 +18,14 @@ import { CallCue } from "./CallCue"
 
 const timeLimitWarningMs = 5 * 60_000
 
-type NoticeCardProps = { timeLimitAt?: string; children: ReactNode[] }
+type NoticeCardProps = {
+  timeLimitAt?: string
+  hasCues: boolean
+  children: ReactNode
+}
 
 /** Holds the clock, so that a tick renders only the warning and not `children`. */
-function NoticeCard({ timeLimitAt, children }: NoticeCardProps) {
+function NoticeCard({ timeLimitAt, hasCues, children }: NoticeCardProps) {
   const { t } = useTranslation()
   const currentTimeMs = useCurrentTime()
   const remainingMs = timeLimitAt
@@ -29,7 +33,7 @@ function NoticeCard({ timeLimitAt, children }: NoticeCardProps) {
     : Infinity
   const hasWarning = remainingMs <= timeLimitWarningMs
 
-  if (!hasWarning && !children.some(Boolean)) {
+  if (!hasWarning && !hasCues) {
     return null
   }
   return (
@@ -51,16 +55,21 @@ export function CallNotices({ session }: { session: CallSession }) {
   const { t } = useTranslation()
   const { call, mediaState, isInterrupted } = session
   const { playNotice, isLoading } = usePlayNotice(call.id)
+  const isReconnecting = mediaState === "reconnecting"
+  const isAwaitingNotice = getRecordingStatus(call) === "awaitingNotice"
 
   return (
-    <NoticeCard timeLimitAt={call.timeLimitAt}>
-      {mediaState === "reconnecting" && (
+    <NoticeCard
+      timeLimitAt={call.timeLimitAt}
+      hasCues={isReconnecting || isInterrupted || isAwaitingNotice}
+    >
+      {isReconnecting && (
         <CallCue icon={WifiOff} message={t("activeCall.reconnectingHint")} />
       )}
       {isInterrupted && (
         <CallCue icon={PhoneIncoming} message={t("activeCall.interrupted")} />
       )}
-      {getRecordingStatus(call) === "awaitingNotice" && (
+      {isAwaitingNotice && (
         <>
           <CallCue icon={Info} message={t("activeCall.extension.hint")} />
           <Button
