@@ -79,7 +79,8 @@ test("Team of 200 members", async ({ page, app }) => {
   await app.stubResponse("GET /team/benchmarks", { ...benchmarks, members })
   await app.launch(lead)
   await app.openScreen("Team")
-  await getButton(page, /^Show all/).scrollIntoViewIfNeeded()
+  await getButton(page, /^Show all/).hover()
+  await page.mouse.wheel(0, 300)
   await captureScreen(page, "team-collapsed")
 
   await clickButton(page, /^Show all/)
